@@ -1,0 +1,13 @@
+export const SAVE_FAILED = "Couldn't save, try again";
+
+export const MEDICAL_NOTICE =
+  'Coping Skills is a self-care aid. It is not medical care, and it is not a crisis service. ' +
+  'If your symptoms are severe or lasting, please see a professional. ' +
+  'If you are in danger now, call your local emergency number.';
+
+export const STORAGE_PROBLEMS = {
+  damaged:
+    "Some saved data couldn't be read. Everything that could be read is here, and nothing was thrown away.",
+  unreadable:
+    "Your saved data couldn't be read. Please restart the app. Until then nothing is saved, so that nothing is overwritten.",
+};

@@ -1,0 +1,11 @@
+import { GUIDE_BY_ID } from './guides';
+
+export const SUGGESTIONS = [
+  { name: 'Deep breath', guideType: 'breathe' },
+  { name: 'Stretch', guideType: 'stretch' },
+  { name: 'Walk', guideType: 'walk' },
+  { name: 'Music', guideType: 'music' },
+  { name: 'Warm drink', guideType: 'drink' },
+  { name: 'Bath', guideType: 'bath' },
+  { name: 'Write it out', guideType: 'write' },
+].map((suggestion) => ({ ...suggestion, icon: GUIDE_BY_ID[suggestion.guideType].icon }));

@@ -1,0 +1,54 @@
+export const INK = '#43344A';
+export const WHITE = '#FFFFFF';
+export const SCRIM = 'rgba(43, 30, 52, 0.55)';
+export const ALMOST_CLEAR = '#FFFFFF01';
+export const BLUSH = '#F98A96';
+export const POFU = '#FFD6BA';
+
+export const PASTELS = {
+  apricot: '#FFC48F',
+  lilac: '#CDBDF7',
+  coral: '#FFA8A3',
+  periwinkle: '#B0C6F3',
+  sky: '#A8DAF0',
+  orchid: '#E8BDE2',
+  olive: '#D5DDAA',
+  mint: '#ABE2CD',
+};
+
+export const CHART = { bar: '#9A82E6', empty: '#ECE6E2' };
+
+export const DAY = {
+  ground: ['#FFF9F0', '#FFEEDF'],
+  text: INK,
+  muted: '#6B5C72',
+  accent: '#B23F47',
+  button: ['#FFC0A0', '#FFA8A3'],
+  glow: '0 6px 16px rgba(240, 130, 110, 0.3)',
+  surface: WHITE,
+  shadow: '0 2px 10px rgba(120, 80, 50, 0.08)',
+  line: '#E6D8CE',
+  outline: '#97869D',
+  chosen: '#FFC0A0',
+  mark: '#EE8672',
+  statusBar: 'dark',
+};
+
+export const NIGHT = {
+  ground: ['#1B1B45', '#352C66', '#54407D'],
+  text: '#FFF7EC',
+  muted: '#D6CEEE',
+  accent: '#FFE6A8',
+  button: ['#FFE6A8', '#FFE6A8'],
+  glow: '0 6px 20px rgba(255, 230, 168, 0.2)',
+  surface: 'rgba(255, 255, 255, 0.1)',
+  shadow: undefined,
+  line: 'rgba(255, 255, 255, 0.28)',
+  outline: 'rgba(255, 255, 255, 0.5)',
+  chosen: '#FFE6A8',
+  mark: '#FFE6A8',
+  statusBar: 'light',
+};
+
+/** Venting is bright, and looking back is under the night sky. */
+export const toneOfStep = (step) => (step === 'recheck' || step === 'result' ? NIGHT : DAY);

@@ -1,0 +1,99 @@
+// The one definition of a valid row, for stored and imported data alike.
+import * as v from 'valibot';
+
+import { EMOTION_IDS } from '../data/emotions';
+import { GUIDE_IDS } from '../data/guides';
+import {
+  MAX_COPINGS_PER_SESSION,
+  MAX_ICON_LENGTH,
+  MAX_LEVEL,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '../data/limits';
+import { TRIGGER_IDS } from '../data/triggers';
+import { lengthOf, tidyNote } from './text';
+import { readStamp } from './time';
+
+const string = v.string('must be text');
+const uuid = v.pipe(string, v.uuid('must be a UUID'));
+const stamp = v.pipe(string, v.transform(readStamp), v.string('must be a real date and time'));
+const oneOf = (ids) => v.picklist(ids, `must be one of ${ids.join(', ')}`);
+
+const wholeNumber = v.pipe(v.number('must be a number'), v.safeInteger('must be a whole number'));
+const level = v.pipe(
+  wholeNumber,
+  v.check((value) => value >= 0 && value <= MAX_LEVEL, `must be 0 to ${MAX_LEVEL}`),
+);
+
+const textOf = (min, max) =>
+  v.check(
+    (text) => {
+      const length = lengthOf(text);
+      return length >= min && length <= max;
+    },
+    min > 0 ? `must have ${min} to ${max} characters` : `must have at most ${max} characters`,
+  );
+
+const row = (fields) => v.object(fields, 'is missing');
+
+export const COPING = {
+  noun: 'Coping',
+  schema: row({
+    id: uuid,
+    name: v.pipe(string, textOf(1, MAX_NAME_LENGTH), v.trim()),
+    icon: v.pipe(string, textOf(0, MAX_ICON_LENGTH), v.trim()),
+    guideType: oneOf(GUIDE_IDS),
+    order: wholeNumber,
+    archived: v.boolean('must be true or false'),
+    createdAt: stamp,
+  }),
+};
+
+export const SESSION = {
+  noun: 'Session',
+  schema: row({
+    id: uuid,
+    startedAt: stamp,
+    endedAt: stamp,
+    emotionId: oneOf(EMOTION_IDS),
+    before: level,
+    after: level,
+    tapCount: v.pipe(wholeNumber, v.minValue(0, 'must be 0 or more')),
+    copingIds: v.pipe(
+      v.array(uuid, 'must be a list'),
+      v.minLength(1, 'must list at least one coping'),
+      v.maxLength(MAX_COPINGS_PER_SESSION, `must list at most ${MAX_COPINGS_PER_SESSION} copings`),
+    ),
+    triggerId: v.optional(v.nullable(oneOf(TRIGGER_IDS)), null),
+    note: v.optional(
+      v.nullable(v.pipe(string, textOf(0, MAX_NOTE_LENGTH), v.transform(tidyNote))),
+      null,
+    ),
+  }),
+};
+
+/** A function that tidies one row after another: it returns `{ row }`, or `{ problem }`. */
+export function createRowReader({ noun, schema }) {
+  const positions = new Map();
+  let position = 0;
+
+  return (input) => {
+    position += 1;
+    const { issues, output } = v.safeParse(schema, input, { abortEarly: true });
+    if (issues) {
+      const [{ path, message }] = issues;
+      return {
+        problem: `${noun} ${position}: ${path ? `${path[0].key} ${message}` : 'must be an object'}`,
+      };
+    }
+    if (positions.has(output.id)) {
+      return {
+        problem: `${noun} ${position}: id is the same as that of ${noun.toLowerCase()} ${positions.get(output.id)}`,
+      };
+    }
+    positions.set(output.id, position);
+    return { row: output };
+  };
+}
+
+export const isTime = (input) => v.is(stamp, input);

@@ -1,0 +1,42 @@
+import { format } from 'date-fns/format';
+
+import { isRealDay } from './days';
+
+const DATE = /[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/.source;
+const HOUR = /(?:[01]\d|2[0-3])/.source;
+const SIXTY = /[0-5]\d/.source;
+const STAMP = new RegExp(`^${DATE}T${HOUR}:${SIXTY}:${SIXTY}\\.\\d{3}[+-]${HOUR}:${SIXTY}$`);
+const ISO_TIME = /^(.{10})[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:(Z)|([+-]\d\d):?(\d\d)?)?$/i;
+
+/** A time as the app writes it: `2027-01-05T23:59:00.000+09:00`. */
+export const toStamp = (date) => format(date, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+
+/** Any ISO date and time as a stamp, or null. One without an offset gets the device's. */
+export function readStamp(text) {
+  if (isStamp(text)) return text;
+
+  const parts = ISO_TIME.exec(text);
+  if (!parts) return null;
+  const [, date, clock, seconds = '00', fraction = '', utc = '', hours, minutes = '00'] = parts;
+  const wallClock = `${date}T${clock}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}`;
+  if (!isStamp(`${wallClock}+00:00`)) return null;
+
+  const stamp = hours
+    ? `${wallClock}${hours}:${minutes}`
+    : toStamp(new Date(wallClock + utc.toUpperCase()));
+  return isStamp(stamp) ? stamp : null;
+}
+
+const isStamp = (text) => STAMP.test(text) && isRealDay(dayOf(text));
+
+// These run for every record, where parsing a date would cost ten times as much.
+const twoDigits = (text, at) => (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
+
+/** The day written in a stamp, as in days.js. */
+export const dayOf = (stamp) =>
+  ((twoDigits(stamp, 0) * 100 + twoDigits(stamp, 2)) * 100 + twoDigits(stamp, 5)) * 100 +
+  twoDigits(stamp, 8);
+
+export const hourOf = (stamp) => twoDigits(stamp, 11);
+
+export const clockOf = (stamp) => stamp.slice(11, 16);

@@ -1,0 +1,76 @@
+import { format } from 'date-fns/format';
+
+import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
+import { planMerge, planReplace, requireRoomFor } from '../rules/backup/plans';
+import UnreadableFile from '../rules/backup/UnreadableFile';
+import { toStamp } from '../rules/time';
+import { clearCachedFiles, pickFile, shareFile } from './files';
+import {
+  changeLibrary,
+  readLibrary,
+  readSetAsideText,
+  replaceLibrary,
+  wipeLibrary,
+} from './library';
+import { forEachPaced } from './pacing';
+
+const fileName = (subject, extension) =>
+  `${subject}-${format(new Date(), 'yyyy-MM-dd-HHmmss')}.${extension}`;
+
+export async function exportBackup() {
+  const text = writeBackup(await readLibrary(), toStamp(new Date()));
+  await shareFile({ name: fileName('coping-skills', 'json'), mimeType: 'application/json', text });
+}
+
+export async function exportSetAside() {
+  const text = await readSetAsideText();
+  await shareFile({ name: fileName('coping-skills-damaged', 'txt'), mimeType: 'text/plain', text });
+}
+
+const cannotOpen = () => Promise.reject(new UnreadableFile('It could not be opened'));
+
+/** The file that the user picks, or null if they cancel. */
+export const chooseBackup = () => pickFile().catch(cannotOpen);
+
+/** Reads a chosen file, and removes the picker's copy of it. */
+export async function openBackup(file) {
+  try {
+    requireFileSize(file.size);
+    return await readBackup(await file.readBytes().catch(cannotOpen), forEachPaced);
+  } finally {
+    file.discard();
+  }
+}
+
+// Both imports resolve to the plan that they stored.
+
+export async function mergeBackup(backup) {
+  await readLibrary();
+  let plan;
+  await changeLibrary((local) => {
+    plan = planMerge(local, backup);
+    requireRoomFor(plan);
+    return plan;
+  });
+  return plan;
+}
+
+export async function replaceWithBackup(backup) {
+  const plan = planReplace(backup);
+  requireRoomFor(plan);
+  await replaceLibrary(plan);
+  return plan;
+}
+
+export async function deleteAllData() {
+  clearCachedFiles();
+  await wipeLibrary();
+}
+
+export function sweepCachedFiles() {
+  try {
+    clearCachedFiles();
+  } catch {
+    // The next launch tries again.
+  }
+}

@@ -1,0 +1,49 @@
+import Constants from 'expo-constants';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import Refusal from '../rules/Refusal';
+
+const exportFolder = () => new Directory(Paths.cache, 'exports');
+
+// The picker copies the chosen file into the cache. Before that, iOS has put a copy in an inbox.
+function pickerFolders() {
+  const cached = new Directory(Paths.cache, 'DocumentPicker');
+  if (Platform.OS !== 'ios') return [cached];
+  const sandbox = Paths.cache.parentDirectory.parentDirectory;
+  return [
+    cached,
+    new Directory(sandbox, 'tmp', `${Constants.expoConfig.ios.bundleIdentifier}-Inbox`),
+  ];
+}
+
+function remove(folders) {
+  for (const folder of folders) if (folder.exists) folder.delete();
+}
+
+/** The file stays until the next launch, since the app that receives it may read it late. */
+export async function shareFile({ name, mimeType, text }) {
+  const file = new File(exportFolder(), name);
+  file.create({ intermediates: true, overwrite: true });
+  await file.write(text);
+
+  if (!(await isAvailableAsync())) {
+    throw new Refusal(
+      `Sharing isn't available on this device. Until the app restarts, the file is at ${file.uri}`,
+    );
+  }
+  await shareAsync(file.uri, { mimeType });
+}
+
+/** Null if the user cancels. Any type is offered, since Android may mislabel JSON. */
+export async function pickFile() {
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  if (canceled) return null;
+
+  const file = new File(assets[0].uri);
+  return { size: file.size, readBytes: () => file.bytes(), discard: () => remove(pickerFolders()) };
+}
+
+export const clearCachedFiles = () => remove([exportFolder(), ...pickerFolders()]);

@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+let downloadUrl = null;
+
+export function clearCachedFiles() {
+  if (downloadUrl) URL.revokeObjectURL(downloadUrl);
+  downloadUrl = null;
+}
+
+export async function shareFile({ name, mimeType, text }) {
+  clearCachedFiles();
+  downloadUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href: downloadUrl, download: name }).click();
+}
+
+export async function pickFile() {
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  if (!assets?.length) return null;
+
+  const [{ file, uri }] = assets;
+  return {
+    size: file.size,
+    readBytes: () => file.arrayBuffer(),
+    discard: () => URL.revokeObjectURL(uri),
+  };
+}

@@ -1,0 +1,9 @@
+import AppText from './AppText';
+
+export default function LevelChange({ session: { before, after }, unit = '' }) {
+  return (
+    <AppText variant="strong" accessibilityLabel={`from ${before}% to ${after}%`}>
+      {`${before}${unit} → ${after}${unit}`}
+    </AppText>
+  );
+}

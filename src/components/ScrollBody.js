@@ -1,0 +1,37 @@
+import { useRef } from 'react';
+import { Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
+
+import { SPACE } from '../theme/measures';
+
+export const BODY_STYLE = {
+  flexGrow: 1,
+  paddingHorizontal: SPACE.xl,
+  paddingVertical: SPACE.sm,
+  gap: SPACE.md,
+};
+
+/** A screen's content. With `endsInField`, it keeps that field above the keyboard. */
+export default function ScrollBody({ endsInField, style, children }) {
+  const scroller = useRef(null);
+  const revealField = () => endsInField && Keyboard.isVisible() && scroller.current.scrollToEnd();
+
+  return (
+    <ScrollView
+      ref={scroller}
+      testID="body"
+      // In a browser, only a focusable area can be scrolled from the keyboard.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealField}
+      onContentSizeChange={revealField}
+      contentContainerStyle={[styles.content, style]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: BODY_STYLE,
+});

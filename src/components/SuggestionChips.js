@@ -1,0 +1,26 @@
+import useLibrary from '../hooks/useLibrary';
+import { openSuggestions } from '../rules/copings';
+import { acceptSuggestion } from '../services/copingService';
+import Chip from './Chip';
+import ChipGroup from './ChipGroup';
+
+/** The suggestions not yet taken. `run` is from the screen's useTask(). */
+export default function SuggestionChips({ run }) {
+  const suggestions = openSuggestions(useLibrary((library) => library.copings));
+  if (suggestions.length === 0) return null;
+
+  return (
+    <ChipGroup title="Tap an idea to add it">
+      {suggestions.map((suggestion) => (
+        <Chip
+          key={suggestion.guideType}
+          testID={`suggestion-${suggestion.guideType}`}
+          aria-label={`Add ${suggestion.name}`}
+          icon={suggestion.icon}
+          label={suggestion.name}
+          onPress={() => run(() => acceptSuggestion(suggestion))}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

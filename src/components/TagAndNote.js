@@ -1,0 +1,37 @@
+import { MAX_NOTE_LENGTH } from '../data/limits';
+import { TRIGGERS } from '../data/triggers';
+import { fitEdit } from '../rules/text';
+import Chip from './Chip';
+import ChipGroup from './ChipGroup';
+import TextField from './TextField';
+
+/** The fields for a useAnnotation(). */
+export default function TagAndNote({ annotation: { triggerId, setTriggerId, note, setNote } }) {
+  return (
+    <>
+      <ChipGroup title="What triggered it? (optional)" role="group">
+        {TRIGGERS.map(({ id, label }) => (
+          <Chip
+            key={id}
+            testID={`trigger-${id}`}
+            role="checkbox"
+            label={label}
+            isChosen={id === triggerId}
+            onPress={() => setTriggerId(id === triggerId ? null : id)}
+          />
+        ))}
+      </ChipGroup>
+      <TextField
+        testID="note"
+        label="A short note"
+        placeholder="Only if you feel like it"
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        limit={MAX_NOTE_LENGTH}
+        value={note}
+        onChangeText={(edited) => setNote(fitEdit(note, edited, MAX_NOTE_LENGTH))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `onChange` with 'active', 'inactive' or 'background'. */
+export default function useAppState(onChange) {
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => handleChange(state));
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
+import useTextScale from './useTextScale';
+
+/** How tight the screen is, for the few layouts that flexbox can't adapt by itself. */
+export default function useRoom() {
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
+  return {
+    isShort: height / textScale < 700,
+    isNarrow: width / textScale < 360,
+    isLargeText: width / textScale < 310,
+  };
+}

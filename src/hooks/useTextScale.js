@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+export default function useTextScale() {
+  return useWindowDimensions().fontScale;
+}

@@ -1,0 +1,87 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { ROUTES } from '../data/routes';
+import useReduceMotion from '../hooks/useReduceMotion';
+import CopingFormScreen from '../screens/copings/CopingFormScreen';
+import CopingManagerScreen from '../screens/copings/CopingManagerScreen';
+import RecordScreen from '../screens/records/RecordScreen';
+import WipeScreen from '../screens/records/WipeScreen';
+import CopingPickScreen from '../screens/session/CopingPickScreen';
+import GuideScreen from '../screens/session/GuideScreen';
+import OutcomeScreen from '../screens/session/OutcomeScreen';
+import RecheckScreen from '../screens/session/RecheckScreen';
+import StrengthScreen from '../screens/session/StrengthScreen';
+import { DAY } from '../theme/colors';
+import { SLIDE_MS } from '../theme/motion';
+import { STEP_LISTENERS, followDraft } from './draftStack';
+import NearTop from './NearTop';
+import StepStatusBar from './StepStatusBar';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: DAY.ground[0] } };
+const TITLE = { formatter: () => 'Coping Skills' };
+// On iOS, only this sideways animation takes a duration.
+const SLIDE_IN = Platform.OS === 'ios' ? 'simple_push' : 'slide_from_right';
+// The swipe would fight taps, strokes and the slider.
+const NO_SWIPE = { gestureEnabled: false };
+
+const mountNearTop = ({ route, children }) => <NearTop routeKey={route.key}>{children}</NearTop>;
+
+export default function RootStack() {
+  const navigation = useNavigationContainerRef();
+  const reduceMotion = useReduceMotion();
+  useEffect(() => followDraft(navigation), [navigation]);
+
+  const optionsFor = ({ route }) => {
+    const slide = route.name === ROUTES.STRENGTH ? 'slide_from_bottom' : SLIDE_IN;
+    return {
+      headerShown: false,
+      animation: reduceMotion ? 'fade' : slide,
+      animationDuration: SLIDE_MS,
+      fullScreenGestureEnabled: false,
+    };
+  };
+
+  return (
+    <NavigationContainer ref={navigation} theme={THEME} documentTitle={TITLE}>
+      <StepStatusBar />
+      <Stack.Navigator screenOptions={optionsFor}>
+        <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
+        <Stack.Group screenLayout={mountNearTop}>
+          <Stack.Screen
+            name={ROUTES.STRENGTH}
+            component={StrengthScreen}
+            listeners={STEP_LISTENERS}
+            options={NO_SWIPE}
+          />
+          <Stack.Screen
+            name={ROUTES.COPING}
+            component={CopingPickScreen}
+            listeners={STEP_LISTENERS}
+          />
+          <Stack.Screen name={ROUTES.GUIDE} component={GuideScreen} listeners={STEP_LISTENERS} />
+          <Stack.Screen
+            name={ROUTES.RECHECK}
+            component={RecheckScreen}
+            listeners={STEP_LISTENERS}
+            options={NO_SWIPE}
+          />
+        </Stack.Group>
+        <Stack.Screen name={ROUTES.RESULT} component={OutcomeScreen} options={NO_SWIPE} />
+        <Stack.Screen name={ROUTES.MANAGER} component={CopingManagerScreen} />
+        <Stack.Screen name={ROUTES.COPING_FORM} component={CopingFormScreen} />
+        <Stack.Screen name={ROUTES.RECORD} component={RecordScreen} />
+        <Stack.Screen name={ROUTES.WIPE} component={WipeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,9 @@
+import { StatusBar } from 'expo-status-bar';
+
+import useDraft from '../hooks/useDraft';
+import { toneOfStep } from '../theme/colors';
+
+export default function StepStatusBar() {
+  const style = useDraft((draft) => toneOfStep(draft?.step).statusBar);
+  return <StatusBar style={style} />;
+}

@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import ButtonGradient from '../components/ButtonGradient';
+import Icon from '../components/Icon';
+import Squishy from '../components/Squishy';
+import { DAY } from '../theme/colors';
+import { BUTTON_HEIGHT, COLUMN_WIDTH, SPACE } from '../theme/measures';
+import { FADE_MS, glide } from '../theme/motion';
+import { FIXED_TYPE } from '../theme/type';
+
+const MARK_WIDTH = 36;
+
+export default function TabBar({ state, descriptors, navigation, insets }) {
+  const tabWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) / state.routes.length;
+  const position = useSharedValue(state.index);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: (position.get() + 0.5) * tabWidth - MARK_WIDTH / 2 }],
+  }));
+
+  useEffect(() => position.set(glide(state.index, FADE_MS)), [position, state.index]);
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        <Animated.View style={[styles.mark, slide]}>
+          <ButtonGradient />
+        </Animated.View>
+        {state.routes.map(({ key, name }, index) => {
+          const { title, icon } = descriptors[key].options;
+          const isCurrent = index === state.index;
+          const color = isCurrent ? DAY.accent : DAY.muted;
+          return (
+            <Squishy
+              key={key}
+              testID={`tab-${name}`}
+              role="tab"
+              aria-selected={isCurrent}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
+              style={styles.tab}
+              faceStyle={styles.face}
+              onPress={() => navigation.navigate(name)}
+            >
+              <Icon name={icon} color={color} />
+              <Text maxFontSizeMultiplier={1.4} style={[FIXED_TYPE.tab, { color }]}>
+                {title}
+              </Text>
+            </Squishy>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', backgroundColor: DAY.surface, boxShadow: DAY.shadow },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH },
+  mark: { position: 'absolute', top: 0, width: MARK_WIDTH, height: 4 },
+  tab: { flex: 1 },
+  face: {
+    minHeight: BUTTON_HEIGHT,
+    alignItems: 'center',
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+  },
+});

@@ -1,0 +1,33 @@
+// The session's screens are derived from the draft. Nothing pushes or pops them directly.
+import { CommonActions } from '@react-navigation/native';
+
+import useDraft, { dispatch } from '../hooks/useDraft';
+import { trailOf } from '../rules/trail';
+
+/** Keeps the stack equal to the draft's trail until the returned function is called. */
+export function followDraft(navigation) {
+  return useDraft.subscribe((draft, previous) => {
+    const trail = trailOf(draft);
+    if (trail.length === trailOf(previous).length) return;
+
+    const state = navigation.getRootState();
+    const [tabs, ...shown] = state.routes;
+    const routes = trail.map(({ step, ...params }, index) =>
+      shown[index]?.name === step ? shown[index] : { name: step, params },
+    );
+    navigation.dispatch(
+      CommonActions.reset({ ...state, routes: [tabs, ...routes], index: routes.length }),
+    );
+  });
+}
+
+/** The header button, Android's back and the iOS swipe all arrive here, and go to the draft. */
+export const STEP_LISTENERS = {
+  beforeRemove(event) {
+    const { type, payload } = event.data.action;
+    if (type === 'RESET') return;
+    event.preventDefault();
+    // A native dismissal says how many screens have already gone.
+    for (let count = payload?.count ?? 1; count > 0; count -= 1) dispatch({ type: 'back' });
+  },
+};

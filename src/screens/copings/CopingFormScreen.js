@@ -1,0 +1,63 @@
+import { useEffect, useState } from 'react';
+
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import { GUIDE_BY_ID } from '../../data/guides';
+import { confirmLoss } from '../../hooks/useDialog';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import useTask from '../../hooks/useTask';
+import { saveCoping } from '../../services/copingService';
+import { newId } from '../../services/ids';
+import CopingFields from './components/CopingFields';
+import CopingRemoval from './components/CopingRemoval';
+import CopingsTopBar from './components/CopingsTopBar';
+
+const DISCARD = {
+  title: 'Leave without saving?',
+  message: 'Your changes to this coping will be lost.',
+  confirm: 'Leave',
+  cancel: 'Keep editing',
+};
+
+const blankCoping = () => ({
+  id: newId(),
+  name: '',
+  icon: GUIDE_BY_ID.generic.icon,
+  guideType: 'generic',
+});
+
+/** Edits the coping in the route's params, or adds one if there is none. */
+export default function CopingFormScreen({ navigation, route }) {
+  const { coping } = route.params;
+  const [initial] = useState(() => coping ?? blankCoping());
+  const [fields, setFields] = useState(initial);
+  const [isDone, setIsDone] = useState(false);
+  const { run, error } = useTask();
+  const isEdited = ['name', 'icon', 'guideType'].some((key) => fields[key] !== initial[key]);
+
+  useLeaveGuard(isEdited && !isDone, async (leave) => (await confirmLoss(DISCARD)) && leave());
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  const finishWith = async (task) => (await run(task)) && setIsDone(true);
+
+  const footer = (
+    <>
+      <Notice title={error} />
+      <Button testID="save" label="Save" onPress={() => finishWith(() => saveCoping(fields))} />
+    </>
+  );
+
+  return (
+    <Screen testID="screen-form" footer={footer}>
+      <CopingsTopBar title={coping ? 'Edit coping' : 'New coping'} />
+      <ScrollBody>
+        <CopingFields fields={fields} onChange={setFields} />
+        {coping && <CopingRemoval coping={coping} edited={fields} finishWith={finishWith} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import CopingDisc from '../../../components/CopingDisc';
+import Heading from '../../../components/Heading';
+import RoundButton from '../../../components/RoundButton';
+import Row from '../../../components/Row';
+import { ROUTES } from '../../../data/routes';
+import useRoom from '../../../hooks/useRoom';
+import { moveCoping, restoreCoping } from '../../../services/copingService';
+import { SPACE } from '../../../theme/measures';
+
+/** A row of the manager. `isFirst` and `isLast` are within its part, active or archived. */
+export default function ManagedCoping({ coping, isFirst, isLast, run }) {
+  const navigation = useNavigation();
+  const { isNarrow } = useRoom();
+  const { id, name, archived } = coping;
+
+  return (
+    <>
+      {archived && isFirst && (
+        <Heading level={2} style={styles.heading}>
+          Archived
+        </Heading>
+      )}
+      <View style={styles.line}>
+        <Row
+          aria-label={`Edit ${name}`}
+          disc={!isNarrow && <CopingDisc coping={coping} size={40} />}
+          label={name}
+          style={styles.row}
+          onPress={() => navigation.navigate(ROUTES.COPING_FORM, { coping })}
+        />
+        {archived ? (
+          <RoundButton
+            icon="rotate-ccw"
+            label={`Restore ${name}`}
+            onPress={() => run(() => restoreCoping(id))}
+          />
+        ) : (
+          <>
+            <RoundButton
+              icon="chevron-up"
+              label={`Move ${name} up`}
+              disabled={isFirst}
+              onPress={() => run(() => moveCoping(id, -1))}
+            />
+            <RoundButton
+              icon="chevron-down"
+              label={`Move ${name} down`}
+              disabled={isLast}
+              onPress={() => run(() => moveCoping(id, 1))}
+            />
+          </>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginVertical: SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  row: { flex: 1 },
+});

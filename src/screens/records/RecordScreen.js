@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import TagAndNote from '../../components/TagAndNote';
+import TopBar from '../../components/TopBar';
+import useAnnotation from '../../hooks/useAnnotation';
+import { confirmLoss } from '../../hooks/useDialog';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import { useSession } from '../../hooks/useLibrary';
+import useTask from '../../hooks/useTask';
+import { removeSession } from '../../services/sessionService';
+import RecordSummary from './components/RecordSummary';
+
+const DELETE = {
+  title: 'Delete this record?',
+  message: "It will leave your stats too. This can't be undone.",
+  confirm: 'Delete',
+  cancel: 'Keep it',
+};
+
+export default function RecordScreen({ navigation, route }) {
+  const { id } = route.params;
+  const stored = useSession(id);
+  // Only the tag and note can change, and the screen outlives a deleted record by a moment.
+  const [session] = useState(stored);
+  const annotation = useAnnotation(id, stored);
+  const { run, error } = useTask();
+  const isDeleted = !stored;
+
+  useLeaveGuard(
+    annotation.isEdited && !isDeleted,
+    async (leave) => (await annotation.saveBeforeLeaving()) && leave(),
+  );
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  async function handleDelete() {
+    if (await confirmLoss(DELETE)) run(() => removeSession(id));
+  }
+
+  const footer = (
+    <>
+      <Notice title={error} />
+      <Button testID="next" label="Done" onPress={navigation.goBack} />
+    </>
+  );
+
+  return (
+    <Screen testID="screen-record" footer={footer}>
+      <TopBar title="Record" />
+      <ScrollBody endsInField>
+        <RecordSummary session={session} onDelete={handleDelete} />
+        <TagAndNote annotation={annotation} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import AppText from '../../components/AppText';
+import Busy from '../../components/Busy';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Heading from '../../components/Heading';
+import Notice from '../../components/Notice';
+import OnceLoaded from '../../components/OnceLoaded';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import TopBar from '../../components/TopBar';
+import { confirmLoss } from '../../hooks/useDialog';
+import useLibrary from '../../hooks/useLibrary';
+import useTask from '../../hooks/useTask';
+import { countOf } from '../../rules/wording';
+import { deleteAllData } from '../../services/backupService';
+
+const LAST_CHECK = {
+  title: 'Really delete everything?',
+  message: "This is the last step. It can't be undone.",
+  confirm: 'Delete everything',
+  cancel: 'Keep my data',
+};
+
+function lossesOf({ sessions, copings, problem, hasSetAside }) {
+  const known = [
+    `${countOf(sessions.length, 'record')}, with tags and notes`,
+    countOf(copings.length, 'coping'),
+  ];
+  return [
+    ...(problem === 'unreadable'
+      ? ["All your records and copings, which can't be read right now"]
+      : known),
+    'All your stats and streaks',
+    ...(hasSetAside ? ['The damaged data that was set aside'] : []),
+  ];
+}
+
+export default function WipeScreen({ navigation }) {
+  const losses = lossesOf(useLibrary((library) => library));
+  const { run, error } = useTask();
+  const [stage, setStage] = useState('listing');
+
+  async function handleContinue() {
+    setStage('asking');
+    if (await confirmLoss(LAST_CHECK)) {
+      setStage('deleting');
+      const isDone = await run(deleteAllData, "Couldn't delete everything, try again");
+      if (isDone && navigation.isFocused()) navigation.goBack();
+    }
+    setStage('listing');
+  }
+
+  const footer = (
+    <>
+      <Notice title={error} />
+      {stage === 'deleting' && <Busy label="Deleting…" />}
+      {stage === 'listing' && (
+        <>
+          <Button testID="confirm" kind="danger" label="Continue" onPress={handleContinue} />
+          <Button testID="cancel" label="Keep my data" onPress={navigation.goBack} />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <Screen testID="screen-wipe" footer={footer}>
+      <TopBar title="Delete all data" />
+      <ScrollBody>
+        <OnceLoaded>
+          <Card>
+            <Heading level={2}>You will lose</Heading>
+            {losses.map((loss) => (
+              <AppText key={loss}>• {loss}</AppText>
+            ))}
+          </Card>
+        </OnceLoaded>
+        <AppText shade="muted" centered>
+          The app keeps no other copy. To keep one, first use Export on the About tab.
+        </AppText>
+      </ScrollBody>
+    </Screen>
+  );
+}

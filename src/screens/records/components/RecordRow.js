@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Heading from '../../../components/Heading';
+import IconDisc from '../../../components/IconDisc';
+import LevelChange from '../../../components/LevelChange';
+import Row from '../../../components/Row';
+import { EMOTION_BY_ID } from '../../../data/emotions';
+import { ROUTES } from '../../../data/routes';
+import { TRIGGER_BY_ID } from '../../../data/triggers';
+import { clockOf } from '../../../rules/time';
+import { copingNames } from '../../../rules/wording';
+import { SPACE } from '../../../theme/measures';
+
+function RecordRow({ session, heading, copingsById }) {
+  const navigation = useNavigation();
+  const { label, icon, color } = EMOTION_BY_ID[session.emotionId];
+  const detail = [copingNames(session, copingsById), TRIGGER_BY_ID[session.triggerId]?.label];
+
+  return (
+    <>
+      {heading && (
+        <Heading level={2} style={styles.heading}>
+          {heading}
+        </Heading>
+      )}
+      <Row
+        testID={`record-${session.id}`}
+        disc={<IconDisc icon={icon} color={color} />}
+        label={label}
+        detail={detail.filter(Boolean).join(' · ')}
+        end={
+          <View style={styles.end}>
+            <LevelChange session={session} />
+            <AppText variant="small" shade="muted">
+              {clockOf(session.startedAt)}
+            </AppText>
+          </View>
+        }
+        onPress={() => navigation.navigate(ROUTES.RECORD, { id: session.id })}
+      />
+    </>
+  );
+}
+
+export default memo(RecordRow);
+
+const styles = StyleSheet.create({
+  heading: { marginTop: SPACE.xs, marginBottom: SPACE.sm },
+  end: { alignItems: 'flex-end' },
+});

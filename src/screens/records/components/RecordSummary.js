@@ -1,0 +1,50 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Heading from '../../../components/Heading';
+import IconDisc from '../../../components/IconDisc';
+import LevelChange from '../../../components/LevelChange';
+import { EMOTION_BY_ID } from '../../../data/emotions';
+import { useCopingsById } from '../../../hooks/useLibrary';
+import { formatDay } from '../../../rules/days';
+import { reliefOf } from '../../../rules/sessions';
+import { clockOf, dayOf } from '../../../rules/time';
+import { copingNames, countOf, nounFor } from '../../../rules/wording';
+import { SPACE } from '../../../theme/measures';
+
+export default function RecordSummary({ session, onDelete }) {
+  const { emotionId, startedAt, tapCount } = session;
+  const { label, icon, color } = EMOTION_BY_ID[emotionId];
+  const copingsById = useCopingsById();
+  const relief = reliefOf(session);
+
+  return (
+    <Card style={styles.card}>
+      <IconDisc icon={icon} color={color} />
+      <View style={styles.words}>
+        <Heading level={2} variant="title" centered>
+          {label}
+        </Heading>
+        <AppText variant="small" shade="muted" centered>
+          {formatDay(dayOf(startedAt), 'EEEE d MMMM yyyy')}, {clockOf(startedAt)}
+        </AppText>
+      </View>
+      <View style={styles.words}>
+        <LevelChange session={session} unit="%" />
+        <AppText centered>
+          <Text testID="relief">{relief}</Text> {nounFor(relief, 'point')} of relief ·{' '}
+          {countOf(tapCount, 'tap')}
+        </AppText>
+        <AppText centered>{copingNames(session, copingsById)}</AppText>
+      </View>
+      <Button testID="delete" kind="quiet" icon="trash" label="Delete record" onPress={onDelete} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: SPACE.sm, paddingBottom: SPACE.xs },
+  words: { alignSelf: 'stretch', alignItems: 'center' },
+});

@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Blob from '../../components/Blob';
+import Prompt from '../../components/Prompt';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import Stage from '../../components/Stage';
+import StorageNotice from '../../components/StorageNotice';
+import { EMOTIONS } from '../../data/emotions';
+import useAppState from '../../hooks/useAppState';
+import useBlobSize from '../../hooks/useBlobSize';
+import { dispatch, useDraftEmotion } from '../../hooks/useDraft';
+import usePhrase from '../../hooks/usePhrase';
+import useRoom from '../../hooks/useRoom';
+import { SPACE } from '../../theme/measures';
+import EmotionTile from './components/EmotionTile';
+
+// The draft ignores this unless it is resting on this screen.
+const leaveTab = () => dispatch({ type: 'leaveTab' });
+
+export default function EmotionPickScreen({ navigation }) {
+  const greeting = usePhrase('greet');
+  const chosen = useDraftEmotion();
+  const size = useBlobSize(420, 210);
+  const { isShort, isLargeText } = useRoom();
+
+  useEffect(() => navigation.addListener('blur', leaveTab), [navigation]);
+  useAppState((state) => state === 'background' && leaveTab());
+
+  return (
+    <Screen testID="screen-emotion">
+      <ScrollBody style={[styles.body, !isShort && styles.roomy]}>
+        <Prompt title="How are you feeling?" line={greeting} />
+        <StorageNotice />
+        <Stage>{!isLargeText && <Blob size={size} color={chosen?.color} />}</Stage>
+        <View style={styles.grid}>
+          {EMOTIONS.map((emotion) => (
+            <EmotionTile key={emotion.id} emotion={emotion} isChosen={emotion === chosen} />
+          ))}
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: SPACE.md, paddingTop: SPACE.xxl, paddingBottom: SPACE.md },
+  roomy: { paddingTop: 56, paddingBottom: SPACE.xxl },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import ScrollBody from '../../components/ScrollBody';
+import TagAndNote from '../../components/TagAndNote';
+import { SAVE_FAILED } from '../../data/messages';
+import { askToQuit, closeSession, saveDraft, useSaveAttempt } from '../../hooks/sessionFlow';
+import useAnnotation from '../../hooks/useAnnotation';
+import useDraft from '../../hooks/useDraft';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import { useSession } from '../../hooks/useLibrary';
+import { SPACE } from '../../theme/measures';
+import Relief from './components/Relief';
+import StepScreen from './components/StepScreen';
+import Totals from './components/Totals';
+
+/** Result: the session is saved on the way in, and its tag and note on the way out. */
+export default function OutcomeScreen() {
+  const draft = useDraft();
+  const { status, outcome } = useSaveAttempt();
+  const annotation = useAnnotation(draft.id, useSession(draft.id));
+  const hasFailed = status === 'failed';
+
+  async function handleFinish() {
+    if ((await outcome) && (await annotation.saveBeforeLeaving())) closeSession();
+  }
+
+  const handleClose = hasFailed ? askToQuit : handleFinish;
+  useLeaveGuard(true, handleClose);
+
+  const footer = (
+    <>
+      <Notice title={hasFailed && SAVE_FAILED} />
+      <Button
+        testID="next"
+        label={hasFailed ? 'Try again' : 'Finish'}
+        onPress={hasFailed ? saveDraft : handleFinish}
+      />
+    </>
+  );
+
+  return (
+    <StepScreen step="result" backLabel="Back to the start" onClose={handleClose} footer={footer}>
+      <ScrollBody endsInField style={styles.body}>
+        <Relief session={draft} isSaved={status === 'saved'} />
+        <Totals isSaved={status === 'saved'} />
+        <TagAndNote annotation={annotation} />
+      </ScrollBody>
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingTop: 0, paddingHorizontal: SPACE.xxl, gap: SPACE.lg },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, Text } from 'react-native';
+
+import useDraft from '../../../hooks/useDraft';
+import useRoom from '../../../hooks/useRoom';
+import useTone from '../../../hooks/useTone';
+import { FIXED_TYPE } from '../../../theme/type';
+
+/** The draft's `before` or `after`. Its height is fixed, so nothing moves as it changes. */
+export default function BigPercent({ field }) {
+  const level = useDraft((draft) => draft?.[field]);
+  const { text: color } = useTone();
+  const { isShort } = useRoom();
+
+  return (
+    <Text
+      testID="percent"
+      aria-live="polite"
+      allowFontScaling={false}
+      style={[isShort ? styles.short : styles.tall, styles.number, { color }]}
+    >
+      {level}
+      <Text style={styles.unit}>%</Text>
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  tall: { ...FIXED_TYPE.number, height: FIXED_TYPE.number.lineHeight },
+  short: { ...FIXED_TYPE.shortNumber, height: FIXED_TYPE.shortNumber.lineHeight },
+  number: { textAlign: 'center', userSelect: 'none' },
+  unit: FIXED_TYPE.unit,
+});

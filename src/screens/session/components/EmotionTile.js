@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Squishy from '../../../components/Squishy';
+import { startSession } from '../../../hooks/sessionFlow';
+import useRoom from '../../../hooks/useRoom';
+import { DAY, INK } from '../../../theme/colors';
+import { RADIUS, SPACE } from '../../../theme/measures';
+
+export default function EmotionTile({ emotion: { id, label, color, icon }, isChosen }) {
+  const { isShort, isNarrow, isLargeText } = useRoom();
+
+  return (
+    <Squishy
+      testID={`emotion-${id}`}
+      aria-pressed={isChosen}
+      accessibilityState={{ selected: isChosen }}
+      style={[styles.cell, isNarrow && styles.tight, isLargeText && styles.half]}
+      faceStyle={[
+        styles.tile,
+        !isShort && styles.tall,
+        { backgroundColor: color, borderColor: isChosen ? INK : color },
+      ]}
+      onPress={() => startSession(id)}
+    >
+      <Icon name={icon} />
+      <AppText variant="tag" centered>
+        {label}
+      </AppText>
+    </Squishy>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { width: '25%', padding: SPACE.xs },
+  tight: { padding: SPACE.xs / 2 },
+  half: { width: '50%' },
+  tile: {
+    minHeight: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.lg,
+    borderWidth: 2,
+    boxShadow: DAY.shadow,
+  },
+  tall: { minHeight: 104, gap: SPACE.sm },
+});

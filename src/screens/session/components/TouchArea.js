@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import useDraft from '../../../hooks/useDraft';
+
+function activationProps(onActivate) {
+  return Platform.select({
+    ios: { onAccessibilityTap: onActivate },
+    android: { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: onActivate },
+    // A click with no pointer behind it comes from a keyboard or a screen reader.
+    web: { onClick: (event) => event.detail === 0 && onActivate() },
+  });
+}
+
+/**
+ * The fixed area around the blob. The worklets in `touches` get every finger as it comes down,
+ * moves and when the last one lifts. To a screen reader it is a button that speaks a draft `field`.
+ */
+export default function TouchArea({ field, hint, area, touches, onActivate, children }) {
+  const level = useDraft((draft) => draft?.[field]);
+
+  // Gesture.Tap would drop a finger that overlaps another.
+  const gesture = useMemo(() => {
+    const { onDown, onMove, onRelease } = touches;
+    return Gesture.Manual()
+      .withTestId(`blob-${field}`)
+      .onTouchesDown((event, manager) => {
+        'worklet';
+        // An active gesture keeps the scroll view around it from taking the finger.
+        manager.activate();
+        for (const touch of event.changedTouches) onDown(touch);
+      })
+      .onTouchesMove((event) => {
+        'worklet';
+        onMove?.(event.allTouches[0]);
+      })
+      .onTouchesUp((event, manager) => {
+        'worklet';
+        if (event.numberOfTouches === 0) manager.end();
+      })
+      .onFinalize(() => {
+        'worklet';
+        onRelease?.();
+      });
+  }, [field, touches]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="blob"
+        accessible
+        role="button"
+        aria-label={`Pofu, ${level}%. ${hint}`}
+        collapsable={false}
+        style={[styles.area, area]}
+        {...activationProps(onActivate)}
+      >
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { alignItems: 'center', justifyContent: 'center', cursor: 'pointer' },
+});

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Heading from '../../../components/Heading';
+import { NO_VALUE } from '../../../rules/wording';
+
+/** A wide card. `detail` says what it counts; while `isEmpty`, it shows a dash and `hope`. */
+export default function Panel({ title, detail, isEmpty, hope, children }) {
+  return (
+    <Card>
+      <View>
+        <Heading level={2}>{title}</Heading>
+        {isEmpty && <AppText variant="title">{NO_VALUE}</AppText>}
+        <AppText variant="caption" shade="muted">
+          {isEmpty ? hope : detail}
+        </AppText>
+      </View>
+      {!isEmpty && children}
+    </Card>
+  );
+}

@@ -51,11 +51,7 @@ export default function Dialog({ title, message, choices, answer }) {
         onKeyDown={(event) => event.key === 'Escape' && backOut()}
         style={styles.card}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
-        >
+        <ScrollView alwaysBounceVertical={false} style={styles.scroller}>
           <View ref={words} accessible tabIndex={0} style={styles.words}>
             <Heading level={2} variant="heading" centered>
               {title}
@@ -64,10 +60,10 @@ export default function Dialog({ title, message, choices, answer }) {
               {message}
             </AppText>
           </View>
-          {choices.map(({ id, label, kind }) => (
-            <Button key={id} testID={id} label={label} kind={kind} onPress={() => answer(id)} />
-          ))}
         </ScrollView>
+        {choices.map(({ id, label, kind }) => (
+          <Button key={id} testID={id} label={label} kind={kind} onPress={() => answer(id)} />
+        ))}
       </View>
     </Animated.View>
   );
@@ -85,10 +81,11 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     flexShrink: 1,
     marginVertical: SPACE.lg,
+    padding: SPACE.xxl,
+    gap: SPACE.sm,
     borderRadius: RADIUS.xl,
     backgroundColor: WHITE,
   },
   scroller: { flexGrow: 0 },
-  content: { padding: SPACE.xxl, gap: SPACE.sm },
   words: { gap: SPACE.sm, marginBottom: SPACE.md, outlineWidth: 0, outlineStyle: 'solid' },
 });

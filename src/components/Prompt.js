@@ -1,14 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import useRoom from '../hooks/useRoom';
 import { SPACE } from '../theme/measures';
 import AppText from './AppText';
 import Heading from './Heading';
 
 /** A centred title over a muted line. */
 export default function Prompt({ title, line }) {
+  const { isNarrow } = useRoom();
+
   return (
     <View style={styles.prompt}>
-      <Heading centered>{title}</Heading>
+      <Heading variant={isNarrow ? 'heading' : 'title'} centered>
+        {title}
+      </Heading>
       {line && (
         <AppText testID="line" shade="muted" centered>
           {line}
@@ -19,5 +24,5 @@ export default function Prompt({ title, line }) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: SPACE.xs },
+  prompt: { gap: SPACE.xs, marginBottom: SPACE.sm },
 });

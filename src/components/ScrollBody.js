@@ -11,8 +11,9 @@ export const BODY_STYLE = {
 };
 
 /** A screen's content. With `endsInField`, it keeps that field above the keyboard. */
-export default function ScrollBody({ endsInField, style, children }) {
-  const scroller = useRef(null);
+export default function ScrollBody({ ref, endsInField, style, children }) {
+  const ownRef = useRef(null);
+  const scroller = ref ?? ownRef;
   const revealField = () => endsInField && Keyboard.isVisible() && scroller.current.scrollToEnd();
 
   return (

@@ -5,9 +5,10 @@ import { lengthOf } from '../rules/text';
 import { RADIUS, SPACE, TARGET } from '../theme/measures';
 import { TYPE } from '../theme/type';
 import AppText from './AppText';
+import Notice from './Notice';
 
 /** A labelled field. With a `limit`, it counts the characters of its `value`. */
-export default function TextField({ label, limit, style, ...props }) {
+export default function TextField({ label, limit, error, style, ...props }) {
   const tone = useTone();
 
   return (
@@ -35,6 +36,7 @@ export default function TextField({ label, limit, style, ...props }) {
         ]}
         {...props}
       />
+      <Notice title={error} />
     </View>
   );
 }

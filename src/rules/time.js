@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatRFC3339 } from 'date-fns/formatRFC3339';
 
 import { isRealDay } from './days';
 
@@ -9,7 +9,7 @@ const STAMP = new RegExp(`^${DATE}T${HOUR}:${SIXTY}:${SIXTY}\\.\\d{3}[+-]${HOUR}
 const ISO_TIME = /^(.{10})[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:(Z)|([+-]\d\d):?(\d\d)?)?$/i;
 
 /** A time as the app writes it: `2027-01-05T23:59:00.000+09:00`. */
-export const toStamp = (date) => format(date, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+export const toStamp = (date) => formatRFC3339(date, { fractionDigits: 3 }).replace('Z', '+00:00');
 
 /** Any ISO date and time as a stamp, or null. One without an offset gets the device's. */
 export function readStamp(text) {

@@ -1,9 +1,9 @@
 // How numbers and days are written on screen.
-import { formatDay, shiftDay } from './days';
+import { MONTHS, WEEKDAYS } from '../data/calendar';
+import { dayOfMonth, monthOf, shiftDay, weekdayOf, yearOf } from './days';
 
 export const NO_VALUE = '—';
 
-const yearOf = (day) => Math.floor(day / 10000);
 const tenths = (average) => Math.round(average * 10);
 
 export const nounFor = (count, one, many = `${one}s`) => (count === 1 ? one : many);
@@ -32,17 +32,22 @@ export function averageChangeText(now, earlier) {
   return signed(difference, averageText(Math.abs(difference) / 10));
 }
 
+const monthName = (day) => MONTHS[monthOf(day) - 1];
+const shortDayText = (day) => `${dayOfMonth(day)} ${monthName(day).slice(0, 3)}`;
+const dayText = (day) => `${WEEKDAYS[weekdayOf(day)]} ${dayOfMonth(day)} ${monthName(day)}`;
+
+export const fullDayText = (day) => `${dayText(day)} ${yearOf(day)}`;
+
 export function dayHeading(day, today) {
   if (day === today) return 'Today';
   if (day === shiftDay(today, -1)) return 'Yesterday';
-  return formatDay(day, yearOf(day) === yearOf(today) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+  return yearOf(day) === yearOf(today) ? dayText(day) : fullDayText(day);
 }
 
 export function rangeText({ from, to }) {
-  const end = formatDay(to, 'd MMM');
-  if (from === to) return end;
-  const isOneMonth = Math.floor(from / 100) === Math.floor(to / 100);
-  return isOneMonth ? `${from % 100}–${end}` : `${formatDay(from, 'd MMM')} – ${end}`;
+  if (from === to) return shortDayText(to);
+  const start = monthOf(from) === monthOf(to) ? `${dayOfMonth(from)}–` : `${shortDayText(from)} – `;
+  return start + shortDayText(to);
 }
 
 // A hidden list may still hold a session for a moment after a wipe has taken its copings.

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-
 import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
 import { planMerge, planReplace, requireRoomFor } from '../rules/backup/plans';
 import UnreadableFile from '../rules/backup/UnreadableFile';
@@ -15,7 +13,7 @@ import {
 import { forEachPaced } from './pacing';
 
 const fileName = (subject, extension) =>
-  `${subject}-${format(new Date(), 'yyyy-MM-dd-HHmmss')}.${extension}`;
+  `${subject}-${toStamp(new Date()).slice(0, 19).replace('T', '-').replaceAll(':', '')}.${extension}`;
 
 export async function exportBackup() {
   const text = writeBackup(await readLibrary(), toStamp(new Date()));

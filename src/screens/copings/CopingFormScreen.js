@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
@@ -6,9 +6,11 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { GUIDE_BY_ID } from '../../data/guides';
 import { confirmLoss } from '../../hooks/useDialog';
+import { currentDraft } from '../../hooks/useDraft';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
-import { saveCoping } from '../../services/copingService';
+import { nameProblem } from '../../rules/copings';
+import { archiveCoping, deleteCoping, saveCoping } from '../../services/copingService';
 import { newId } from '../../services/ids';
 import CopingFields from './components/CopingFields';
 import CopingRemoval from './components/CopingRemoval';
@@ -34,7 +36,10 @@ export default function CopingFormScreen({ navigation, route }) {
   const [initial] = useState(() => coping ?? blankCoping());
   const [fields, setFields] = useState(initial);
   const [isDone, setIsDone] = useState(false);
+  const [isChecked, setIsChecked] = useState(false);
+  const body = useRef(null);
   const { run, error } = useTask();
+  const nameError = isChecked && nameProblem(fields.name);
   const isEdited = ['name', 'icon', 'guideType'].some((key) => fields[key] !== initial[key]);
 
   useLeaveGuard(isEdited && !isDone, async (leave) => (await confirmLoss(DISCARD)) && leave());
@@ -44,19 +49,31 @@ export default function CopingFormScreen({ navigation, route }) {
 
   const finishWith = async (task) => (await run(task)) && setIsDone(true);
 
+  function saveThen(afterwards) {
+    setIsChecked(true);
+    if (nameProblem(fields.name)) body.current.scrollTo({ y: 0 });
+    else finishWith(() => saveCoping(fields).then(afterwards));
+  }
+
   const footer = (
     <>
       <Notice title={error} />
-      <Button testID="save" label="Save" onPress={() => finishWith(() => saveCoping(fields))} />
+      <Button testID="save" label="Save" onPress={() => saveThen()} />
     </>
   );
 
   return (
     <Screen testID="screen-form" footer={footer}>
       <CopingsTopBar title={coping ? 'Edit coping' : 'New coping'} />
-      <ScrollBody>
-        <CopingFields fields={fields} onChange={setFields} />
-        {coping && <CopingRemoval coping={coping} edited={fields} finishWith={finishWith} />}
+      <ScrollBody ref={body}>
+        <CopingFields fields={fields} nameError={nameError} onChange={setFields} />
+        {coping && (
+          <CopingRemoval
+            coping={coping}
+            onArchive={() => saveThen(() => archiveCoping(coping.id))}
+            onDelete={() => finishWith(() => deleteCoping(coping.id, currentDraft()))}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

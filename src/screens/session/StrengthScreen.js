@@ -39,5 +39,5 @@ export default function StrengthScreen() {
 
 const styles = StyleSheet.create({
   body: { gap: SPACE.xs, paddingBottom: 0, overflow: 'hidden' },
-  reset: { alignSelf: 'center', marginTop: SPACE.lg },
+  reset: { alignSelf: 'center', marginTop: SPACE.xxl },
 });

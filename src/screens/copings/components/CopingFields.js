@@ -5,7 +5,7 @@ import { COPING_ICONS } from '../../../data/copingIcons';
 import { GUIDES, GUIDE_BY_ID } from '../../../data/guides';
 import { MAX_NAME_LENGTH } from '../../../data/limits';
 
-export default function CopingFields({ fields, onChange }) {
+export default function CopingFields({ fields, nameError, onChange }) {
   const { name, icon, guideType } = fields;
   // The icon follows the guide until the user picks a different one.
   const isDefaultIcon = icon === GUIDE_BY_ID[guideType].icon;
@@ -19,6 +19,7 @@ export default function CopingFields({ fields, onChange }) {
         returnKeyType="done"
         limit={MAX_NAME_LENGTH}
         value={name}
+        error={nameError}
         onChangeText={(text) => onChange({ ...fields, name: text })}
       />
       <ChipGroup title="Guide" role="radiogroup">

@@ -3,10 +3,8 @@ import { confirmLoss } from '../../../hooks/useDialog';
 import { currentDraft } from '../../../hooks/useDraft';
 import useLibrary from '../../../hooks/useLibrary';
 import { isCopingUsed } from '../../../rules/copings';
-import { archiveCoping, deleteCoping, saveCoping } from '../../../services/copingService';
 
-/** Archive and Delete for a stored coping. `finishWith(task)` runs one and closes the form. */
-export default function CopingRemoval({ coping, edited, finishWith }) {
+export default function CopingRemoval({ coping, onArchive, onDelete }) {
   const { id, name, archived } = coping;
   const isUsed = useLibrary(({ sessions }) => isCopingUsed(id, sessions, currentDraft()));
 
@@ -19,14 +17,12 @@ export default function CopingRemoval({ coping, edited, finishWith }) {
       confirm: isUsed ? 'Archive' : 'Delete',
       cancel: 'Keep it',
     });
-    if (isSure) finishWith(() => deleteCoping(id, currentDraft()));
+    if (isSure) onDelete();
   }
-
-  const handleArchive = () => finishWith(() => saveCoping(edited).then(() => archiveCoping(id)));
 
   return (
     <>
-      {!archived && <Button kind="second" icon="archive" label="Archive" onPress={handleArchive} />}
+      {!archived && <Button kind="second" icon="archive" label="Archive" onPress={onArchive} />}
       {!(archived && isUsed) && (
         <Button testID="delete" kind="danger" icon="trash" label="Delete" onPress={handleDelete} />
       )}

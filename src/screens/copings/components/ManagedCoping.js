@@ -28,6 +28,7 @@ export default function ManagedCoping({ coping, isFirst, isLast, run }) {
           aria-label={`Edit ${name}`}
           disc={!isNarrow && <CopingDisc coping={coping} size={40} />}
           label={name}
+          end={false}
           style={styles.row}
           onPress={() => navigation.navigate(ROUTES.COPING_FORM, { coping })}
         />

@@ -8,10 +8,9 @@ import IconDisc from '../../../components/IconDisc';
 import LevelChange from '../../../components/LevelChange';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { useCopingsById } from '../../../hooks/useLibrary';
-import { formatDay } from '../../../rules/days';
 import { reliefOf } from '../../../rules/sessions';
 import { clockOf, dayOf } from '../../../rules/time';
-import { copingNames, countOf, nounFor } from '../../../rules/wording';
+import { copingNames, countOf, fullDayText, nounFor } from '../../../rules/wording';
 import { SPACE } from '../../../theme/measures';
 
 export default function RecordSummary({ session, onDelete }) {
@@ -28,7 +27,7 @@ export default function RecordSummary({ session, onDelete }) {
           {label}
         </Heading>
         <AppText variant="small" shade="muted" centered>
-          {formatDay(dayOf(startedAt), 'EEEE d MMMM yyyy')}, {clockOf(startedAt)}
+          {fullDayText(dayOf(startedAt))}, {clockOf(startedAt)}
         </AppText>
       </View>
       <View style={styles.words}>

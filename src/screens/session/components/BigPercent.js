@@ -27,6 +27,6 @@ export default function BigPercent({ field }) {
 const styles = StyleSheet.create({
   tall: { ...FIXED_TYPE.number, height: FIXED_TYPE.number.lineHeight },
   short: { ...FIXED_TYPE.shortNumber, height: FIXED_TYPE.shortNumber.lineHeight },
-  number: { textAlign: 'center', userSelect: 'none' },
+  number: { textAlign: 'center', userSelect: 'none', zIndex: 1 },
   unit: FIXED_TYPE.unit,
 });

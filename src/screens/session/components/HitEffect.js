@@ -14,7 +14,7 @@ import Particles from './Particles';
 export const HIT_MS = 560;
 
 // High enough that the thumb does not hide the number.
-const ABOVE_FINGER = 56;
+const ABOVE_FINGER = 40;
 
 /** One tap's shockwave, particles and number. It stays mounted, unseen, until its next turn. */
 export default function HitEffect({ progress, spot, size, color }) {
@@ -43,7 +43,7 @@ export default function HitEffect({ progress, spot, size, color }) {
       opacity: 1 - progress.get() ** 3,
       transform: [
         { translateX: spot.get().x + drift * travel },
-        { translateY: spot.get().y - ABOVE_FINGER - size * 0.3 * travel },
+        { translateY: spot.get().y - ABOVE_FINGER - size * 0.34 * travel },
         { rotate: `${drift / 4}deg` },
         { scale: 1.25 - 0.3 * travel },
       ],

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { MAX_LEVEL } from '../../../data/limits';
 import useDraft, { dispatch } from '../../../hooks/useDraft';
+import { absorbFlicks } from '../../../services/flicks';
 import { NIGHT, WHITE } from '../../../theme/colors';
 import { SPACE, TARGET } from '../../../theme/measures';
 
@@ -42,6 +43,7 @@ export default function LevelSlider() {
     <View>
       {/* The library's slider tells a browser no value and takes no keys, so this view does both. */}
       <View
+        ref={absorbFlicks}
         testID="slider"
         accessible
         role="slider"
@@ -88,7 +90,7 @@ export default function LevelSlider() {
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TARGET, ...Platform.select({ web: { touchAction: 'none' } }) },
+  slider: { height: TARGET },
   track: { position: 'absolute', top: 0, bottom: 0, left: TRACK_INSET, right: TRACK_INSET },
   startMark: {
     top: SPACE.md,

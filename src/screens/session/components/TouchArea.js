@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import useDraft from '../../../hooks/useDraft';
+import { absorbFlicks } from '../../../services/flicks';
 
 function activationProps(onActivate) {
   return Platform.select({
@@ -48,6 +49,7 @@ export default function TouchArea({ field, hint, area, touches, onActivate, chil
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={absorbFlicks}
         testID="blob"
         accessible
         role="button"

@@ -5,7 +5,14 @@ import { PRESSED_SCALE, SPRINGS, spring } from '../theme/motion';
 import { shieldPress } from './TapShield';
 
 /** Everything that can be pressed. `style` places the touch area; `faceStyle` is what squishes. */
-export default function Squishy({ onPress, disabled, faceStyle, children, ...props }) {
+export default function Squishy({
+  role = 'button',
+  onPress,
+  disabled,
+  faceStyle,
+  children,
+  ...props
+}) {
   const scale = useSharedValue(1);
   const squish = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -14,9 +21,17 @@ export default function Squishy({ onPress, disabled, faceStyle, children, ...pro
     onPress();
   }
 
+  // In a browser, Pressable takes Space only as a button. A checkbox, radio or tab needs it too.
+  function handleKeyDown(event) {
+    if (event.key !== ' ' || role === 'button') return;
+    event.preventDefault();
+    onPress();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      onKeyDown={handleKeyDown}
       disabled={disabled}
       onPress={handlePress}
       onPressIn={() => scale.set(spring(PRESSED_SCALE, SPRINGS.press))}

@@ -1,22 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import useGoBack from '../hooks/useGoBack';
 import { SPACE, TARGET } from '../theme/measures';
 import Heading from './Heading';
 import RoundButton from './RoundButton';
 
 /** Back on the left, a `title` or `children` between, and × on the right if there is an `onClose`. */
 export default function TopBar({ title, backLabel = 'Back', onClose, children }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
 
   return (
     <View style={styles.bar}>
-      <RoundButton
-        testID="back"
-        icon="chevron-left"
-        label={backLabel}
-        onPress={navigation.goBack}
-      />
+      <RoundButton testID="back" icon="chevron-left" label={backLabel} onPress={goBack} />
       <View style={styles.middle}>
         {children ?? (
           <Heading variant="heading" centered>

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { TABS } from '../data/routes';
@@ -9,7 +10,7 @@ import StatsScreen from '../screens/stats/StatsScreen';
 import TabBar from './TabBar';
 
 // Phones have this on already. Without it, a browser leaves hidden tabs in the page's tab order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 

@@ -9,13 +9,16 @@ export function fitEdit(previous, edited, limit) {
 
   const old = [...previous];
   const typed = [...edited];
-  let kept = 0;
-  while (kept < old.length && old.at(-1 - kept) === typed.at(-1 - kept)) kept += 1;
+  let start = 0;
+  while (start < old.length && old[start] === typed[start]) start += 1;
+  let end = 0;
+  while (start + end < old.length && old.at(-1 - end) === typed.at(-1 - end)) end += 1;
 
-  const tail = old.slice(old.length - kept).join('');
-  const head = typed.slice(0, Math.min(typed.length - kept, old.length + limit));
-  while (head.length > 0 && lengthOf(head.join('') + tail) > limit) head.pop();
-  return head.join('') + tail;
+  const inserted = typed.slice(start, typed.length - end).slice(0, limit);
+  const result = () =>
+    [...old.slice(0, start), ...inserted, ...old.slice(old.length - end)].join('');
+  while (inserted.length > 0 && lengthOf(result()) > limit) inserted.pop();
+  return result();
 }
 
 export const utf8Size = (text) => new TextEncoder().encode(text).length;

@@ -7,6 +7,7 @@ import ScrollBody from '../../components/ScrollBody';
 import { GUIDE_BY_ID } from '../../data/guides';
 import { confirmLoss } from '../../hooks/useDialog';
 import { currentDraft } from '../../hooks/useDraft';
+import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
 import { nameProblem } from '../../rules/copings';
@@ -31,21 +32,22 @@ const blankCoping = () => ({
 });
 
 /** Edits the coping in the route's params, or adds one if there is none. */
-export default function CopingFormScreen({ navigation, route }) {
+export default function CopingFormScreen({ route }) {
   const { coping } = route.params;
   const [initial] = useState(() => coping ?? blankCoping());
   const [fields, setFields] = useState(initial);
   const [isDone, setIsDone] = useState(false);
   const [isChecked, setIsChecked] = useState(false);
   const body = useRef(null);
+  const goBack = useGoBack();
   const { run, error } = useTask();
   const nameError = isChecked && nameProblem(fields.name);
   const isEdited = ['name', 'icon', 'guideType'].some((key) => fields[key] !== initial[key]);
 
   useLeaveGuard(isEdited && !isDone, async (leave) => (await confirmLoss(DISCARD)) && leave());
   useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+    if (isDone) goBack();
+  }, [isDone, goBack]);
 
   const finishWith = async (task) => (await run(task)) && setIsDone(true);
 

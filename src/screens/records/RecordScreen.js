@@ -8,6 +8,7 @@ import TagAndNote from '../../components/TagAndNote';
 import TopBar from '../../components/TopBar';
 import useAnnotation from '../../hooks/useAnnotation';
 import { confirmLoss } from '../../hooks/useDialog';
+import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import { useSession } from '../../hooks/useLibrary';
 import useTask from '../../hooks/useTask';
@@ -21,12 +22,13 @@ const DELETE = {
   cancel: 'Keep it',
 };
 
-export default function RecordScreen({ navigation, route }) {
+export default function RecordScreen({ route }) {
   const { id } = route.params;
   const stored = useSession(id);
   // Only the tag and note can change, and the screen outlives a deleted record by a moment.
   const [session] = useState(stored);
   const annotation = useAnnotation(id, stored);
+  const goBack = useGoBack();
   const { run, error } = useTask();
   const isDeleted = !stored;
 
@@ -35,8 +37,8 @@ export default function RecordScreen({ navigation, route }) {
     async (leave) => (await annotation.saveBeforeLeaving()) && leave(),
   );
   useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+    if (isDeleted) goBack();
+  }, [isDeleted, goBack]);
 
   async function handleDelete() {
     if (await confirmLoss(DELETE)) run(() => removeSession(id));
@@ -45,7 +47,7 @@ export default function RecordScreen({ navigation, route }) {
   const footer = (
     <>
       <Notice title={error} />
-      <Button testID="next" label="Done" onPress={navigation.goBack} />
+      <Button testID="next" label="Done" onPress={goBack} />
     </>
   );
 

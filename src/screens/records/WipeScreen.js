@@ -11,6 +11,7 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import TopBar from '../../components/TopBar';
 import { confirmLoss } from '../../hooks/useDialog';
+import useGoBack from '../../hooks/useGoBack';
 import useLibrary from '../../hooks/useLibrary';
 import useTask from '../../hooks/useTask';
 import { countOf } from '../../rules/wording';
@@ -37,8 +38,9 @@ function lossesOf({ sessions, copings, problem, hasSetAside }) {
   ];
 }
 
-export default function WipeScreen({ navigation }) {
+export default function WipeScreen() {
   const losses = lossesOf(useLibrary((library) => library));
+  const goBack = useGoBack();
   const { run, error } = useTask();
   const [stage, setStage] = useState('listing');
 
@@ -47,7 +49,7 @@ export default function WipeScreen({ navigation }) {
     if (await confirmLoss(LAST_CHECK)) {
       setStage('deleting');
       const isDone = await run(deleteAllData, "Couldn't delete everything, try again");
-      if (isDone && navigation.isFocused()) navigation.goBack();
+      if (isDone) goBack();
     }
     setStage('listing');
   }
@@ -59,7 +61,7 @@ export default function WipeScreen({ navigation }) {
       {stage === 'listing' && (
         <>
           <Button testID="confirm" kind="danger" label="Continue" onPress={handleContinue} />
-          <Button testID="cancel" label="Keep my data" onPress={navigation.goBack} />
+          <Button testID="cancel" label="Keep my data" onPress={goBack} />
         </>
       )}
     </>

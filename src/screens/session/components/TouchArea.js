@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import useDraft from '../../../hooks/useDraft';
 import { absorbFlicks } from '../../../services/flicks';
+
+// In a browser, Gesture Handler reports Enter and Space as touches. They count as clicks instead.
+const KEY_PRESS = Platform.OS === 'web' ? PointerType.KEY : null;
 
 function activationProps(onActivate) {
   return Platform.select({
@@ -25,9 +28,9 @@ export default function TouchArea({ field, hint, area, touches, onActivate, chil
   const gesture = useMemo(() => {
     const { onDown, onMove, onRelease } = touches;
     return Gesture.Manual()
-      .withTestId(`blob-${field}`)
       .onTouchesDown((event, manager) => {
         'worklet';
+        if (event.pointerType === KEY_PRESS) return;
         // An active gesture keeps the scroll view around it from taking the finger.
         manager.activate();
         for (const touch of event.changedTouches) onDown(touch);
@@ -44,7 +47,7 @@ export default function TouchArea({ field, hint, area, touches, onActivate, chil
         'worklet';
         onRelease?.();
       });
-  }, [field, touches]);
+  }, [touches]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -86,6 +86,6 @@ module.exports = defineConfig([
   {
     files: ['tests/**'],
     ignores: ['tests/browser/**'],
-    languageOptions: { globals: globals.jest },
+    languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } },
   },
 ]);

@@ -1,0 +1,34 @@
+const STORAGE = {
+  '^@react-native-async-storage/async-storage$': '<rootDir>/tests/support/memoryStorage.js',
+};
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/app/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
+  fakeTimers: { enableGlobally: true },
+  moduleNameMapper: {
+    ...STORAGE,
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/tests/logic/**/*.test.js'],
+      testEnvironment: '<rootDir>/tests/support/ZoneEnvironment.js',
+      moduleNameMapper: {
+        ...STORAGE,
+        '^expo-modules-core$': '<rootDir>/tests/support/nodeUuid.js',
+      },
+    },
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

@@ -1,0 +1,94 @@
+// Generates the native projects as a release build does, with no phone SDK, and reads them.
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const ROOT = path.join(__dirname, '../..');
+const node = (cwd, args, input) =>
+  execFileSync(process.execPath, args, { cwd, input, encoding: 'utf8', stdio: 'pipe' });
+
+describe('the generated projects', () => {
+  const folder = mkdtempSync(path.join(tmpdir(), 'coping-skills-'));
+  const read = (file) => readFileSync(path.join(folder, file), 'utf8');
+  const permissionsOf = (build) =>
+    [
+      ...read(`android/app/src/${build}/AndroidManifest.xml`).matchAll(
+        /<uses-permission[^>]*permission\.(\w+)[^>]*>/g,
+      ),
+    ].map(([tag, name]) => `${tag.includes('tools:node="remove"') ? 'no ' : ''}${name}`);
+
+  beforeAll(() => {
+    for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+      cpSync(path.join(ROOT, name), path.join(folder, name), { recursive: true });
+    }
+    symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'), 'junction');
+    node(folder, [path.join(ROOT, 'scripts/expo.js'), 'prebuild', '--no-install']);
+  });
+  afterAll(() => rmSync(folder, { recursive: true }));
+
+  test('an Android release may only vibrate, whatever its libraries ask for', () => {
+    expect(permissionsOf('main').sort()).toEqual([
+      'VIBRATE',
+      'no INTERNET',
+      'no READ_EXTERNAL_STORAGE',
+      'no SYSTEM_ALERT_WINDOW',
+      'no WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test.each(['debug', 'debugOptimized'])('an Android %s build still reaches Metro', (build) => {
+    expect(permissionsOf(build)).toContain('INTERNET');
+  });
+
+  test('Android neither backs the data up nor transfers it', () => {
+    const manifest = read('android/app/src/main/AndroidManifest.xml');
+    expect(manifest).toContain('android:allowBackup="false"');
+    expect(manifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml');
+    for (const section of ['cloud-backup', 'device-transfer']) {
+      expect(rules.split(section)[1]).toContain('<exclude domain="database" path="."/>');
+    }
+  });
+
+  test("Android's database has room for a long history", () => {
+    expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=256$/m);
+  });
+
+  test('iOS keeps storage out of iCloud, and allows no arbitrary loads', () => {
+    const plist = read('ios/CopingSkills/Info.plist');
+    expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
+    expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
+  });
+});
+
+test("ESLint refuses the network and logs in the app's source", () => {
+  const lines = [
+    "import 'expo/fetch';",
+    "import '../screens/about/AboutScreen';",
+    "fetch('');",
+    "globalThis.fetch('');",
+    'new XMLHttpRequest();',
+    "new WebSocket('');",
+    "navigator.sendBeacon('');",
+    "console.log('');",
+  ];
+  const args = [
+    'node_modules/eslint/bin/eslint.js',
+    '--stdin',
+    '--stdin-filename',
+    'src/services/sample.js',
+    '--format',
+    'json',
+  ];
+  let report;
+  try {
+    report = node(ROOT, args, lines.join('\n'));
+  } catch (error) {
+    report = error.stdout;
+  }
+  const banned = JSON.parse(report)[0].messages.filter(({ ruleId }) =>
+    /no-restricted|no-console/.test(ruleId),
+  );
+  expect([...new Set(banned.map(({ line }) => lines[line - 1]))]).toEqual(lines);
+});

@@ -1,0 +1,75 @@
+import * as fc from 'fast-check';
+
+import { EMOTION_IDS } from '../../src/data/emotions';
+import { GUIDE_IDS } from '../../src/data/guides';
+import { TRIGGER_IDS } from '../../src/data/triggers';
+import { aCoping, idOf } from './histories';
+
+export const SEEDED = { seed: 20270106 };
+
+export const ZONES = [
+  'UTC',
+  'America/Los_Angeles',
+  'America/Santiago',
+  'Asia/Kathmandu',
+  'Australia/Lord_Howe',
+  'Pacific/Apia',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+];
+
+const OFFSETS = ['+00:00', '+09:00', '-08:00', '+05:45', '+14:00', '-11:00'];
+const COPING_IDS = Array.from({ length: 5 }, (_, number) => aCoping(number).id);
+
+const text = (maxLength) =>
+  fc
+    .string({ unit: 'binary', minLength: 1, maxLength })
+    .map((value) => value.trim())
+    .filter(Boolean);
+
+/** Stamps within 40 days of an instant, in several zones. */
+export const stampsNear = (instant) =>
+  fc
+    .tuple(fc.integer({ min: -40 * 24 * 60, max: 3 * 24 * 60 }), fc.constantFrom(...OFFSETS))
+    .map(([minutes, offset]) =>
+      new Date(instant + minutes * 60_000).toISOString().replace('Z', offset),
+    );
+
+export function sessionsNear(instant) {
+  const level = fc.integer({ min: 0, max: 100 });
+  const session = fc.record(
+    {
+      id: fc.integer({ min: 0, max: 200 }).map((number) => idOf(number)),
+      startedAt: stampsNear(instant),
+      endedAt: stampsNear(instant),
+      emotionId: fc.constantFrom(...EMOTION_IDS),
+      before: level,
+      after: level,
+      tapCount: fc.nat(60),
+      copingIds: fc.array(fc.constantFrom(...COPING_IDS), { minLength: 1, maxLength: 4 }),
+      triggerId: fc.option(fc.constantFrom(...TRIGGER_IDS), { freq: 2 }),
+      note: fc.option(text(100)),
+    },
+    { noNullPrototype: true },
+  );
+  return fc.uniqueArray(session, { selector: ({ id }) => id, maxLength: 80, size: 'max' });
+}
+
+const copings = fc
+  .tuple(
+    ...COPING_IDS.map(() =>
+      fc.record({
+        name: text(20),
+        icon: text(50),
+        guideType: fc.constantFrom(...GUIDE_IDS),
+        archived: fc.boolean(),
+        order: fc.integer(),
+      }),
+    ),
+  )
+  .map((all) => all.map((fields, number) => aCoping(number, fields)));
+
+export const libraries = fc.record(
+  { copings, sessions: sessionsNear(Date.parse('2027-01-06T12:00:00Z')) },
+  { noNullPrototype: true },
+);

@@ -1,0 +1,80 @@
+// Made-up copings and sessions, the same for the same seed.
+import { EMOTION_IDS } from '../../src/data/emotions';
+import { SUGGESTIONS } from '../../src/data/suggestions';
+import { TRIGGER_IDS } from '../../src/data/triggers';
+
+const DAY_MS = 86_400_000;
+const NOTES = [null, null, null, 'Long meeting', 'Slept badly again', '会議が長すぎた'];
+
+export const idOf = (number, kind = 0) =>
+  `${number.toString(16).padStart(8, '0')}-0000-4000-8000-${kind.toString(16).padStart(12, '0')}`;
+
+export const aCoping = (number, fields) => ({
+  id: idOf(number, 0xc0),
+  name: `Coping ${number}`,
+  icon: 'heart',
+  guideType: 'generic',
+  order: number,
+  archived: false,
+  createdAt: '2021-01-01T09:00:00.000+00:00',
+  ...fields,
+});
+
+export const COPINGS = SUGGESTIONS.map((suggestion, index) => aCoping(index, suggestion));
+
+export const aSession = (number, fields) => ({
+  id: idOf(number),
+  startedAt: '2027-01-05T10:00:00.000+00:00',
+  endedAt: '2027-01-05T10:01:30.000+00:00',
+  emotionId: 'anger',
+  before: 60,
+  after: 30,
+  tapCount: 12,
+  copingIds: [COPINGS[0].id],
+  triggerId: null,
+  note: null,
+  ...fields,
+});
+
+function seeded(seed) {
+  let state = seed + 1;
+  return (below) => (state = (state * 48271) % 2147483647) % below;
+}
+
+const inUtc = (ms) => new Date(ms).toISOString().replace('Z', '+00:00');
+
+/** About 1,000 sessions a year, in the order saved, ending by `until`. */
+export function aHistory(
+  count,
+  { seed = 1, until = Date.parse('2027-01-06T12:00:00Z'), fields } = {},
+) {
+  const random = seeded(seed);
+  const oneOf = (list) => list[random(list.length)];
+  const gap = (365 * DAY_MS) / 1000;
+
+  return Array.from({ length: count }, (_, index) => {
+    const start = until - (count - index) * gap + random(gap - 120_000);
+    const tapCount = 4 + random(17);
+    return aSession(seed * 1_000_000 + index, {
+      startedAt: inUtc(start),
+      endedAt: inUtc(start + 90_000),
+      emotionId: oneOf(EMOTION_IDS),
+      before: tapCount * 5,
+      after: Math.min(100, random(tapCount * 6)),
+      tapCount,
+      copingIds: Array.from({ length: random(5) === 0 ? 2 : 1 }, () => oneOf(COPINGS).id),
+      triggerId: random(2) ? oneOf(TRIGGER_IDS) : null,
+      note: oneOf(NOTES),
+      ...fields,
+    });
+  });
+}
+
+export const aBackup = (fields) => ({
+  format: 'pofu-backup',
+  version: 1,
+  exportedAt: '2027-01-06T09:00:00.000+00:00',
+  copings: COPINGS,
+  sessions: [],
+  ...fields,
+});

@@ -1,0 +1,30 @@
+import { libraryStore, openLibrary, replaceLibrary } from '../../src/services/library';
+import { aHistory } from './histories';
+import { disk } from './memoryStorage';
+
+export const FULL_NOTE = '長'.repeat(100);
+
+/** With full notes, 2,700 sessions are just enough to need pages. */
+export const aLongHistory = (seed = 1, count = 2700) =>
+  aHistory(count, { seed, fields: { note: FULL_NOTE } });
+
+export function shownData() {
+  const { copings, sessions } = libraryStore.getState();
+  return { copings, sessions };
+}
+
+/** Starts the app anew on whatever the disk holds, and returns the data that it shows. */
+export async function relaunch() {
+  disk.heal();
+  await openLibrary();
+  return shownData();
+}
+
+/** Leaves the app running on a disk that holds `data` as the app itself stores it. */
+export async function launchWith(data) {
+  disk.reset();
+  await openLibrary();
+  await replaceLibrary(data);
+  await relaunch();
+  disk.heal();
+}

@@ -1,0 +1,85 @@
+// AsyncStorage in memory, with Android's limits, a multiSet that is not atomic, and faults to order.
+const READABLE_BYTES = 2 * 1024 * 1024;
+
+export const disk = {
+  reset(entries = {}) {
+    this.values = new Map(
+      Object.entries(entries).map(([key, value]) => [
+        key,
+        typeof value === 'string' ? value : JSON.stringify(value),
+      ]),
+    );
+    // The size that plugins/withRoomForHistory.js asks for.
+    this.capacity = 256 * 1024 * 1024;
+    this.heal();
+  },
+
+  heal() {
+    this.calls = [];
+    // Given each call and its number: 'before' fails it, 'after' fails it once it has taken effect.
+    this.fault = () => null;
+    // Awaited before each call.
+    this.gate = null;
+  },
+
+  failOn(method, key) {
+    this.fault = (call) =>
+      call.method === method && (key === undefined || call.key === key) && 'before';
+  },
+
+  read(key) {
+    return JSON.parse(this.values.get(key) ?? 'null');
+  },
+
+  keys() {
+    return [...this.values.keys()].sort();
+  },
+
+  snapshot() {
+    return Object.fromEntries(this.values);
+  },
+
+  get writes() {
+    return this.calls.filter(({ method }) => method === 'setItem' || method === 'removeItem');
+  },
+};
+disk.reset();
+
+async function perform(call, effect) {
+  if (disk.gate) await disk.gate;
+  const fault = disk.fault(call, disk.calls.push(call) - 1);
+  if (fault === 'before') throw new Error(`${call.method} failed`);
+  const result = effect();
+  if (fault === 'after') throw new Error(`${call.method} failed`);
+  return result;
+}
+
+const storage = {
+  getAllKeys: () => perform({ method: 'getAllKeys' }, () => disk.keys()),
+
+  getItem: (key) =>
+    perform({ method: 'getItem', key }, () => {
+      const value = disk.values.get(key) ?? null;
+      if (value && Buffer.byteLength(value) > READABLE_BYTES)
+        throw new Error('Row too big to fit into CursorWindow');
+      return value;
+    }),
+
+  setItem: (key, value) =>
+    perform({ method: 'setItem', key, bytes: Buffer.byteLength(value) }, () => {
+      const others = [...disk.values].reduce(
+        (sum, [name, text]) => sum + (name === key ? 0 : text.length),
+        0,
+      );
+      if (others + value.length > disk.capacity) throw new Error('database or disk is full');
+      disk.values.set(key, value);
+    }),
+
+  removeItem: (key) => perform({ method: 'removeItem', key }, () => void disk.values.delete(key)),
+
+  async multiSet(entries) {
+    for (const [key, value] of entries) await storage.setItem(key, value);
+  },
+};
+
+export default storage;

@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+
+import { REJECTION_CAUSES, fixtureBytes, fixtureNames } from '../support/fixtures';
+import { COPINGS, aBackup, aHistory } from '../support/histories';
+import { disk } from '../support/memoryStorage';
+import { launch, press, reach, restart, shownScreen, textOf, wait } from './support/app';
+import { device } from './support/deviceFiles';
+
+const DATA = { copings: COPINGS, sessions: aHistory(5) };
+const OTHER = Buffer.from(JSON.stringify(aBackup({ sessions: aHistory(2, { seed: 2 }) })));
+
+async function openAbout(stored = DATA, prepare) {
+  await launch(stored, prepare);
+  await press('tab-about');
+}
+
+function pick(bytes, size) {
+  device.toPick = { bytes, size };
+  return press('import');
+}
+
+test('export, wipe and Replace bring back the same data, and leave no file behind', async () => {
+  await openAbout();
+  expect(screen.getByText('Coping Skills, version 1.0.0')).toBeOnTheScreen();
+  await press('export');
+  expect(JSON.parse(device.shared[0])).toEqual({
+    ...aBackup(DATA),
+    exportedAt: expect.any(String),
+  });
+
+  await press('tab-records', 'wipe', 'confirm', 'cancel');
+  expect(disk.read('sessions')).toEqual(DATA.sessions);
+  await press('confirm', 'confirm');
+  expect([shownScreen(), disk.keys(), device.files.size]).toEqual(['records', ['noticeSeen'], 0]);
+
+  await press('tab-about');
+  await pick(Buffer.from(device.shared[0]));
+  await press('import-replace');
+  expect(textOf('import-done')).toContain('5 records and 7 copings');
+  expect({ copings: disk.read('copings'), sessions: disk.read('sessions') }).toEqual(DATA);
+  expect(device.files.size).toBe(0);
+});
+
+test('an export stays for the app that receives it, until the next launch', async () => {
+  await openAbout();
+  await press('export');
+  expect(device.files.size).toBe(1);
+  await restart();
+  expect(device.files.size).toBe(0);
+});
+
+test('without sharing, Export says where the file is', async () => {
+  await openAbout();
+  device.canShare = false;
+  await press('export');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    `Sharing isn't available on this device. Until the app restarts, the file is at ${[...device.files.keys()][0]}`,
+  );
+});
+
+test('a cancelled pick and a cancelled preview change nothing', async () => {
+  await openAbout();
+  await press('import');
+  await pick(OTHER);
+  expect(screen.getByText(/has 2 records.*add 2 records.*remove 5 records/s)).toBeOnTheScreen();
+  await press('cancel');
+  expect([disk.writes, screen.queryByRole('alert')]).toEqual([[], null]);
+});
+
+test('an import shows that it is busy, and is done only once it is stored', async () => {
+  await openAbout();
+  await pick(OTHER);
+  disk.gate = new Promise((resolve) => setTimeout(resolve, 500));
+  await press('import-merge');
+  expect(screen.getByText('Importing…')).toBeOnTheScreen();
+  disk.failOn('setItem');
+  await wait(500);
+  expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save, try again");
+  expect(disk.read('sessions')).toEqual(DATA.sessions);
+});
+
+test('every acceptable file imports', async () => {
+  await openAbout();
+  for (const name of fixtureNames('backups/accept')) {
+    const bytes = fixtureBytes(`backups/accept/${name}`);
+    await pick(bytes);
+    await press('import-replace');
+    expect(disk.read('sessions')).toHaveLength(JSON.parse(String(bytes).trim()).sessions.length);
+  }
+});
+
+test('every other file is refused with its cause, and an oversized one unread', async () => {
+  await openAbout();
+  await pick(OTHER, 50_000_001);
+  expect([screen.getByText('It is larger than 50 MB').type, device.reads]).toEqual(['Text', 0]);
+
+  for (const name of fixtureNames('backups/reject')) {
+    await pick(fixtureBytes(`backups/reject/${name}`));
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      `This file can't be read${REJECTION_CAUSES[name]}`,
+    );
+  }
+  expect([disk.writes, device.files.size]).toEqual([[], 0]);
+});
+
+test('corrupt data gets a notice, and About exports its text', async () => {
+  await openAbout({ copings: COPINGS, sessions: '[{"cut' });
+  expect(textOf('storage-notice')).toContain("Some saved data couldn't be read");
+  await press('export-set-aside');
+  expect(device.shared[0]).toContain('[{"cut');
+});
+
+test('after a failed read, Export, Merge and saving refuse, and Replace works', async () => {
+  await openAbout(DATA, () => disk.failOn('getItem', 'sessions'));
+  expect(textOf('storage-notice')).toContain('restart the app');
+  await press('export');
+  await pick(OTHER);
+  await press('import-merge', 'tab-pofu');
+  await reach('coping');
+  await press('suggestion-walk');
+  expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  expect([device.shared, disk.writes]).toEqual([[], []]);
+
+  await press('close', 'confirm', 'tab-about', 'import', 'import-replace');
+  expect(disk.read('sessions')).toHaveLength(2);
+  expect(screen.queryByTestId('storage-notice')).toBeNull();
+});

@@ -1,0 +1,222 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync, notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo, Keyboard, Platform, ScrollView } from 'react-native';
+
+import { COPINGS, aCoping, aSession } from '../support/histories';
+import { disk } from '../support/memoryStorage';
+import {
+  button,
+  coping,
+  launch,
+  press,
+  reach,
+  restart,
+  setAppState,
+  shownScreen,
+  slide,
+  stroke,
+  tap,
+  textOf,
+  type,
+  wait,
+} from './support/app';
+
+const HIDDEN = { includeHiddenElements: true };
+
+test('a whole session on a fresh install is in Records and Stats after a restart', async () => {
+  await launch({}, () => disk.reset());
+  expect(screen.getByText(/not a crisis service/)).toBeOnTheScreen();
+  await press('confirm', 'emotion-worry');
+  expect(screen.getByTestId('next')).toBeDisabled();
+  await tap(8, 2);
+  expect(textOf('percent')).toBe('80%');
+  await press('next', 'suggestion-breathe');
+  expect(screen.getAllByTestId(/^suggestion-/)).toHaveLength(6);
+  await press(button('Deep breath'), 'next');
+  await stroke();
+  expect(textOf('percent')).toBe('78%');
+  slide(40);
+  await press('next', 'trigger-work');
+  expect(['relief', 'total-sessions', 'total-days', 'total-cleared'].map(textOf)).toEqual([
+    '40',
+    '1',
+    '1',
+    '0',
+  ]);
+  type('note', ' Long day ');
+  await press('next');
+
+  await restart();
+  expect(disk.read('sessions')).toEqual([
+    {
+      id: expect.any(String),
+      startedAt: expect.stringMatching(/T\d\d:\d\d:\d\d\.\d{3}[+-]\d\d:\d\d$/),
+      endedAt: expect.any(String),
+      emotionId: 'worry',
+      before: 80,
+      after: 40,
+      tapCount: 16,
+      copingIds: [disk.read('copings')[0].id],
+      triggerId: 'work',
+      note: 'Long day',
+    },
+  ]);
+  await press('tab-records');
+  expect(textOf(/^record-/)).toContain('WorryDeep breath · Work80 → 40');
+  await press('tab-stats');
+  expect(['stat-sessions', 'stat-taps', 'stat-calm-rate'].map(textOf)).toEqual(['1', '16', '100%']);
+});
+
+test('every tap is felt and the burst only once, and nothing depends on haptics', async () => {
+  await launch();
+  impactAsync.mockRejectedValue(new Error('No haptics'));
+  await press('emotion-anger');
+  await tap(23);
+  expect(textOf('percent')).toBe('100%');
+  expect(screen.getAllByTestId('shockwave', HIDDEN)[0]).not.toHaveAnimatedStyle({ opacity: 0 });
+  await press('next', 'back');
+  expect([impactAsync.mock.calls.length, notificationAsync.mock.calls.length]).toEqual([23, 1]);
+});
+
+test('a failed save says so, shows no totals, and is saved once when tried again', async () => {
+  await launch();
+  await reach('recheck');
+  disk.failOn('setItem');
+  await press('next', 'trigger-money', 'next');
+  expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  expect(textOf('total-sessions')).toBe('—');
+
+  disk.heal();
+  await press('next');
+  expect(textOf('total-sessions')).toBe('1');
+  await press('next');
+  expect(disk.read('sessions')).toMatchObject([{ before: 80, after: 60, triggerId: 'money' }]);
+});
+
+test('Finish pressed during a slow save waits for it', async () => {
+  await launch();
+  await reach('recheck');
+  disk.gate = new Promise((resolve) => setTimeout(resolve, 500));
+  await press('next', 'trigger-health', 'next');
+  expect(shownScreen()).toBe('result');
+  await wait(500);
+  expect(shownScreen()).toBe('emotion');
+  expect(disk.read('sessions')).toMatchObject([{ triggerId: 'health' }]);
+});
+
+test('a slow launch read holds back the empty state, not the blob', async () => {
+  await launch({ copings: COPINGS, sessions: [aSession(1)] }, () => {
+    disk.gate = new Promise((resolve) => setTimeout(resolve, 500));
+  });
+  await reach('coping');
+  expect(screen.queryByText('Add a coping')).toBeNull();
+  await wait(500);
+  expect(screen.getAllByTestId(/^coping-/)).toHaveLength(7);
+});
+
+test('a tag and note are kept if the app is ended in the background on Result', async () => {
+  await launch();
+  await reach('result');
+  type('note', '😀'.repeat(101));
+  await setAppState('background');
+  expect(disk.read('sessions')[0].note).toBe('😀'.repeat(100));
+});
+
+test('the note scrolls clear of the keyboard', async () => {
+  await launch();
+  await reach('result');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  fireEvent(screen.getByTestId('body'), 'layout');
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
+});
+
+test('a screen reader can tap, stroke and slide', async () => {
+  const activate = async () => {
+    const event = Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction';
+    fireEvent(button(/^Pofu/), event, { nativeEvent: { actionName: 'activate' } });
+    await wait();
+  };
+  await launch();
+  await press(button('Fear'));
+  await activate();
+  await activate();
+  expect(button(/^Pofu, 10%/)).toBeOnTheScreen();
+  for (const name of ['Next', 'Walk', 'Done!']) await press(button(name));
+  await activate();
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 3 });
+});
+
+describe('guides', () => {
+  test('breathing is 4 seconds in and 6 out, under reduce motion too', async () => {
+    await launch();
+    await reach('guide');
+    const [, onChange] = AccessibilityInfo.addEventListener.mock.calls.at(-1);
+    act(() => onChange(true));
+
+    const cues = [];
+    for (const ms of [3900, 100, 5900, 100]) {
+      await wait(ms);
+      cues.push(textOf('cue'));
+    }
+    expect(cues).toEqual(['Breathe in…', 'Breathe out…', 'Breathe out…', 'Breathe in…']);
+  });
+
+  test('stretching goes left and then right', async () => {
+    await launch();
+    await reach('guide', 1);
+    expect(textOf('cue')).toBe('Stretch to the left…');
+    await wait(5000);
+    expect(textOf('cue')).toBe('Stretch to the right…');
+  });
+
+  test('the five loops each have their own words', async () => {
+    const copings = [...COPINGS.slice(2, 6), aCoping(9, { icon: 'constructor' })];
+    await launch({ copings });
+    await reach('coping');
+    const cues = new Set();
+    for (const { id } of copings) {
+      await press(`coping-${id}`);
+      cues.add(textOf('cue'));
+      await press('back');
+    }
+    expect(cues.size).toBe(5);
+  });
+
+  test("the writing box is out of the app's hands and the keyboard's, and hides with the app", async () => {
+    await launch();
+    await reach('coping');
+    await press(coping(6));
+    const { props } = screen.getByTestId('write-box');
+    expect([props.value, props.onChange, props.onChangeText]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
+    expect(props).toMatchObject({
+      autoCorrect: false,
+      spellCheck: false,
+      autoComplete: 'off',
+      importantForAutofill: 'no',
+      keyboardType: Platform.OS === 'android' ? 'visible-password' : 'default',
+    });
+
+    await setAppState('inactive');
+    expect(screen.getByTestId('write-box')).not.toBeVisible();
+    await setAppState('active');
+    expect(screen.getByTestId('write-box')).toBeVisible();
+  });
+});
+
+test('a phrase stays for a visit, and is another on the next', async () => {
+  await launch();
+  const greeting = textOf('line');
+  await press('emotion-anger');
+  const prompt = textOf('line');
+  await tap(3);
+  expect(textOf('line')).toBe(prompt);
+  await press('back');
+  expect(textOf('line')).not.toBe(greeting);
+});

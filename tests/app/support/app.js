@@ -1,0 +1,137 @@
+// Drives the whole app, through its real navigator.
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { impactAsync, notificationAsync } from 'expo-haptics';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+
+import App from '../../../App';
+import { closeSession } from '../../../src/hooks/sessionFlow';
+import { dropDialogs } from '../../../src/hooks/useDialog';
+import { COPINGS } from '../../support/histories';
+import { disk } from '../../support/memoryStorage';
+import { device } from './deviceFiles';
+
+const MANAGER = { activate() {}, end() {} };
+const appStateListeners = new Set();
+
+export const wait = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the app on what the disk holds now, with nothing left in memory. */
+export async function restart() {
+  await cleanupAsync();
+  closeSession();
+  dropDialogs();
+  AppState.addEventListener = (event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+  render(<App />);
+  await wait();
+}
+
+export async function launch(stored = { copings: COPINGS }, prepare) {
+  disk.reset({ noticeSeen: true, ...stored });
+  device.reset();
+  impactAsync.mockReset().mockResolvedValue();
+  notificationAsync.mockReset().mockResolvedValue();
+  prepare?.();
+  await restart();
+}
+
+export async function setAppState(state) {
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+  await wait();
+}
+
+export const shownScreen = () => screen.getByTestId(/^screen-/).props.testID.replace('screen-', '');
+
+const wordsOf = (node) => (typeof node === 'string' ? node : node.children.map(wordsOf).join(''));
+export const textOf = (testID) => wordsOf(screen.getByTestId(testID));
+
+export async function press(...targets) {
+  for (const target of targets) {
+    fireEvent.press(typeof target === 'string' ? screen.getByTestId(target) : target);
+    await wait();
+  }
+}
+
+export const button = (name) => screen.getByRole('button', { name });
+export const coping = (index) => `coping-${COPINGS[index].id}`;
+
+export function type(testID, text) {
+  fireEvent.changeText(screen.getByTestId(testID), text);
+}
+
+function blobHandlers() {
+  let node = screen.getByTestId('blob');
+  while (!node.props.gesture) node = node.parent;
+  return node.props.gesture.handlers;
+}
+
+export async function tap(times = 1, fingers = 1) {
+  const changedTouches = Array.from({ length: fingers }, (_, id) => ({ id, x: 100, y: 100 }));
+  const { onTouchesDown } = blobHandlers();
+  await act(async () => {
+    for (let count = 0; count < times; count += 1) onTouchesDown({ changedTouches }, MANAGER);
+  });
+  await wait();
+}
+
+export async function stroke() {
+  const { onTouchesDown, onTouchesMove, onFinalize } = blobHandlers();
+  await act(async () => {
+    onTouchesDown({ changedTouches: [{ id: 0, x: 50, y: 80 }] }, MANAGER);
+    onTouchesMove({ allTouches: [{ id: 0, x: 110, y: 80 }] });
+    onFinalize();
+  });
+  await wait();
+}
+
+export function slide(value) {
+  fireEvent(
+    screen.getByTestId('slider-track', { includeHiddenElements: true }),
+    'valueChange',
+    value,
+  );
+}
+
+/** The navigator's native screens, bottom first. */
+export const nativeScreens = () =>
+  screen.UNSAFE_root.findAll(({ type, props }) => type === 'RNSScreen' && props.screenId);
+
+export async function hardwareBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await wait();
+}
+
+export async function swipeBack() {
+  const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } =
+    nativeScreens().at(-1).props;
+  act(() =>
+    (preventNativeDismiss ? onNativeDismissCancelled : onDismissed)({
+      nativeEvent: { dismissCount: 1 },
+    }),
+  );
+  await wait();
+}
+
+export const WAYS_BACK = [
+  ['the header button', () => press('back')],
+  Platform.OS === 'ios'
+    ? ["the native stack's dismissal", swipeBack]
+    : ["Android's back", hardwareBack],
+];
+
+/** Goes from Emotion pick to a step of a session of anger at 80, with the first coping. */
+export async function reach(step, copingIndex = 0) {
+  const moves = {
+    strength: () => press('emotion-anger').then(() => tap(16)),
+    coping: () => press('next'),
+    guide: () => press(coping(copingIndex)),
+    recheck: () => press('next').then(() => slide(60)),
+    result: () => press('next'),
+  };
+  for (const [name, move] of Object.entries(moves)) {
+    await move();
+    if (name === step) return;
+  }
+}

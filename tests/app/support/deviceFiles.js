@@ -1,0 +1,74 @@
+// Stand-ins for the file system, the share sheet and the picker.
+export const device = {
+  reset() {
+    this.files = new Map();
+    this.shared = [];
+    this.canShare = true;
+    // What the user will pick: its bytes and, to pretend, its size. Null cancels.
+    this.toPick = null;
+    this.reads = 0;
+  },
+};
+device.reset();
+
+class Entry {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
+  }
+
+  get contents() {
+    return [...device.files.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
+  }
+
+  get exists() {
+    return this.contents.length > 0;
+  }
+
+  get parentDirectory() {
+    return new Entry(this.uri.slice(0, this.uri.lastIndexOf('/')));
+  }
+
+  delete() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    this.contents.forEach((uri) => device.files.delete(uri));
+  }
+}
+
+class File extends Entry {
+  get size() {
+    return device.toPick.size ?? device.files.get(this.uri).length;
+  }
+
+  create() {
+    device.files.set(this.uri, Buffer.alloc(0));
+  }
+
+  write(text) {
+    device.files.set(this.uri, Buffer.from(text));
+  }
+
+  async bytes() {
+    device.reads += 1;
+    return new Uint8Array(device.files.get(this.uri));
+  }
+}
+
+const CACHE = 'file:///app/Library/Caches';
+
+export const fileSystem = { File, Directory: Entry, Paths: { cache: new Entry(CACHE) } };
+
+export const sharing = {
+  isAvailableAsync: async () => device.canShare,
+  shareAsync: async (uri) => void device.shared.push(String(device.files.get(uri))),
+};
+
+export const picker = {
+  async getDocumentAsync() {
+    if (!device.toPick) return { canceled: true, assets: null };
+    const uri = `${CACHE}/DocumentPicker/picked`;
+    device.files.set(uri, device.toPick.bytes);
+    if (process.env.EXPO_OS === 'ios')
+      device.files.set('file:///app/tmp/app.copingskills.pofu-Inbox/picked', device.toPick.bytes);
+    return { canceled: false, assets: [{ uri }] };
+  },
+};

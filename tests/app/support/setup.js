@@ -1,0 +1,31 @@
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}));
+jest.mock('expo-file-system', () => require('./deviceFiles').fileSystem);
+jest.mock('expo-sharing', () => require('./deviceFiles').sharing);
+jest.mock('expo-document-picker', () => require('./deviceFiles').picker);
+
+require('react-native-reanimated').setUpTests();
+
+// React and the navigator report misuse through the console, so any report fails the test.
+beforeEach(() => {
+  for (const level of ['error', 'warn'])
+    jest
+      .spyOn(console, level)
+      .mockImplementation(() => {})
+      .mockClear();
+});
+
+afterEach(() => {
+  const reports = [...console.error.mock.calls, ...console.warn.mock.calls];
+  expect(new Set(reports.map((report) => report.join(' ')))).toEqual(new Set());
+});

@@ -1,0 +1,35 @@
+/** Runs in the page. Lists small targets, clipped text, and main buttons that need a scroll. */
+export default function layoutFaults() {
+  const COLUMN = 480;
+  const left = Math.max(0, (window.innerWidth - COLUMN) / 2) - 1;
+  const right = window.innerWidth - left;
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+    );
+  const report = (fault, selector, isFaulty) =>
+    shown(selector)
+      .filter((element) => isFaulty(element.getBoundingClientRect(), element))
+      .map((element) => `${fault}: ${element.ariaLabel ?? element.textContent}`);
+
+  return [
+    ...report(
+      'small',
+      'button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=slider]',
+      (box) => Math.min(box.width, box.height) < 43.9,
+    ),
+    ...report(
+      'clipped',
+      '[dir=auto]:not(input, textarea)',
+      (box, element) =>
+        box.left < left || box.right > right || element.scrollWidth > element.clientWidth + 1,
+    ),
+    ...report(
+      'out of reach',
+      ['next', 'save', 'confirm', 'cancel', 'import-merge']
+        .map((id) => `[data-testid=${id}]`)
+        .join(),
+      (box) => box.top < 0 || box.bottom > window.innerHeight,
+    ),
+  ];
+}

@@ -3,12 +3,8 @@ import { Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../theme/measures';
 
-export const BODY_STYLE = {
-  flexGrow: 1,
-  paddingHorizontal: SPACE.xl,
-  paddingVertical: SPACE.sm,
-  gap: SPACE.md,
-};
+// No gap: a virtualised list would misjudge its rows' positions. Rows bring their own margin.
+export const LIST_STYLE = { flexGrow: 1, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.sm };
 
 /** A screen's content. With `endsInField`, it keeps that field above the keyboard. */
 export default function ScrollBody({ ref, endsInField, style, children }) {
@@ -34,5 +30,5 @@ export default function ScrollBody({ ref, endsInField, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: BODY_STYLE,
+  content: { ...LIST_STYLE, gap: SPACE.md },
 });

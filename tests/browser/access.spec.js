@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { COPINGS } from '../support/histories';
 import { expect, test } from './support/journey';

@@ -1,17 +1,18 @@
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import OnceLoaded from '../../components/OnceLoaded';
 import Screen from '../../components/Screen';
-import { BODY_STYLE } from '../../components/ScrollBody';
+import { LIST_STYLE } from '../../components/ScrollBody';
 import SuggestionChips from '../../components/SuggestionChips';
 import { MAX_ACTIVE_COPINGS } from '../../data/limits';
 import { ROUTES } from '../../data/routes';
 import useLibrary from '../../hooks/useLibrary';
 import useTask from '../../hooks/useTask';
 import { activeCopings, inOrder } from '../../rules/copings';
+import { SPACE } from '../../theme/measures';
 import CopingsTopBar from './components/CopingsTopBar';
 import ManagedCoping from './components/ManagedCoping';
 
@@ -40,12 +41,14 @@ export default function CopingManagerScreen({ navigation }) {
         <FlatList
           data={[...active, ...archived]}
           initialNumToRender={MAX_ACTIVE_COPINGS}
-          contentContainerStyle={BODY_STYLE}
+          contentContainerStyle={LIST_STYLE}
           ListHeaderComponent={
             <AppText variant="small" shade="muted" centered>
               {active.length} of {MAX_ACTIVE_COPINGS} in use. Tap one to edit it.
             </AppText>
           }
+          ListHeaderComponentStyle={styles.margin}
+          ListFooterComponentStyle={styles.margin}
           ListFooterComponent={<SuggestionChips run={run} />}
           renderItem={({ item }) => (
             <ManagedCoping
@@ -60,3 +63,7 @@ export default function CopingManagerScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  margin: { marginVertical: SPACE.sm },
+});

@@ -14,6 +14,7 @@ import { SPACE } from '../../theme/measures';
 import Relief from './components/Relief';
 import StepScreen from './components/StepScreen';
 import Totals from './components/Totals';
+import TotalsCard from './components/TotalsCard';
 
 /** Result: the session is saved on the way in, and its tag and note on the way out. */
 export default function OutcomeScreen() {
@@ -44,7 +45,7 @@ export default function OutcomeScreen() {
     <StepScreen step="result" backLabel="Back to the start" onClose={handleClose} footer={footer}>
       <ScrollBody endsInField style={styles.body}>
         <Relief session={draft} isSaved={status === 'saved'} />
-        <Totals isSaved={status === 'saved'} />
+        {status === 'saved' ? <Totals /> : <TotalsCard />}
         <TagAndNote annotation={annotation} />
       </ScrollBody>
     </StepScreen>

@@ -38,8 +38,15 @@ function split(sessions, oldPages) {
   return pages;
 }
 
+const asOneArray = (sessions) => ({ value: JSON.stringify(sessions), pages: [], writes: [] });
+
 /** The value for the `sessions` key, its pages, and the `[key, text]` of each page to write. */
 export function layOut(sessions, oldPages) {
+  if (oldPages.length === 0) {
+    const whole = asOneArray(sessions);
+    if (utf8Size(whole.value) <= MAX_VALUE_BYTES) return whole;
+  }
+
   const writes = [];
   const pages = split(sessions, oldPages).map((page) => {
     if (page.key) return page;
@@ -50,7 +57,6 @@ export function layOut(sessions, oldPages) {
 
   // Joined into one array, each page gives up its two brackets for one comma.
   const wholeBytes = pages.reduce((sum, { bytes }) => sum + bytes - 1, 1);
-  if (wholeBytes <= MAX_VALUE_BYTES)
-    return { value: JSON.stringify(sessions), pages: [], writes: [] };
+  if (wholeBytes <= MAX_VALUE_BYTES) return asOneArray(sessions);
   return { value: JSON.stringify({ pages: pages.map(({ key }) => key) }), pages, writes };
 }

@@ -9,11 +9,6 @@ const JOURNAL = { [COPINGS]: NEXT_COPINGS, [SESSIONS]: NEXT_SESSIONS };
 
 const keysOf = (pages) => pages.map(({ key }) => key);
 
-function setItem(key, text) {
-  if (utf8Size(text) > MAX_VALUE_BYTES) throw new Error(`The value of ${key} is too large.`);
-  return AsyncStorage.setItem(key, text);
-}
-
 /**
  * Moves storage from one whole state to the next. One write decides each change: before it a
  * launch finds the old data, and after it the new. Calls must not overlap.
@@ -35,8 +30,7 @@ export function createWriter(found) {
   }
 
   async function settle() {
-    await drain(toSetAside, ([key, text]) => setItem(key, text));
-    // Unlike a new value, one that was found in storage may be of any size.
+    await drain(toSetAside, ([key, text]) => AsyncStorage.setItem(key, text));
     await drain(toRewrite, (key) => AsyncStorage.setItem(key, values[key]));
     await drain(toRemove, (key) => AsyncStorage.removeItem(key));
   }
@@ -45,7 +39,7 @@ export function createWriter(found) {
   async function commit(next, pageWrites) {
     for (const [key, text] of pageWrites) {
       toRemove.push(key);
-      await setItem(key, text);
+      await AsyncStorage.setItem(key, text);
     }
 
     const changed = [COPINGS, SESSIONS].filter((key) => next[key] !== values[key]);
@@ -53,7 +47,7 @@ export function createWriter(found) {
     for (const key of changed) {
       if (needsJournal) toRemove.unshift(JOURNAL[key]);
       else toRewrite.push(key);
-      await setItem(needsJournal ? JOURNAL[key] : key, next[key]);
+      await AsyncStorage.setItem(needsJournal ? JOURNAL[key] : key, next[key]);
     }
 
     toRemove.splice(0, Infinity, ...(needsJournal ? [NEXT_SESSIONS, NEXT_COPINGS] : []));
@@ -68,6 +62,7 @@ export function createWriter(found) {
         ? { value: values[SESSIONS], pages, writes: [] }
         : layOut(data.sessions, pages);
     const next = { [COPINGS]: JSON.stringify(data.copings), [SESSIONS]: layout.value };
+    if (utf8Size(next[COPINGS]) > MAX_VALUE_BYTES) throw new Error('The copings are too large.');
 
     try {
       await commit(next, layout.writes);

@@ -60,7 +60,7 @@ export default function ManagedCoping({ coping, isFirst, isLast, run }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginVertical: SPACE.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  heading: { marginTop: SPACE.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginVertical: SPACE.xs },
   row: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 
-import { BODY_STYLE } from '../../../components/ScrollBody';
+import { LIST_STYLE } from '../../../components/ScrollBody';
 import StorageNotice from '../../../components/StorageNotice';
 import useHistory from '../../../hooks/useHistory';
 import { useCopingsById } from '../../../hooks/useLibrary';
@@ -37,7 +37,7 @@ export default function RecordList() {
       renderItem={renderRow}
       initialNumToRender={8}
       windowSize={7}
-      contentContainerStyle={BODY_STYLE}
+      contentContainerStyle={LIST_STYLE}
       ListHeaderComponent={StorageNotice}
       ListEmptyComponent={NoRecords}
     />

@@ -30,6 +30,7 @@ function RecordRow({ session, heading, copingsById }) {
         testID={`record-${session.id}`}
         disc={<IconDisc icon={icon} color={color} />}
         label={label}
+        style={styles.row}
         detail={detail.filter(Boolean).join(' · ')}
         end={
           <View style={styles.end}>
@@ -49,5 +50,6 @@ export default memo(RecordRow);
 
 const styles = StyleSheet.create({
   heading: { marginTop: SPACE.xs, marginBottom: SPACE.sm },
+  row: { marginBottom: SPACE.md },
   end: { alignItems: 'flex-end' },
 });

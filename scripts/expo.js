@@ -1,12 +1,18 @@
-// Runs Expo's command line with no account, telemetry or network: `node scripts/expo.js start`.
+// Runs Expo's command line with no account or telemetry, offline too: `node scripts/expo.js start`.
 const { spawnSync } = require('node:child_process');
 
-const { status } = spawnSync(
-  process.execPath,
-  [require.resolve('expo/bin/cli'), ...process.argv.slice(2)],
-  {
-    stdio: 'inherit',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', ...process.env },
+const args = process.argv.slice(2);
+// Headless mode skips the debugger's download, but also the QR code.
+const showsQrCode = args[0] === 'start' && process.stdout.isTTY;
+
+const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  stdio: 'inherit',
+  env: {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_BONJOUR: '0',
+    EXPO_UNSTABLE_HEADLESS: showsQrCode ? '0' : '1',
+    ...process.env,
   },
-);
+});
 process.exit(status ?? 1);

@@ -32,7 +32,7 @@ export default function HitEffect({ progress, spot, size, color }) {
       { translateX: spot.get().x / 2 },
       { translateY: spot.get().y / 2 + 24 * progress.get() ** 2 },
       { rotate: `${spot.get().turn * 137}deg` },
-      { scale: 0.35 + 0.65 * easeOut(progress.get()) },
+      { scale: 0.55 + 0.45 * easeOut(progress.get()) },
     ],
   }));
 
@@ -59,7 +59,7 @@ export default function HitEffect({ progress, spot, size, color }) {
       />
       {!reduceMotion && (
         <Disc testID="particles" size={size * 1.5} style={spray}>
-          <Particles count={9} dotSize={2.2} />
+          <Particles count={9} dotSize={2.8} />
         </Disc>
       )}
       <Animated.Text aria-hidden allowFontScaling={false} style={[styles.points, float]}>
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   points: {
     ...FIXED_TYPE.unit,
     position: 'absolute',
+    zIndex: 1,
     color: DAY.accent,
     pointerEvents: 'none',
     userSelect: 'none',

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -89,8 +89,9 @@ export default function StrokeBlob({ color }) {
     transform: [{ scale: 0.92 + 0.08 * force * glow.get() }],
   }));
   const pale = useAnimatedStyle(() => ({ opacity: 0.45 * soft.get() }));
-  const calm = useAnimatedStyle(() => ({ opacity: Math.max(held.get(), eased.get()) }));
-  const uneasy = useAnimatedStyle(() => ({ opacity: 1 - Math.max(held.get(), eased.get()) }));
+  const isCalm = useDerivedValue(() => Math.round(Math.max(held.get(), eased.get())));
+  const calm = useAnimatedStyle(() => ({ opacity: isCalm.get() }));
+  const uneasy = useAnimatedStyle(() => ({ opacity: 1 - isCalm.get() }));
 
   return (
     <TouchArea

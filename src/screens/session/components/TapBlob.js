@@ -80,7 +80,7 @@ export default function TapBlob({ color }) {
       0.9 * fading * wave(4 * burst.get());
     return {
       transform: [
-        { translateX: force * knock.get() * size * 0.08 },
+        { translateX: force * knock.get() * size * 0.12 },
         { rotate: `${force * knock.get() * 7}deg` },
         { scaleX: grown * (1 + 0.16 * squashed) },
         { scaleY: grown * (1 - 0.22 * squashed) },
@@ -97,12 +97,12 @@ export default function TapBlob({ color }) {
       onActivate={() => touches.onDown({ x: area.width / 2, y: area.height / 2 })}
     >
       <Burst progress={burst} size={size} color={color} />
-      <Blob size={size} color={color} pose={pose}>
-        <HitFaces wince={wince} burst={burst} level={level} />
-      </Blob>
       {pool.map((effect, index) => (
         <HitEffect key={index} {...effect} size={size} color={color} />
       ))}
+      <Blob size={size} color={color} pose={pose}>
+        <HitFaces wince={wince} burst={burst} level={level} />
+      </Blob>
     </TouchArea>
   );
 }

@@ -54,7 +54,7 @@ export default function Dialog({ title, message, choices, answer }) {
         <ScrollView alwaysBounceVertical={false} style={styles.scroller}>
           <View ref={words} accessible tabIndex={0} style={styles.words}>
             <Heading level={2} variant="heading" centered>
-              {title}
+              {title}{' '}
             </Heading>
             <AppText shade="muted" centered>
               {message}

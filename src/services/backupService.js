@@ -15,6 +15,14 @@ import { forEachPaced } from './pacing';
 const fileName = (subject, extension) =>
   `${subject}-${toStamp(new Date()).slice(0, 19).replace('T', '-').replaceAll(':', '')}.${extension}`;
 
+function tryToTidy(removeFiles) {
+  try {
+    removeFiles();
+  } catch {
+    // The next launch sweeps again.
+  }
+}
+
 export async function exportBackup() {
   const text = writeBackup(await readLibrary(), toStamp(new Date()));
   await shareFile({ name: fileName('coping-skills', 'json'), mimeType: 'application/json', text });
@@ -36,7 +44,7 @@ export async function openBackup(file) {
     requireFileSize(file.size);
     return await readBackup(await file.readBytes().catch(cannotOpen), forEachPaced);
   } finally {
-    file.discard();
+    tryToTidy(file.discard);
   }
 }
 
@@ -61,14 +69,8 @@ export async function replaceWithBackup(backup) {
 }
 
 export async function deleteAllData() {
-  clearCachedFiles();
   await wipeLibrary();
+  clearCachedFiles();
 }
 
-export function sweepCachedFiles() {
-  try {
-    clearCachedFiles();
-  } catch {
-    // The next launch tries again.
-  }
-}
+export const sweepCachedFiles = () => tryToTidy(clearCachedFiles);

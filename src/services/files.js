@@ -19,8 +19,10 @@ function pickerFolders() {
   ];
 }
 
-function remove(folders) {
-  for (const folder of folders) if (folder.exists) folder.delete();
+function empty(folders) {
+  for (const folder of folders.filter(({ exists }) => exists)) {
+    for (const entry of folder.list()) entry.delete();
+  }
 }
 
 /** The file stays until the next launch, since the app that receives it may read it late. */
@@ -43,7 +45,7 @@ export async function pickFile() {
   if (canceled) return null;
 
   const file = new File(assets[0].uri);
-  return { size: file.size, readBytes: () => file.bytes(), discard: () => remove(pickerFolders()) };
+  return { size: file.size, readBytes: () => file.bytes(), discard: () => empty(pickerFolders()) };
 }
 
-export const clearCachedFiles = () => remove([exportFolder(), ...pickerFolders()]);
+export const clearCachedFiles = () => empty([exportFolder(), ...pickerFolders()]);

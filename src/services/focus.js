@@ -1,7 +1,9 @@
 import { AccessibilityInfo } from 'react-native';
 
-/** Moves the screen reader to a view. Returns what to call when the view goes away. */
+import { FADE_MS } from '../theme/motion';
+
+/** Moves the screen reader to a view once it has faded in. Call the result when the view goes. */
 export function takeFocus(view) {
-  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
-  return () => {};
+  const timer = setTimeout(() => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'), FADE_MS);
+  return () => clearTimeout(timer);
 }

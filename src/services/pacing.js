@@ -9,7 +9,7 @@ export async function rest() {
   restedAt = performance.now();
 }
 
-export async function restIfDue() {
+async function restIfDue() {
   if (performance.now() - restedAt > SLICE_MS) await rest();
 }
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { COPINGS, aSession } from '../support/histories';
 import { disk } from '../support/memoryStorage';
@@ -174,6 +174,18 @@ test.each(['strength', 'coping', 'guide', 'recheck', 'manager', 'form'])(
     expect([where(), disk.read('sessions')]).toEqual(['strength 0%', null]);
   },
 );
+
+test('a dialog takes the screen reader, and hides the screen behind it', async () => {
+  await launch();
+  await reach('strength');
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
+  await press('close');
+  await wait(200);
+  expect(AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(([, event]) => event)).toEqual([
+    'focus',
+  ]);
+  expect(screen.queryByTestId('blob')).toBeNull();
+});
 
 test('"Leave without it" finishes a Result whose tag cannot be saved', async () => {
   await launch();

@@ -52,7 +52,7 @@ test('3. quitting at Recheck leaves no record', async ({ phone, page }) => {
   await phone.reachRecheck();
   await phone.press('close');
   await expect(page.getByRole('dialog')).toContainText(
-    "Quit this session?Progress so far won't be saved.",
+    "Quit this session? Progress so far won't be saved.",
   );
   await phone.press('confirm', 'tab-records');
   await expect(phone.text('No records yet — tap the blob whenever you need it.')).toBeVisible();

@@ -11,7 +11,7 @@ export const REJECTION_CAUSES = {
   '30-february.json': 'Session 1: startedAt must be a real date and time',
   'before-over-100.json': 'Session 1: before must be 0 to 100',
   'blank-coping-name.json': 'Coping 1: name must have 1 to 20 characters',
-  'cut-short.json': 'It is cut short or damaged',
+  'cut-short.json': 'It is no longer valid JSON: it was cut short or edited',
   'empty.json': 'It is empty',
   'newer-version.json': 'It was made by a newer version',
   'no-copings-in-session.json': 'Session 1: copingIds must list at least one coping',

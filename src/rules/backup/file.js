@@ -27,7 +27,11 @@ function parse(text) {
     return JSON.parse(text);
   } catch {
     if (text.trim() === '') throw new UnreadableFile('It is empty');
-    throw new UnreadableFile(text.includes(FORMAT) ? 'It is cut short or damaged' : NOT_A_BACKUP);
+    throw new UnreadableFile(
+      text.includes(FORMAT)
+        ? 'It is no longer valid JSON: it was cut short or edited'
+        : NOT_A_BACKUP,
+    );
   }
 }
 

@@ -28,6 +28,10 @@ class Entry {
     return new Entry(this.uri.slice(0, this.uri.lastIndexOf('/')));
   }
 
+  list() {
+    return this.contents.map((uri) => new Entry(uri));
+  }
+
   delete() {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     this.contents.forEach((uri) => device.files.delete(uri));

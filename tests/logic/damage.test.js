@@ -78,16 +78,19 @@ describe('corrupt data', () => {
     expect(setAside()).toEqual(['[{"cut']);
   });
 
-  test('the pages of a corrupt index are set aside before any sweep', async () => {
-    const sessions = aLongHistory();
-    await launchWith({ copings: COPINGS, sessions });
-    disk.values.set('sessions', '{"pages":["sess');
-    await relaunch();
-    await saveSession(aSession(1));
-    await relaunch();
-    const text = await readSetAsideText();
-    expect(sessions.filter(({ id }) => !text.includes(id))).toEqual([]);
-  });
+  test.each(['{"pages":["sess', null])(
+    'the pages of the index %j are set aside before any sweep',
+    async (index) => {
+      const sessions = aLongHistory();
+      await launchWith({ copings: COPINGS, sessions });
+      disk.values.set('sessions', index);
+      await relaunch();
+      await saveSession(aSession(1));
+      await relaunch();
+      const text = await readSetAsideText();
+      expect(sessions.filter(({ id }) => !text.includes(id))).toEqual([]);
+    },
+  );
 });
 
 describe.each([

@@ -68,7 +68,7 @@ const storage = {
   setItem: (key, value) =>
     perform({ method: 'setItem', key, bytes: Buffer.byteLength(value) }, () => {
       const others = [...disk.values].reduce(
-        (sum, [name, text]) => sum + (name === key ? 0 : text.length),
+        (sum, [name, text]) => sum + (name === key ? 0 : (text?.length ?? 0)),
         0,
       );
       if (others + value.length > disk.capacity) throw new Error('database or disk is full');

@@ -46,19 +46,20 @@ async function salvage({ parsed }, readRow) {
   return { rows, isWhole: rows.length === parsed.length };
 }
 
-async function readList(key) {
+// A key that exists and has no value is damage, not an empty list: iOS has lost its file.
+async function readList(key, keys) {
   const value = await readValue(key);
-  return value.text === null ? { key, text: '[]', parsed: [] } : value;
+  return value.text === null && !keys.includes(key) ? { key, text: '[]', parsed: [] } : value;
 }
 
-async function loadCopings(key) {
-  const value = await readList(key);
+async function loadCopings(key, keys) {
+  const value = await readList(key, keys);
   const { rows, isWhole } = await salvage(value, createRowReader(COPING));
   return { rows, text: value.text, damaged: isWhole ? [] : [value] };
 }
 
-async function loadSessions(key) {
-  const value = await readList(key);
+async function loadSessions(key, keys) {
+  const value = await readList(key, keys);
   const readRow = createRowReader(SESSION);
   const pageKeys = listedPages(value.parsed);
   if (!pageKeys) {
@@ -83,8 +84,8 @@ async function loadSessions(key) {
 export async function load() {
   const keys = await AsyncStorage.getAllKeys();
   const isUnfinished = keys.includes(NEXT_SESSIONS);
-  const copings = await loadCopings(isUnfinished ? NEXT_COPINGS : COPINGS);
-  const sessions = await loadSessions(isUnfinished ? NEXT_SESSIONS : SESSIONS);
+  const copings = await loadCopings(isUnfinished ? NEXT_COPINGS : COPINGS, keys);
+  const sessions = await loadSessions(isUnfinished ? NEXT_SESSIONS : SESSIONS, keys);
 
   const wholePages = new Set(sessions.pages.map(({ key }) => key));
   const otherPages = keys.filter((key) => isPageKey(key) && !wholePages.has(key));
@@ -108,7 +109,7 @@ export async function load() {
     isDamaged,
     hasSetAside: unwrittenSetAside.length > 0 || keys.some(isSetAsideKey),
     unwrittenSetAside,
-    values: { [COPINGS]: copings.text, [SESSIONS]: sessions.text },
+    values: { [COPINGS]: copings.text ?? '[]', [SESSIONS]: sessions.text ?? '[]' },
     pages: sessions.pages,
     isUnfinished,
     leftovers: isDamaged ? journalKeys : [...journalKeys, ...otherPages],

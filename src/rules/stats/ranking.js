@@ -1,22 +1,13 @@
-import { reliefOf } from '../sessions';
-import { averageRelief, credit } from './tally';
+import { averageRelief } from './tally';
 
 export const USES_TO_RANK = 3;
 
-export function copingRanking(sessions) {
-  const copings = new Map();
-  for (const session of sessions) {
-    session.copingIds.forEach((copingId, index, copingIds) => {
-      const isRepeat = copingIds.indexOf(copingId) < index;
-      if (!isRepeat) credit(copings, copingId, reliefOf(session));
-    });
-  }
-
+export function copingRanking(copings) {
   return [...copings]
-    .map(([copingId, tally]) => ({
+    .map(([copingId, sum]) => ({
       copingId,
-      uses: tally.sessions,
-      averageRelief: averageRelief(tally),
+      uses: sum.sessions,
+      averageRelief: averageRelief(sum),
     }))
     .filter(({ uses }) => uses >= USES_TO_RANK)
     .sort(

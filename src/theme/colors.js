@@ -41,7 +41,7 @@ export const NIGHT = {
   accent: '#FFE6A8',
   button: ['#FFE6A8', '#FFE6A8'],
   glow: '0 6px 20px rgba(255, 230, 168, 0.2)',
-  surface: 'rgba(255, 255, 255, 0.1)',
+  surface: 'rgba(255, 255, 255, 0.08)',
   shadow: undefined,
   line: 'rgba(255, 255, 255, 0.28)',
   outline: 'rgba(255, 255, 255, 0.5)',

@@ -6,6 +6,7 @@ import ScrollBody from '../../components/ScrollBody';
 import Stage from '../../components/Stage';
 import { dispatch, useDraftEmotion } from '../../hooks/useDraft';
 import usePhrase from '../../hooks/usePhrase';
+import useRoom from '../../hooks/useRoom';
 import { SPACE } from '../../theme/measures';
 import BigPercent from './components/BigPercent';
 import NextButton from './components/NextButton';
@@ -15,11 +16,13 @@ import TapBlob from './components/TapBlob';
 export default function StrengthScreen() {
   const { label, color } = useDraftEmotion();
   const phrase = usePhrase('tap');
+  // A long title in large text would push the blob down against Next.
+  const title = useRoom().isLargeText ? 'How strong?' : `How strong is the ${label.toLowerCase()}?`;
 
   return (
     <StepScreen step="strength" footer={<NextButton />}>
       <ScrollBody style={styles.body}>
-        <Prompt title={`How strong is the ${label.toLowerCase()}?`} line={phrase} />
+        <Prompt title={title} line={phrase} />
         <BigPercent field="before" />
         <Stage>
           <TapBlob color={color} />

@@ -6,9 +6,10 @@ import useRoom from '../hooks/useRoom';
 import { ToneContext } from '../hooks/useTone';
 import { DAY } from '../theme/colors';
 import { COLUMN_WIDTH, SPACE } from '../theme/measures';
+import Notice from './Notice';
 
-/** The frame of every screen. The `footer` stays in reach, above the keyboard too. */
-export default function Screen({ testID, tone = DAY, footer, children }) {
+/** The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard. */
+export default function Screen({ testID, tone = DAY, error, footer, children }) {
   const insets = useSafeAreaInsets();
   const { isShort } = useRoom();
   const paddingBottom = Math.max(insets.bottom + SPACE.sm, isShort ? SPACE.lg : SPACE.footer);
@@ -21,7 +22,12 @@ export default function Screen({ testID, tone = DAY, footer, children }) {
           style={[styles.column, { paddingTop: insets.top }]}
         >
           {children}
-          {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+          {footer && (
+            <View style={[styles.footer, { paddingBottom }]}>
+              <Notice title={error} />
+              {footer}
+            </View>
+          )}
         </KeyboardAvoidingView>
       </LinearGradient>
     </ToneContext>

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
 import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { GUIDE_BY_ID } from '../../data/guides';
@@ -57,15 +56,10 @@ export default function CopingFormScreen({ route }) {
     else finishWith(() => saveCoping(fields).then(afterwards));
   }
 
-  const footer = (
-    <>
-      <Notice title={error} />
-      <Button testID="save" label="Save" onPress={() => saveThen()} />
-    </>
-  );
+  const footer = <Button testID="save" label="Save" onPress={() => saveThen()} />;
 
   return (
-    <Screen testID="screen-form" footer={footer}>
+    <Screen testID="screen-form" error={error} footer={footer}>
       <CopingsTopBar title={coping ? 'Edit coping' : 'New coping'} />
       <ScrollBody ref={body}>
         <CopingFields fields={fields} nameError={nameError} onChange={setFields} />

@@ -1,14 +1,12 @@
 import { FlatList, StyleSheet } from 'react-native';
 
+import AddCopingButton from '../../components/AddCopingButton';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import OnceLoaded from '../../components/OnceLoaded';
 import Screen from '../../components/Screen';
 import { LIST_STYLE } from '../../components/ScrollBody';
 import SuggestionChips from '../../components/SuggestionChips';
 import { MAX_ACTIVE_COPINGS } from '../../data/limits';
-import { ROUTES } from '../../data/routes';
 import useLibrary from '../../hooks/useLibrary';
 import useTask from '../../hooks/useTask';
 import { activeCopings, inOrder } from '../../rules/copings';
@@ -16,26 +14,14 @@ import { SPACE } from '../../theme/measures';
 import CopingsTopBar from './components/CopingsTopBar';
 import ManagedCoping from './components/ManagedCoping';
 
-export default function CopingManagerScreen({ navigation }) {
+export default function CopingManagerScreen() {
   const copings = useLibrary((library) => library.copings);
   const { run, error } = useTask();
   const active = activeCopings(copings);
   const archived = inOrder(copings.filter((coping) => coping.archived));
 
-  const footer = (
-    <>
-      <Notice title={error} />
-      <Button
-        testID="add"
-        icon="plus"
-        label="Add a coping"
-        onPress={() => navigation.navigate(ROUTES.COPING_FORM, {})}
-      />
-    </>
-  );
-
   return (
-    <Screen testID="screen-manager" footer={footer}>
+    <Screen testID="screen-manager" error={error} footer={<AddCopingButton />}>
       <CopingsTopBar title="Your copings" />
       <OnceLoaded>
         <FlatList

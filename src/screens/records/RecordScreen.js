@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 
 import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import TagAndNote from '../../components/TagAndNote';
@@ -44,15 +43,10 @@ export default function RecordScreen({ route }) {
     if (await confirmLoss(DELETE)) run(() => removeSession(id));
   }
 
-  const footer = (
-    <>
-      <Notice title={error} />
-      <Button testID="next" label="Done" onPress={goBack} />
-    </>
-  );
+  const footer = <Button testID="next" label="Done" onPress={goBack} />;
 
   return (
-    <Screen testID="screen-record" footer={footer}>
+    <Screen testID="screen-record" error={error} footer={footer}>
       <TopBar title="Record" />
       <ScrollBody endsInField>
         <RecordSummary session={session} onDelete={handleDelete} />

@@ -5,7 +5,6 @@ import Busy from '../../components/Busy';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Heading from '../../components/Heading';
-import Notice from '../../components/Notice';
 import OnceLoaded from '../../components/OnceLoaded';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
@@ -56,7 +55,6 @@ export default function WipeScreen() {
 
   const footer = (
     <>
-      <Notice title={error} />
       {stage === 'deleting' && <Busy label="Deleting…" />}
       {stage === 'listing' && (
         <>
@@ -68,7 +66,7 @@ export default function WipeScreen() {
   );
 
   return (
-    <Screen testID="screen-wipe" footer={footer}>
+    <Screen testID="screen-wipe" error={error} footer={footer}>
       <TopBar title="Delete all data" />
       <ScrollBody>
         <OnceLoaded>

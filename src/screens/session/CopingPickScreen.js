@@ -1,5 +1,4 @@
 import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import OnceLoaded from '../../components/OnceLoaded';
 import Prompt from '../../components/Prompt';
 import ScrollBody from '../../components/ScrollBody';
@@ -13,19 +12,16 @@ export default function CopingPickScreen({ navigation }) {
   const { run, error } = useTask();
 
   const footer = (
-    <>
-      <Notice title={error} />
-      <Button
-        testID="manage"
-        kind="second"
-        label="Edit copings"
-        onPress={() => navigation.navigate(ROUTES.MANAGER)}
-      />
-    </>
+    <Button
+      testID="manage"
+      kind="second"
+      label="Edit copings"
+      onPress={() => navigation.navigate(ROUTES.MANAGER)}
+    />
   );
 
   return (
-    <StepScreen step="coping" footer={footer}>
+    <StepScreen step="coping" error={error} footer={footer}>
       <ScrollBody>
         <Prompt title="What will you try?" line="One small thing is enough." />
         <StorageNotice />

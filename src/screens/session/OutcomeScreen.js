@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import ScrollBody from '../../components/ScrollBody';
 import TagAndNote from '../../components/TagAndNote';
 import { SAVE_FAILED } from '../../data/messages';
@@ -31,18 +30,21 @@ export default function OutcomeScreen() {
   useLeaveGuard(true, handleClose);
 
   const footer = (
-    <>
-      <Notice title={hasFailed && SAVE_FAILED} />
-      <Button
-        testID="next"
-        label={hasFailed ? 'Try again' : 'Finish'}
-        onPress={hasFailed ? saveDraft : handleFinish}
-      />
-    </>
+    <Button
+      testID="next"
+      label={hasFailed ? 'Try again' : 'Finish'}
+      onPress={hasFailed ? saveDraft : handleFinish}
+    />
   );
 
   return (
-    <StepScreen step="result" backLabel="Back to the start" onClose={handleClose} footer={footer}>
+    <StepScreen
+      step="result"
+      backLabel="Back to the start"
+      onClose={handleClose}
+      error={hasFailed && SAVE_FAILED}
+      footer={footer}
+    >
       <ScrollBody endsInField style={styles.body}>
         <Relief session={draft} isSaved={status === 'saved'} />
         {status === 'saved' ? <Totals /> : <TotalsCard />}

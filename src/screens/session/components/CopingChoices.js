@@ -1,21 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AddCopingButton from '../../../components/AddCopingButton';
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import CopingDisc from '../../../components/CopingDisc';
 import Row from '../../../components/Row';
 import SuggestionChips from '../../../components/SuggestionChips';
-import { ROUTES } from '../../../data/routes';
 import { dispatch } from '../../../hooks/useDraft';
 import useLibrary from '../../../hooks/useLibrary';
 import { activeCopings } from '../../../rules/copings';
 import { SPACE } from '../../../theme/measures';
 
 export default function CopingChoices({ run }) {
-  const navigation = useNavigation();
   const copings = activeCopings(useLibrary((library) => library.copings));
 
   // Suggestions that an empty list brought out stay for the rest of the visit.
@@ -38,12 +35,7 @@ export default function CopingChoices({ run }) {
           <AppText centered>
             No copings yet. A coping is any small thing that helps you through.
           </AppText>
-          <Button
-            testID="add"
-            icon="plus"
-            label="Add a coping"
-            onPress={() => navigation.navigate(ROUTES.COPING_FORM, {})}
-          />
+          <AddCopingButton />
         </Card>
       )}
       {isSuggesting && (

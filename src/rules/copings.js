@@ -64,8 +64,10 @@ export function moveCoping(copings, id, direction) {
 }
 
 /** Whether a record or the session in progress, if there is one, needs the coping's name. */
-export const isCopingUsed = (id, sessions, draft) =>
-  [draft, ...sessions].some((session) => session?.copingIds.includes(id));
+export function isCopingUsed(id, sessions, draft) {
+  const usesIt = (session) => session?.copingIds.includes(id);
+  return usesIt(draft) || sessions.some(usesIt);
+}
 
 export const deleteCoping = (copings, id, sessions, draft) =>
   isCopingUsed(id, sessions, draft)

@@ -51,14 +51,13 @@ export async function openBackup(file) {
 // Both imports resolve to the plan that they stored.
 
 export async function mergeBackup(backup) {
+  // After a failed read this refuses with the cause, where a write would only fail.
   await readLibrary();
-  let plan;
-  await changeLibrary((local) => {
-    plan = planMerge(local, backup);
+  return changeLibrary((local) => {
+    const plan = planMerge(local, backup);
     requireRoomFor(plan);
     return plan;
   });
-  return plan;
 }
 
 export async function replaceWithBackup(backup) {

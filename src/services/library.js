@@ -65,14 +65,16 @@ export const readLibrary = () =>
     return currentData();
   });
 
-/** Stores what `change(data)` returns: new `copings`, new `sessions` or both. */
+/** Stores what `change(data)` returns: new `copings`, new `sessions` or both. Resolves to it. */
 export const changeLibrary = (change) =>
   inTurn(async () => {
     if (!writer) throw new Error('Storage could not be read.');
     const data = currentData();
-    const { copings = data.copings, sessions = data.sessions } = change(data);
+    const changed = change(data);
+    const { copings = data.copings, sessions = data.sessions } = changed;
     await writer.write({ copings, sessions });
     libraryStore.setState({ copings, sessions });
+    return changed;
   });
 
 export const replaceLibrary = ({ copings, sessions }) =>

@@ -50,7 +50,7 @@ async function readRows(kind, inputs, forEach) {
 }
 
 /**
- * A file's copings and sessions, tidied. Throws a UnreadableFile that names the first fault.
+ * A file's copings and sessions, tidied. Throws an UnreadableFile that names the first fault.
  * `forEach(items, visit)` walks the rows, and may rest between them.
  */
 export async function readBackup(bytes, forEach) {

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import Button from '../../../components/Button';
 import { confirmLoss } from '../../../hooks/useDialog';
 import { currentDraft } from '../../../hooks/useDraft';
@@ -6,7 +8,8 @@ import { isCopingUsed } from '../../../rules/copings';
 
 export default function CopingRemoval({ coping, onArchive, onDelete }) {
   const { id, name, archived } = coping;
-  const isUsed = useLibrary(({ sessions }) => isCopingUsed(id, sessions, currentDraft()));
+  const sessions = useLibrary((library) => library.sessions);
+  const isUsed = useMemo(() => isCopingUsed(id, sessions, currentDraft()), [id, sessions]);
 
   async function handleDelete() {
     const isSure = await confirmLoss({

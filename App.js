@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
-import DialogHost from './src/components/DialogHost';
-import ErrorBoundary from './src/components/ErrorBoundary';
-import TapShield from './src/components/TapShield';
-import useLaunch from './src/hooks/useLaunch';
+import DialogHost from './src/components/dialog/DialogHost';
+import ErrorBoundary from './src/components/layout/ErrorBoundary';
+import TapShield from './src/components/ui/TapShield';
 import RootStack from './src/navigation/RootStack';
+import useLaunch from './src/navigation/useLaunch';
 import { DAY } from './src/theme/colors';
 
 preventAutoHideAsync();

@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A layer imports only from the layers after it.
@@ -8,6 +8,7 @@ const LAYERS = [
   'screens',
   'components',
   'hooks',
+  'stores',
   'services',
   'rules',
   'data',
@@ -62,7 +63,23 @@ const layerRules = LAYERS.slice(1).map((layer, index) => {
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
   expo,
-  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], 'prefer-const': 'error' } },
+  {
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling', 'index'],
+          ],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['index.js', 'App.js', 'src/**'],
     rules: {

@@ -1,5 +1,5 @@
-const path = require('node:path');
 const { AndroidConfig, withDangerousMod } = require('expo/config-plugins');
+const path = require('node:path');
 
 const DEBUG_BUILDS = ['debug', 'debugOptimized'];
 

@@ -1,10 +1,10 @@
-const path = require('node:path');
 const {
   AndroidConfig,
   XML,
   withAndroidManifest,
   withDangerousMod,
 } = require('expo/config-plugins');
+const path = require('node:path');
 
 const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 const EXCLUDE_ALL = [{ exclude: DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) }];

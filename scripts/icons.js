@@ -1,9 +1,9 @@
 // Draws the app icon and the splash picture from the app's own blob: `npm run icons`.
 import { chromium } from '@playwright/test';
 
+import { launchOptions } from './chromium';
 import { BLOB_BODY, BLOB_CHEEKS, BLOB_FACES, BLOB_SHINE } from '../src/data/blobShape';
 import { BLUSH, DAY, INK, PASTELS, WHITE } from '../src/theme/colors';
-import { launchOptions } from './chromium';
 
 const SIDE = 1024;
 

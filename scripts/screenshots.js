@@ -1,11 +1,11 @@
 // Makes the README's picture from the web export: `npm run screenshots`.
 import { chromium } from '@playwright/test';
 
+import { launchOptions } from './chromium';
+import serve from './serve';
 import { DAY } from '../src/theme/colors';
 import Phone, { PHONE } from '../tests/browser/support/Phone';
 import tour from '../tests/browser/support/tour';
-import { launchOptions } from './chromium';
-import serve from './serve';
 
 const SHOWN = ['emotion pick', 'strength', 'recheck', 'result', 'stats'];
 

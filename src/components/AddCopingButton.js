@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ROUTES } from '../data/routes';
-import Button from './Button';
+import Button from './ui/Button';
 
 export default function AddCopingButton() {
   const navigation = useNavigation();

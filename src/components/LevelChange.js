@@ -1,4 +1,4 @@
-import AppText from './AppText';
+import AppText from './ui/AppText';
 
 export default function LevelChange({ session: { before, after }, unit = '' }) {
   return (

@@ -1,8 +1,8 @@
-import useLibrary from '../hooks/useLibrary';
-import { openSuggestions } from '../rules/copings';
-import { acceptSuggestion } from '../services/copingService';
-import Chip from './Chip';
-import ChipGroup from './ChipGroup';
+import useLibrary from '../hooks/useSavedData';
+import { openSuggestions } from '../rules/copings/list';
+import { acceptSuggestion } from '../stores/savedCopings';
+import Chip from './ui/Chip';
+import ChipGroup from './ui/ChipGroup';
 
 /** The suggestions not yet taken. `run` is from the screen's useTask(). */
 export default function SuggestionChips({ run }) {

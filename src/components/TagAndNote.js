@@ -1,9 +1,9 @@
 import { MAX_NOTE_LENGTH } from '../data/limits';
 import { TRIGGERS } from '../data/triggers';
 import { fitEdit } from '../rules/text';
-import Chip from './Chip';
-import ChipGroup from './ChipGroup';
-import TextField from './TextField';
+import Chip from './ui/Chip';
+import ChipGroup from './ui/ChipGroup';
+import TextField from './ui/TextField';
 
 /** The fields for a useAnnotation(). */
 export default function TagAndNote({ annotation: { triggerId, setTriggerId, note, setNote } }) {

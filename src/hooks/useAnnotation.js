@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import useAppState from './useAppState';
 import { SAVE_FAILED } from '../data/messages';
 import { tidyNote } from '../rules/text';
-import { annotateSession } from '../services/sessionService';
-import useAppState from './useAppState';
-import { ask } from './useDialog';
+import { ask } from '../stores/dialogs';
+import { annotateSession } from '../stores/savedSessions';
 
 const RETRY_QUESTION = {
   title: SAVE_FAILED,

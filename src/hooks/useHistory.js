@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useReducer, useState } from 'react';
 
-import { summarize } from '../rules/stats';
 import useAppState from './useAppState';
-import useLibrary from './useLibrary';
+import useLibrary from './useSavedData';
+import { summarize } from '../rules/stats';
 
 const MINUTE_MS = 60_000;
 

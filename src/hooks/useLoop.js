@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
 
+import useReduceMotion from '../stores/reduceMotion';
 import { cycle } from '../theme/motion';
-import useReduceMotion from './useReduceMotion';
 
 /** A shared value that gains one turn each period. It rests while hidden or under reduce motion. */
 export default function useLoop(periodMs) {

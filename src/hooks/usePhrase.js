@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { pickPhrase } from '../rules/phrases';
+import { pickPhrase } from '../rules/session/phrases';
 
 const lastDrawn = {};
 

@@ -7,23 +7,23 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { STEP_LISTENERS, followDraft } from './draftStack';
+import NearTop from './MountTopTwo';
+import StepStatusBar from './StepStatusBar';
+import TabNavigator from './TabNavigator';
 import { ROUTES } from '../data/routes';
-import useReduceMotion from '../hooks/useReduceMotion';
 import CopingFormScreen from '../screens/copings/CopingFormScreen';
 import CopingManagerScreen from '../screens/copings/CopingManagerScreen';
 import RecordScreen from '../screens/records/RecordScreen';
 import WipeScreen from '../screens/records/WipeScreen';
 import CopingPickScreen from '../screens/session/CopingPickScreen';
 import GuideScreen from '../screens/session/GuideScreen';
-import OutcomeScreen from '../screens/session/OutcomeScreen';
 import RecheckScreen from '../screens/session/RecheckScreen';
+import OutcomeScreen from '../screens/session/SessionResultScreen';
 import StrengthScreen from '../screens/session/StrengthScreen';
+import useReduceMotion from '../stores/reduceMotion';
 import { DAY } from '../theme/colors';
 import { SLIDE_MS } from '../theme/motion';
-import { STEP_LISTENERS, followDraft } from './draftStack';
-import NearTop from './NearTop';
-import StepStatusBar from './StepStatusBar';
-import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 

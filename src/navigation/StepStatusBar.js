@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 
-import useDraft from '../hooks/useDraft';
+import useDraft from '../stores/draft';
 import { toneOfStep } from '../theme/colors';
 
 export default function StepStatusBar() {

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import ButtonGradient from '../components/ButtonGradient';
-import Icon from '../components/Icon';
-import Squishy from '../components/Squishy';
+import ButtonGradient from '../components/ui/ButtonGradient';
+import Icon from '../components/ui/Icon';
+import Squishy from '../components/ui/Squishy';
 import { DAY } from '../theme/colors';
 import { BUTTON_HEIGHT, COLUMN_WIDTH, SPACE } from '../theme/measures';
 import { FADE_MS, glide } from '../theme/motion';

@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import TabBar from './TabBar';
 import { TABS } from '../data/routes';
 import AboutScreen from '../screens/about/AboutScreen';
 import RecordsScreen from '../screens/records/RecordsScreen';
 import EmotionPickScreen from '../screens/session/EmotionPickScreen';
 import StatsScreen from '../screens/stats/StatsScreen';
-import TabBar from './TabBar';
 
 // Phones have this on already. Without it, a browser leaves hidden tabs in the page's tab order.
 if (Platform.OS === 'web') enableScreens();

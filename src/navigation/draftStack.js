@@ -1,8 +1,8 @@
 // The session's screens are derived from the draft. Nothing pushes or pops them directly.
 import { CommonActions } from '@react-navigation/native';
 
-import useDraft, { dispatch } from '../hooks/useDraft';
-import { trailOf } from '../rules/trail';
+import { trailOf } from '../rules/session/screens';
+import useDraft, { dispatch } from '../stores/draft';
 
 /** Keeps the stack equal to the draft's trail until the returned function is called. */
 export function followDraft(navigation) {

@@ -1,6 +1,7 @@
 // The one definition of a valid row, for stored and imported data alike.
 import * as v from 'valibot';
 
+import { lengthOf, tidyNote } from './text';
 import { EMOTION_IDS } from '../data/emotions';
 import { GUIDE_IDS } from '../data/guides';
 import {
@@ -11,8 +12,7 @@ import {
   MAX_NOTE_LENGTH,
 } from '../data/limits';
 import { TRIGGER_IDS } from '../data/triggers';
-import { lengthOf, tidyNote } from './text';
-import { readStamp } from './time';
+import { readStamp } from './time/stamps';
 
 const string = v.string('must be text');
 const uuid = v.pipe(string, v.uuid('must be a UUID'));

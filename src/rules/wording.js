@@ -1,6 +1,6 @@
 // How numbers and days are written on screen.
 import { MONTHS, WEEKDAYS } from '../data/calendar';
-import { dayOfMonth, monthOf, shiftDay, weekdayOf, yearOf } from './days';
+import { dayOfMonth, monthOf, shiftDay, weekdayOf, yearOf } from './time/days';
 
 export const NO_VALUE = '—';
 

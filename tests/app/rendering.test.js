@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import AppText from '../../src/components/AppText';
-import { ICONS } from '../../src/components/icons';
+import AppText from '../../src/components/ui/AppText';
+import { ICONS } from '../../src/components/ui/icons';
 import { COPING_ICONS } from '../../src/data/copingIcons';
 import { EMOTIONS } from '../../src/data/emotions';
 import { GUIDES } from '../../src/data/guides';
 import { COPINGS, aSession } from '../support/histories';
 import { button, coping, launch, press, reach, shownScreen, tap, textOf } from './support/app';
 
-jest.mock('../../src/components/AppText', () =>
-  jest.fn(jest.requireActual('../../src/components/AppText').default),
+jest.mock('../../src/components/ui/AppText', () =>
+  jest.fn(jest.requireActual('../../src/components/ui/AppText').default),
 );
 
 const componentsOf = (root) => root.findAll(({ type }) => typeof type === 'string');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { toStamp } from '../../src/rules/time';
+import { toStamp } from '../../src/rules/time/stamps';
 import { COPINGS, aSession } from '../support/histories';
 import { launch, press, reach, setAppState, textOf, wait } from './support/app';
 

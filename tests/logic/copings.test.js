@@ -7,7 +7,7 @@ import {
   putCoping,
   restoreCoping,
   takeSuggestion,
-} from '../../src/rules/copings';
+} from '../../src/rules/copings/list';
 import { aCoping, aSession } from '../support/histories';
 
 const namesOf = (copings) => activeCopings(copings).map(({ name }) => name);

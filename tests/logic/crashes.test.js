@@ -1,7 +1,7 @@
 // Fails, and kills the app at, every single storage call of every kind of change.
-import { mergeBackup, replaceWithBackup } from '../../src/services/backupService';
-import { libraryStore, wipeLibrary } from '../../src/services/library';
-import { annotateSession, removeSession, saveSession } from '../../src/services/sessionService';
+import { mergeBackup, replaceWithBackup } from '../../src/stores/backups';
+import { libraryStore, wipeLibrary } from '../../src/stores/savedData';
+import { annotateSession, removeSession, saveSession } from '../../src/stores/savedSessions';
 import { COPINGS, aCoping, aHistory, aSession } from '../support/histories';
 import { aLongHistory, launchWith, relaunch, shownData } from '../support/launch';
 import { disk } from '../support/memoryStorage';

@@ -1,4 +1,4 @@
-import { mergeBackup } from '../../src/services/backupService';
+import { mergeBackup } from '../../src/stores/backups';
 import {
   dismissNotice,
   libraryStore,
@@ -7,8 +7,8 @@ import {
   readSetAsideText,
   replaceLibrary,
   wipeLibrary,
-} from '../../src/services/library';
-import { saveSession } from '../../src/services/sessionService';
+} from '../../src/stores/savedData';
+import { saveSession } from '../../src/stores/savedSessions';
 import { COPINGS, aSession } from '../support/histories';
 import { aLongHistory, launchWith, relaunch, shownData } from '../support/launch';
 import { disk } from '../support/memoryStorage';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { reduceDraft, toSession } from '../../src/rules/draft';
 import { SESSION, createRowReader } from '../../src/rules/schema';
-import { trailOf } from '../../src/rules/trail';
+import { reduceDraft, toSession } from '../../src/rules/session/draft';
+import { trailOf } from '../../src/rules/session/screens';
 import { SEEDED } from '../support/arbitraries';
 import { idOf } from '../support/histories';
 import SessionModel, { walks } from '../support/SessionModel';

@@ -1,5 +1,5 @@
 import { PHRASES } from '../../src/data/phrases';
-import { pickPhrase } from '../../src/rules/phrases';
+import { pickPhrase } from '../../src/rules/session/phrases';
 
 const CONTEXTS = ['greet', 'tap', 'praise', 'noRelief', 'recheck', 'empty'];
 const phrasesOf = (name) => PHRASES.filter(({ context }) => context === name);

@@ -5,8 +5,8 @@ import {
   openLibrary,
   replaceLibrary,
   wipeLibrary,
-} from '../../src/services/library';
-import { annotateSession, removeSession, saveSession } from '../../src/services/sessionService';
+} from '../../src/stores/savedData';
+import { annotateSession, removeSession, saveSession } from '../../src/stores/savedSessions';
 import { SEEDED } from '../support/arbitraries';
 import { fixtureJson } from '../support/fixtures';
 import { COPINGS, aSession } from '../support/histories';

@@ -1,4 +1,4 @@
-import { beginPath, followPath } from '../../src/rules/strokes';
+import { beginPath, followPath } from '../../src/rules/session/strokes';
 
 function strokesAlong(corners) {
   const points = corners.slice(1).flatMap(([x, y], index) => {

@@ -1,6 +1,6 @@
-import { shiftDay } from '../../src/rules/days';
-import { newestFirst } from '../../src/rules/sessions';
-import { readStamp, toStamp } from '../../src/rules/time';
+import { newestFirst } from '../../src/rules/records';
+import { shiftDay } from '../../src/rules/time/days';
+import { readStamp, toStamp } from '../../src/rules/time/stamps';
 import { ZONES } from '../support/arbitraries';
 import { aSession } from '../support/histories';
 

@@ -1,8 +1,8 @@
 // What a session should do, written apart from the app's reducer: a literal pile of screens.
 import * as fc from 'fast-check';
 
-import { EMOTION_IDS } from '../../src/data/emotions';
 import { COPINGS } from './histories';
+import { EMOTION_IDS } from '../../src/data/emotions';
 
 const MOVES = {
   emotion: ['pick'],

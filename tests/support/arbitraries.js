@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import { aCoping, idOf } from './histories';
 import { EMOTION_IDS } from '../../src/data/emotions';
 import { GUIDE_IDS } from '../../src/data/guides';
 import { TRIGGER_IDS } from '../../src/data/triggers';
-import { aCoping, idOf } from './histories';
 
 export const SEEDED = { seed: 20270106 };
 

@@ -1,6 +1,6 @@
-import { libraryStore, openLibrary, replaceLibrary } from '../../src/services/library';
 import { aHistory } from './histories';
 import { disk } from './memoryStorage';
+import { libraryStore, openLibrary, replaceLibrary } from '../../src/stores/savedData';
 
 export const FULL_NOTE = '長'.repeat(100);
 

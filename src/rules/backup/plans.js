@@ -1,6 +1,6 @@
 // What an import would do. A plan is `{ copings, sessions, archivedOverLimit }`.
 import { MAX_ACTIVE_COPINGS, MAX_EXPORT_BYTES, MAX_VALUE_BYTES, MB } from '../../data/limits';
-import { activeCopings, appendCopings, inOrder, withPlaceholders } from '../copings';
+import { activeCopings, appendCopings, inOrder, withPlaceholders } from '../copings/list';
 import { utf8Size } from '../text';
 import { writeBackup } from './file';
 import UnreadableFile from './UnreadableFile';

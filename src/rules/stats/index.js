@@ -1,11 +1,11 @@
-import { dayOfDate } from '../days';
-import { todayOf } from '../today';
 import { frequencies } from './frequencies';
 import { copingRanking } from './ranking';
 import { recentChange, recentWindows } from './recentChange';
 import { currentStreak, longestStreak } from './streaks';
 import { tally } from './tally';
 import { totals } from './totals';
+import { dayOfDate } from '../time/days';
+import { todayOf } from '../time/today';
 
 /** Every stat, unrounded, from sessions in any order. docs/stats.md defines each one. */
 export function summarize(sessions, now) {

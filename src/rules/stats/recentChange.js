@@ -1,5 +1,5 @@
-import { firstOfMonth, shiftDay } from '../days';
 import { averageRelief } from './tally';
+import { firstOfMonth, shiftDay } from '../time/days';
 
 export function recentWindows(today) {
   const monthStart = firstOfMonth(today);

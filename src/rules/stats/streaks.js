@@ -1,4 +1,4 @@
-import { shiftDay } from '../days';
+import { shiftDay } from '../time/days';
 
 function runEndingOn(days, lastDay) {
   let length = 0;

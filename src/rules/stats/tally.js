@@ -1,7 +1,7 @@
 import { EMOTION_IDS } from '../../data/emotions';
 import { TRIGGER_IDS } from '../../data/triggers';
-import { reliefOf } from '../sessions';
-import { dayOf, hourOf } from '../time';
+import { reliefOf } from '../records';
+import { dayOf, hourOf } from '../time/stamps';
 
 const zeroes = (length) => new Array(length).fill(0);
 

@@ -1,18 +1,18 @@
 import Constants from 'expo-constants';
 
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Heading from '../../components/Heading';
-import IconDisc from '../../components/IconDisc';
-import Row from '../../components/Row';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
-import StorageNotice from '../../components/StorageNotice';
-import TabTitle from '../../components/TabTitle';
+import BackupRows from './components/BackupRows';
+import Screen from '../../components/layout/Screen';
+import ScrollBody from '../../components/layout/ScrollBody';
+import TabTitle from '../../components/layout/TabTitle';
+import StorageNotice from '../../components/StorageBanner';
+import AppText from '../../components/ui/AppText';
+import Card from '../../components/ui/Card';
+import Heading from '../../components/ui/Heading';
+import IconDisc from '../../components/ui/IconDisc';
+import Row from '../../components/ui/Row';
 import { MEDICAL_NOTICE } from '../../data/messages';
 import { ROUTES } from '../../data/routes';
 import { PASTELS } from '../../theme/colors';
-import BackupRows from './components/BackupRows';
 
 export default function AboutScreen({ navigation }) {
   return (

@@ -1,20 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 
-import Button from '../../components/Button';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
-import { GUIDE_BY_ID } from '../../data/guides';
-import { confirmLoss } from '../../hooks/useDialog';
-import { currentDraft } from '../../hooks/useDraft';
-import useGoBack from '../../hooks/useGoBack';
-import useLeaveGuard from '../../hooks/useLeaveGuard';
-import useTask from '../../hooks/useTask';
-import { nameProblem } from '../../rules/copings';
-import { archiveCoping, deleteCoping, saveCoping } from '../../services/copingService';
-import { newId } from '../../services/ids';
 import CopingFields from './components/CopingFields';
 import CopingRemoval from './components/CopingRemoval';
 import CopingsTopBar from './components/CopingsTopBar';
+import Screen from '../../components/layout/Screen';
+import ScrollBody from '../../components/layout/ScrollBody';
+import Button from '../../components/ui/Button';
+import { GUIDE_BY_ID } from '../../data/guides';
+import useGoBack from '../../hooks/useGoBack';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import useTask from '../../hooks/useTask';
+import { nameProblem } from '../../rules/copings/list';
+import { newId } from '../../services/ids';
+import { confirmLoss } from '../../stores/dialogs';
+import { currentDraft } from '../../stores/draft';
+import { archiveCoping, deleteCoping, saveCoping } from '../../stores/savedCopings';
 
 const DISCARD = {
   title: 'Leave without saving?',

@@ -1,18 +1,18 @@
 import { FlatList, StyleSheet } from 'react-native';
 
-import AddCopingButton from '../../components/AddCopingButton';
-import AppText from '../../components/AppText';
-import OnceLoaded from '../../components/OnceLoaded';
-import Screen from '../../components/Screen';
-import { LIST_STYLE } from '../../components/ScrollBody';
-import SuggestionChips from '../../components/SuggestionChips';
-import { MAX_ACTIVE_COPINGS } from '../../data/limits';
-import useLibrary from '../../hooks/useLibrary';
-import useTask from '../../hooks/useTask';
-import { activeCopings, inOrder } from '../../rules/copings';
-import { SPACE } from '../../theme/measures';
 import CopingsTopBar from './components/CopingsTopBar';
 import ManagedCoping from './components/ManagedCoping';
+import AddCopingButton from '../../components/AddCopingButton';
+import OnceLoaded from '../../components/layout/OnceLoaded';
+import Screen from '../../components/layout/Screen';
+import { LIST_STYLE } from '../../components/layout/ScrollBody';
+import SuggestionChips from '../../components/SuggestionChips';
+import AppText from '../../components/ui/AppText';
+import { MAX_ACTIVE_COPINGS } from '../../data/limits';
+import useLibrary from '../../hooks/useSavedData';
+import useTask from '../../hooks/useTask';
+import { activeCopings, inOrder } from '../../rules/copings/list';
+import { SPACE } from '../../theme/measures';
 
 export default function CopingManagerScreen() {
   const copings = useLibrary((library) => library.copings);

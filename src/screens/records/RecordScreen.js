@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
 
-import Button from '../../components/Button';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
+import RecordSummary from './components/RecordSummary';
+import Screen from '../../components/layout/Screen';
+import ScrollBody from '../../components/layout/ScrollBody';
+import TopBar from '../../components/layout/TopBar';
 import TagAndNote from '../../components/TagAndNote';
-import TopBar from '../../components/TopBar';
+import Button from '../../components/ui/Button';
 import useAnnotation from '../../hooks/useAnnotation';
-import { confirmLoss } from '../../hooks/useDialog';
 import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
-import { useSession } from '../../hooks/useLibrary';
+import { useSession } from '../../hooks/useSavedData';
 import useTask from '../../hooks/useTask';
-import { removeSession } from '../../services/sessionService';
-import RecordSummary from './components/RecordSummary';
+import { confirmLoss } from '../../stores/dialogs';
+import { removeSession } from '../../stores/savedSessions';
 
 const DELETE = {
   title: 'Delete this record?',

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/Button';
-import OnceLoaded from '../../components/OnceLoaded';
-import Screen from '../../components/Screen';
-import TabTitle from '../../components/TabTitle';
+import RecordList from './components/RecordList';
+import OnceLoaded from '../../components/layout/OnceLoaded';
+import Screen from '../../components/layout/Screen';
+import TabTitle from '../../components/layout/TabTitle';
+import Button from '../../components/ui/Button';
 import { ROUTES } from '../../data/routes';
 import { SPACE } from '../../theme/measures';
-import RecordList from './components/RecordList';
 
 export default function RecordsScreen({ navigation }) {
   return (

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 
-import AppText from '../../components/AppText';
-import Busy from '../../components/Busy';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Heading from '../../components/Heading';
-import OnceLoaded from '../../components/OnceLoaded';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
-import TopBar from '../../components/TopBar';
-import { confirmLoss } from '../../hooks/useDialog';
+import OnceLoaded from '../../components/layout/OnceLoaded';
+import Screen from '../../components/layout/Screen';
+import ScrollBody from '../../components/layout/ScrollBody';
+import TopBar from '../../components/layout/TopBar';
+import AppText from '../../components/ui/AppText';
+import Busy from '../../components/ui/Busy';
+import Button from '../../components/ui/Button';
+import Card from '../../components/ui/Card';
+import Heading from '../../components/ui/Heading';
 import useGoBack from '../../hooks/useGoBack';
-import useLibrary from '../../hooks/useLibrary';
+import useLibrary from '../../hooks/useSavedData';
 import useTask from '../../hooks/useTask';
 import { countOf } from '../../rules/wording';
-import { deleteAllData } from '../../services/backupService';
+import { deleteAllData } from '../../stores/backups';
+import { confirmLoss } from '../../stores/dialogs';
 
 const LAST_CHECK = {
   title: 'Really delete everything?',

@@ -1,12 +1,12 @@
-import Button from '../../components/Button';
-import OnceLoaded from '../../components/OnceLoaded';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
-import StorageNotice from '../../components/StorageNotice';
-import { ROUTES } from '../../data/routes';
-import useTask from '../../hooks/useTask';
 import CopingChoices from './components/CopingChoices';
 import StepScreen from './components/StepScreen';
+import OnceLoaded from '../../components/layout/OnceLoaded';
+import Prompt from '../../components/layout/Prompt';
+import ScrollBody from '../../components/layout/ScrollBody';
+import StorageNotice from '../../components/StorageBanner';
+import Button from '../../components/ui/Button';
+import { ROUTES } from '../../data/routes';
+import useTask from '../../hooks/useTask';
 
 export default function CopingPickScreen({ navigation }) {
   const { run, error } = useTask();

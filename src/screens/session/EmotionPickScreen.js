@@ -1,20 +1,20 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Blob from '../../components/Blob';
-import Prompt from '../../components/Prompt';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
-import Stage from '../../components/Stage';
-import StorageNotice from '../../components/StorageNotice';
+import EmotionTile from './components/EmotionTile';
+import useBlobSize from './useBlobSize';
+import Blob from '../../components/blob/Blob';
+import Prompt from '../../components/layout/Prompt';
+import Screen from '../../components/layout/Screen';
+import ScrollBody from '../../components/layout/ScrollBody';
+import Stage from '../../components/layout/Stage';
+import StorageNotice from '../../components/StorageBanner';
 import { EMOTIONS } from '../../data/emotions';
 import useAppState from '../../hooks/useAppState';
-import useBlobSize from '../../hooks/useBlobSize';
-import { dispatch, useDraftEmotion } from '../../hooks/useDraft';
 import usePhrase from '../../hooks/usePhrase';
-import useRoom from '../../hooks/useRoom';
+import useRoom from '../../hooks/useScreenFit';
+import { dispatch, useDraftEmotion } from '../../stores/draft';
 import { SPACE } from '../../theme/measures';
-import EmotionTile from './components/EmotionTile';
 
 // The draft ignores this unless it is resting on this screen.
 const leaveTab = () => dispatch({ type: 'leaveTab' });

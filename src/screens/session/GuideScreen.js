@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import Button from '../../components/Button';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
-import { dispatch, useDraftEmotion } from '../../hooks/useDraft';
-import { useCopingsById } from '../../hooks/useLibrary';
-import useRoom from '../../hooks/useRoom';
-import BreatheGuide from './components/BreatheGuide';
-import LoopGuide from './components/LoopGuide';
+import BreatheGuide from './components/guides/BreatheGuide';
+import LoopGuide from './components/guides/LoopGuide';
+import StretchGuide from './components/guides/StretchGuide';
+import WriteGuide from './components/guides/WriteGuide';
 import StepScreen from './components/StepScreen';
-import StretchGuide from './components/StretchGuide';
-import WriteGuide from './components/WriteGuide';
+import Prompt from '../../components/layout/Prompt';
+import ScrollBody from '../../components/layout/ScrollBody';
+import Button from '../../components/ui/Button';
+import { useCopingsById } from '../../hooks/useSavedData';
+import useRoom from '../../hooks/useScreenFit';
+import { dispatch, useDraftEmotion } from '../../stores/draft';
 
 const OWN_GUIDES = { breathe: BreatheGuide, stretch: StretchGuide, write: WriteGuide };
 

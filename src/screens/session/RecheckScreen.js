@@ -1,19 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/Button';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
-import Stage from '../../components/Stage';
-import { seeResult } from '../../hooks/sessionFlow';
-import useDraft, { dispatch, useDraftEmotion } from '../../hooks/useDraft';
-import usePhrase from '../../hooks/usePhrase';
-import { canStack } from '../../rules/draft';
-import { SPACE } from '../../theme/measures';
 import BigPercent from './components/BigPercent';
-import LevelSlider from './components/LevelSlider';
+import LevelSlider from './components/recheck/LevelSlider';
+import StrokeBlob from './components/recheck/StrokeBlob';
 import Stars from './components/Stars';
 import StepScreen from './components/StepScreen';
-import StrokeBlob from './components/StrokeBlob';
+import Prompt from '../../components/layout/Prompt';
+import ScrollBody from '../../components/layout/ScrollBody';
+import Stage from '../../components/layout/Stage';
+import Button from '../../components/ui/Button';
+import usePhrase from '../../hooks/usePhrase';
+import { canStack } from '../../rules/session/draft';
+import useDraft, { dispatch, useDraftEmotion } from '../../stores/draft';
+import { seeResult } from '../../stores/sessionFlow';
+import { SPACE } from '../../theme/measures';
 
 export default function RecheckScreen() {
   const { color } = useDraftEmotion();

@@ -1,17 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/Button';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
-import Stage from '../../components/Stage';
-import { dispatch, useDraftEmotion } from '../../hooks/useDraft';
-import usePhrase from '../../hooks/usePhrase';
-import useRoom from '../../hooks/useRoom';
-import { SPACE } from '../../theme/measures';
 import BigPercent from './components/BigPercent';
-import NextButton from './components/NextButton';
 import StepScreen from './components/StepScreen';
-import TapBlob from './components/TapBlob';
+import NextButton from './components/strength/NextButton';
+import TapBlob from './components/strength/TapBlob';
+import Prompt from '../../components/layout/Prompt';
+import ScrollBody from '../../components/layout/ScrollBody';
+import Stage from '../../components/layout/Stage';
+import Button from '../../components/ui/Button';
+import usePhrase from '../../hooks/usePhrase';
+import useRoom from '../../hooks/useScreenFit';
+import { dispatch, useDraftEmotion } from '../../stores/draft';
+import { SPACE } from '../../theme/measures';
 
 export default function StrengthScreen() {
   const { label, color } = useDraftEmotion();

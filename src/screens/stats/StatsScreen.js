@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
 
-import OnceLoaded from '../../components/OnceLoaded';
-import Screen from '../../components/Screen';
-import ScrollBody from '../../components/ScrollBody';
-import StorageNotice from '../../components/StorageNotice';
-import TabTitle from '../../components/TabTitle';
-import { useStats } from '../../hooks/useHistory';
-import { SPACE } from '../../theme/measures';
 import Encouragement from './components/Encouragement';
 import FrequencyPanels from './components/FrequencyPanels';
 import HoursPanel from './components/HoursPanel';
 import RankingPanel from './components/RankingPanel';
 import RecentPanel from './components/RecentPanel';
 import Tiles from './components/Tiles';
+import OnceLoaded from '../../components/layout/OnceLoaded';
+import Screen from '../../components/layout/Screen';
+import ScrollBody from '../../components/layout/ScrollBody';
+import TabTitle from '../../components/layout/TabTitle';
+import StorageNotice from '../../components/StorageBanner';
+import { useStats } from '../../hooks/useHistory';
+import { SPACE } from '../../theme/measures';
 
 export default function StatsScreen() {
   const stats = useStats();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { withPlaceholders } from '../../rules/copings';
+import { withPlaceholders } from '../../rules/copings/list';
 import { COPING, SESSION, createRowReader } from '../../rules/schema';
 import { forEachPaced } from '../pacing';
 import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS, isPageKey, isSetAsideKey } from './keys';

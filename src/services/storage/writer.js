@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { MAX_VALUE_BYTES } from '../../data/limits';
-import { utf8Size } from '../../rules/text';
 import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS } from './keys';
 import { layOut } from './pages';
+import { MAX_VALUE_BYTES } from '../../data/limits';
+import { utf8Size } from '../../rules/text';
 
 const JOURNAL = { [COPINGS]: NEXT_COPINGS, [SESSIONS]: NEXT_SESSIONS };
 

@@ -3,12 +3,12 @@ import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/r
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
+import { device } from './deviceFiles';
 import App from '../../../App';
-import { closeSession } from '../../../src/hooks/sessionFlow';
-import { dropDialogs } from '../../../src/hooks/useDialog';
+import { dropDialogs } from '../../../src/stores/dialogs';
+import { closeSession } from '../../../src/stores/sessionFlow';
 import { COPINGS } from '../../support/histories';
 import { disk } from '../../support/memoryStorage';
-import { device } from './deviceFiles';
 
 const MANAGER = { activate() {}, end() {} };
 const appStateListeners = new Set();

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
-import serve from '../../../scripts/serve';
 import Phone from './Phone';
+import serve from '../../../scripts/serve';
 
 export { expect };
 

@@ -1,10 +1,10 @@
-import Busy from '../../../components/Busy';
-import IconDisc from '../../../components/IconDisc';
-import Notice from '../../../components/Notice';
-import Row from '../../../components/Row';
-import useBackup from '../../../hooks/useBackup';
-import useLibrary from '../../../hooks/useLibrary';
+import Notice from '../../../components/ui/Banner';
+import Busy from '../../../components/ui/Busy';
+import IconDisc from '../../../components/ui/IconDisc';
+import Row from '../../../components/ui/Row';
+import useLibrary from '../../../hooks/useSavedData';
 import { PASTELS } from '../../../theme/colors';
+import useBackup from '../useBackup';
 
 export default function BackupRows() {
   const { busyWith, message, handleExport, handleImport, handleExportSetAside } = useBackup();

@@ -1,6 +1,6 @@
-import Chip from '../../../components/Chip';
-import ChipGroup from '../../../components/ChipGroup';
-import TextField from '../../../components/TextField';
+import Chip from '../../../components/ui/Chip';
+import ChipGroup from '../../../components/ui/ChipGroup';
+import TextField from '../../../components/ui/TextField';
 import { COPING_ICONS } from '../../../data/copingIcons';
 import { GUIDES, GUIDE_BY_ID } from '../../../data/guides';
 import { MAX_NAME_LENGTH } from '../../../data/limits';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import Button from '../../../components/Button';
-import { confirmLoss } from '../../../hooks/useDialog';
-import { currentDraft } from '../../../hooks/useDraft';
-import useLibrary from '../../../hooks/useLibrary';
-import { isCopingUsed } from '../../../rules/copings';
+import Button from '../../../components/ui/Button';
+import useLibrary from '../../../hooks/useSavedData';
+import { isCopingUsed } from '../../../rules/copings/list';
+import { confirmLoss } from '../../../stores/dialogs';
+import { currentDraft } from '../../../stores/draft';
 
 export default function CopingRemoval({ coping, onArchive, onDelete }) {
   const { id, name, archived } = coping;

@@ -1,6 +1,6 @@
-import TopBar from '../../../components/TopBar';
-import { askToQuit } from '../../../hooks/sessionFlow';
-import useDraft from '../../../hooks/useDraft';
+import TopBar from '../../../components/layout/TopBar';
+import useDraft from '../../../stores/draft';
+import { askToQuit } from '../../../stores/sessionFlow';
 
 /** Has the session's × when it was opened in mid-session. */
 export default function CopingsTopBar({ title }) {

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import CopingDisc from '../../../components/CopingDisc';
-import Heading from '../../../components/Heading';
-import RoundButton from '../../../components/RoundButton';
-import Row from '../../../components/Row';
+import Heading from '../../../components/ui/Heading';
+import RoundButton from '../../../components/ui/RoundButton';
+import Row from '../../../components/ui/Row';
 import { ROUTES } from '../../../data/routes';
-import useRoom from '../../../hooks/useRoom';
-import { moveCoping, restoreCoping } from '../../../services/copingService';
+import useRoom from '../../../hooks/useScreenFit';
+import { moveCoping, restoreCoping } from '../../../stores/savedCopings';
 import { SPACE } from '../../../theme/measures';
 
 /** A row of the manager. `isFirst` and `isLast` are within its part, active or archived. */

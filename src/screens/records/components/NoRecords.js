@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Blob from '../../../components/Blob';
-import Squishy from '../../../components/Squishy';
-import Stage from '../../../components/Stage';
+import Blob from '../../../components/blob/Blob';
+import Stage from '../../../components/layout/Stage';
+import AppText from '../../../components/ui/AppText';
+import Squishy from '../../../components/ui/Squishy';
 import { TABS } from '../../../data/routes';
-import useLibrary from '../../../hooks/useLibrary';
 import usePhrase from '../../../hooks/usePhrase';
+import useLibrary from '../../../hooks/useSavedData';
 import { SPACE } from '../../../theme/measures';
 
 export default function NoRecords() {

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 
-import { LIST_STYLE } from '../../../components/ScrollBody';
-import StorageNotice from '../../../components/StorageNotice';
-import useHistory from '../../../hooks/useHistory';
-import { useCopingsById } from '../../../hooks/useLibrary';
-import { newestFirst } from '../../../rules/sessions';
-import { dayOf } from '../../../rules/time';
-import { todayOf } from '../../../rules/today';
-import { dayHeading } from '../../../rules/wording';
 import NoRecords from './NoRecords';
 import RecordRow from './RecordRow';
+import { LIST_STYLE } from '../../../components/layout/ScrollBody';
+import StorageNotice from '../../../components/StorageBanner';
+import useHistory from '../../../hooks/useHistory';
+import { useCopingsById } from '../../../hooks/useSavedData';
+import { newestFirst } from '../../../rules/records';
+import { dayOf } from '../../../rules/time/stamps';
+import { todayOf } from '../../../rules/time/today';
+import { dayHeading } from '../../../rules/wording';
 
 export default function RecordList() {
   const { sessions, now } = useHistory();

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Heading from '../../../components/Heading';
-import IconDisc from '../../../components/IconDisc';
 import LevelChange from '../../../components/LevelChange';
-import Row from '../../../components/Row';
+import AppText from '../../../components/ui/AppText';
+import Heading from '../../../components/ui/Heading';
+import IconDisc from '../../../components/ui/IconDisc';
+import Row from '../../../components/ui/Row';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { ROUTES } from '../../../data/routes';
 import { TRIGGER_BY_ID } from '../../../data/triggers';
-import { clockOf } from '../../../rules/time';
+import { clockOf } from '../../../rules/time/stamps';
 import { copingNames } from '../../../rules/wording';
 import { SPACE } from '../../../theme/measures';
 

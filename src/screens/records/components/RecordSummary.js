@@ -1,15 +1,15 @@
 import { StyleSheet, Text, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Heading from '../../../components/Heading';
-import IconDisc from '../../../components/IconDisc';
 import LevelChange from '../../../components/LevelChange';
+import AppText from '../../../components/ui/AppText';
+import Button from '../../../components/ui/Button';
+import Card from '../../../components/ui/Card';
+import Heading from '../../../components/ui/Heading';
+import IconDisc from '../../../components/ui/IconDisc';
 import { EMOTION_BY_ID } from '../../../data/emotions';
-import { useCopingsById } from '../../../hooks/useLibrary';
-import { reliefOf } from '../../../rules/sessions';
-import { clockOf, dayOf } from '../../../rules/time';
+import { useCopingsById } from '../../../hooks/useSavedData';
+import { reliefOf } from '../../../rules/records';
+import { clockOf, dayOf } from '../../../rules/time/stamps';
 import { copingNames, countOf, fullDayText, nounFor } from '../../../rules/wording';
 import { SPACE } from '../../../theme/measures';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
 
-import useDraft from '../../../hooks/useDraft';
-import useRoom from '../../../hooks/useRoom';
+import useRoom from '../../../hooks/useScreenFit';
 import useTone from '../../../hooks/useTone';
+import useDraft from '../../../stores/draft';
 import { FIXED_TYPE } from '../../../theme/type';
 
 /** The draft's `before` or `after`. Its height is fixed, so nothing moves as it changes. */

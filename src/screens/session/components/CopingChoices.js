@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AddCopingButton from '../../../components/AddCopingButton';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
 import CopingDisc from '../../../components/CopingDisc';
-import Row from '../../../components/Row';
 import SuggestionChips from '../../../components/SuggestionChips';
-import { dispatch } from '../../../hooks/useDraft';
-import useLibrary from '../../../hooks/useLibrary';
-import { activeCopings } from '../../../rules/copings';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Row from '../../../components/ui/Row';
+import useLibrary from '../../../hooks/useSavedData';
+import { activeCopings } from '../../../rules/copings/list';
+import { dispatch } from '../../../stores/draft';
 import { SPACE } from '../../../theme/measures';
 
 export default function CopingChoices({ run }) {

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import Squishy from '../../../components/Squishy';
-import { startSession } from '../../../hooks/sessionFlow';
-import useRoom from '../../../hooks/useRoom';
+import AppText from '../../../components/ui/AppText';
+import Icon from '../../../components/ui/Icon';
+import Squishy from '../../../components/ui/Squishy';
+import useRoom from '../../../hooks/useScreenFit';
+import { startSession } from '../../../stores/sessionFlow';
 import { DAY, INK } from '../../../theme/colors';
 import { RADIUS, SPACE } from '../../../theme/measures';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import useTone from '../../../hooks/useTone';
-import { STEPS } from '../../../rules/draft';
+import { STEPS } from '../../../rules/session/draft';
 import { RADIUS, SPACE } from '../../../theme/measures';
 
 export default function StepDots({ step }) {

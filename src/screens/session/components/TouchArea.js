@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
-import useDraft from '../../../hooks/useDraft';
 import { absorbFlicks } from '../../../services/flicks';
+import useDraft from '../../../stores/draft';
 
 // In a browser, Gesture Handler reports Enter and Space as touches. They count as clicks instead.
 const KEY_PRESS = Platform.OS === 'web' ? PointerType.KEY : null;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
+import AppText from '../../../components/ui/AppText';
 import { CHART } from '../../../theme/colors';
 import { RADIUS, SPACE } from '../../../theme/measures';
 

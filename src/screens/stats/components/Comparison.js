@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import useRoom from '../../../hooks/useRoom';
+import AppText from '../../../components/ui/AppText';
+import useRoom from '../../../hooks/useScreenFit';
 import {
   averageChangeText,
   averageText,

@@ -1,4 +1,4 @@
-import AppText from '../../../components/AppText';
+import AppText from '../../../components/ui/AppText';
 import usePhrase from '../../../hooks/usePhrase';
 
 export default function Encouragement() {

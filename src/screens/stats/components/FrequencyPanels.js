@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import Button from '../../../components/Button';
+import BarRow from './BarRow';
+import Panel from './Panel';
+import Button from '../../../components/ui/Button';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { TRIGGER_BY_ID } from '../../../data/triggers';
 import { TAGS_FOR_PAIRS } from '../../../rules/stats/frequencies';
 import { countOf } from '../../../rules/wording';
-import BarRow from './BarRow';
-import Panel from './Panel';
 
 const PAIRS_AT_FIRST = 5;
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
+import Panel from './Panel';
+import AppText from '../../../components/ui/AppText';
 import { countOf } from '../../../rules/wording';
 import { CHART } from '../../../theme/colors';
 import { RADIUS, SPACE } from '../../../theme/measures';
-import Panel from './Panel';
 
 const CHART_HEIGHT = 88;
 const ZERO_HEIGHT = 4;

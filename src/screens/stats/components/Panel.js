@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Heading from '../../../components/Heading';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Heading from '../../../components/ui/Heading';
 import { NO_VALUE } from '../../../rules/wording';
 
 /** A wide card. `detail` says what it counts; while `isEmpty`, it shows a dash and `hope`. */

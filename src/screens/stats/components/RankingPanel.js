@@ -1,9 +1,9 @@
-import { GUIDE_BY_ID } from '../../../data/guides';
-import { useCopingsById } from '../../../hooks/useLibrary';
-import { USES_TO_RANK } from '../../../rules/stats/ranking';
-import { averageText } from '../../../rules/wording';
 import BarRow from './BarRow';
 import Panel from './Panel';
+import { GUIDE_BY_ID } from '../../../data/guides';
+import { useCopingsById } from '../../../hooks/useSavedData';
+import { USES_TO_RANK } from '../../../rules/stats/ranking';
+import { averageText } from '../../../rules/wording';
 
 export default function RankingPanel({ ranking }) {
   const copingsById = useCopingsById();

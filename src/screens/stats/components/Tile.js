@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import IconDisc from '../../../components/IconDisc';
-import useRoom from '../../../hooks/useRoom';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import IconDisc from '../../../components/ui/IconDisc';
+import useRoom from '../../../hooks/useScreenFit';
 import { SPACE } from '../../../theme/measures';
 
 export default function Tile({ id, icon, color, value, label, detail }) {

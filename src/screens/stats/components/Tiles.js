@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import Tile from './Tile';
 import { RELIEF_PER_WORRY } from '../../../rules/stats/totals';
 import { NO_VALUE, countOf, nounFor, percentText } from '../../../rules/wording';
 import { PASTELS } from '../../../theme/colors';
 import { SPACE } from '../../../theme/measures';
-import Tile from './Tile';
 
 // `detail` says what the number counts; `hope` stands in for it before the first session.
 const tilesOf = (stats) => [

@@ -1,8 +1,0 @@
-import useLibrary from '../hooks/useLibrary';
-import Busy from './Busy';
-
-/** Holds back what would look empty, and so be wrong, before the launch read ends. */
-export default function OnceLoaded({ children }) {
-  const isLoaded = useLibrary((library) => library.isLoaded);
-  return isLoaded ? children : <Busy label="Opening your records…" />;
-}

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import useRoom from '../../hooks/useScreenFit';
+import { SPACE } from '../../theme/measures';
+import AppText from '../ui/AppText';
+import Heading from '../ui/Heading';
+
+/** A centred title over a muted line. */
+export default function Prompt({ title, line }) {
+  const { isNarrow } = useRoom();
+
+  return (
+    <View style={styles.prompt}>
+      <Heading variant={isNarrow ? 'heading' : 'title'} centered>
+        {title}
+      </Heading>
+      {line && (
+        <AppText testID="line" shade="muted" centered>
+          {line}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: SPACE.xs, marginBottom: SPACE.sm },
+});

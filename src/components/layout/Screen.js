@@ -1,0 +1,41 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import useRoom from '../../hooks/useScreenFit';
+import { ToneContext } from '../../hooks/useTone';
+import { DAY } from '../../theme/colors';
+import { COLUMN_WIDTH, SPACE } from '../../theme/measures';
+import Notice from '../ui/Banner';
+
+/** The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard. */
+export default function Screen({ testID, tone = DAY, error, footer, children }) {
+  const insets = useSafeAreaInsets();
+  const { isShort } = useRoom();
+  const paddingBottom = Math.max(insets.bottom + SPACE.sm, isShort ? SPACE.lg : SPACE.footer);
+
+  return (
+    <ToneContext value={tone}>
+      <LinearGradient testID={testID} colors={tone.ground} style={styles.ground}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.column, { paddingTop: insets.top }]}
+        >
+          {children}
+          {footer && (
+            <View style={[styles.footer, { paddingBottom }]}>
+              <Notice title={error} />
+              {footer}
+            </View>
+          )}
+        </KeyboardAvoidingView>
+      </LinearGradient>
+    </ToneContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  footer: { paddingHorizontal: SPACE.xxl, paddingTop: SPACE.sm, gap: SPACE.sm },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import Squishy from './Squishy';
+import useTone from '../../hooks/useTone';
+import { INK } from '../../theme/colors';
+import { ICON, RADIUS, SPACE, TARGET } from '../../theme/measures';
+
+/** A button, or with `isChosen` and a `role`, one choice among several. */
+export default function Chip({ label, icon, isChosen, ...props }) {
+  const tone = useTone();
+  const color = isChosen ? INK : tone.text;
+  const fill = isChosen
+    ? { backgroundColor: tone.chosen, borderColor: tone.accent }
+    : { backgroundColor: tone.surface, borderColor: tone.line };
+
+  return (
+    <Squishy
+      aria-checked={isChosen}
+      style={styles.target}
+      faceStyle={[styles.face, fill, label && styles.labelled]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={ICON.sm} color={color} />}
+      {label && (
+        <AppText variant="label" style={[styles.label, { color }]}>
+          {label}
+        </AppText>
+      )}
+    </Squishy>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
+  face: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+  },
+  labelled: { paddingHorizontal: SPACE.lg },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import Icon from './Icon';
+import Squishy from './Squishy';
+import useTone from '../../hooks/useTone';
+import { ICON, RADIUS, TARGET } from '../../theme/measures';
+
+export default function RoundButton({ icon, label, ...props }) {
+  const tone = useTone();
+  return (
+    <Squishy
+      aria-label={label}
+      style={styles.target}
+      faceStyle={[styles.face, { backgroundColor: tone.surface, boxShadow: tone.shadow }]}
+      {...props}
+    >
+      <Icon name={icon} size={ICON.sm} />
+    </Squishy>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: TARGET, height: TARGET },
+  face: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import Card from './Card';
+import Icon from './Icon';
+import Squishy from './Squishy';
+import useRoom from '../../hooks/useScreenFit';
+import { ICON, SPACE } from '../../theme/measures';
+
+const CHEVRON = <Icon name="chevron-right" size={ICON.sm} />;
+
+/** A pressable card: a disc, a label over a muted line, and a chevron or what `end` gives. */
+export default function Row({ disc, label, detail, end, ...props }) {
+  const { isLargeText } = useRoom();
+
+  return (
+    <Squishy {...props}>
+      <Card style={styles.row}>
+        {!isLargeText && disc}
+        <View style={styles.words}>
+          <AppText variant="strong">{label}</AppText>
+          {detail && (
+            <AppText variant="small" shade="muted">
+              {detail}
+            </AppText>
+          )}
+          {isLargeText && end}
+        </View>
+        {!isLargeText && (end ?? CHEVRON)}
+      </Card>
+    </Squishy>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { shieldPress } from './TapShield';
+import { PRESSED_SCALE, SPRINGS, spring } from '../../theme/motion';
+
+/** Everything that can be pressed. `style` places the touch area; `faceStyle` is what squishes. */
+export default function Squishy({
+  role = 'button',
+  onPress,
+  disabled,
+  faceStyle,
+  children,
+  ...props
+}) {
+  const scale = useSharedValue(1);
+  const squish = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function handlePress(event) {
+    shieldPress(event);
+    onPress();
+  }
+
+  // In a browser, Pressable takes Space only as a button. A checkbox, radio or tab needs it too.
+  function handleKeyDown(event) {
+    if (event.key !== ' ' || role === 'button') return;
+    event.preventDefault();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      onKeyDown={handleKeyDown}
+      disabled={disabled}
+      onPress={handlePress}
+      onPressIn={() => scale.set(spring(PRESSED_SCALE, SPRINGS.press))}
+      onPressOut={() => scale.set(spring(1, SPRINGS.press))}
+      {...props}
+    >
+      <Animated.View style={[styles.face, faceStyle, disabled && styles.disabled, squish]}>
+        {children}
+      </Animated.View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flexGrow: 1 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import AppText from './AppText';
+import Notice from './Banner';
+import useTone from '../../hooks/useTone';
+import { lengthOf } from '../../rules/text';
+import { RADIUS, SPACE, TARGET } from '../../theme/measures';
+import { TYPE } from '../../theme/type';
+
+/** A labelled field. With a `limit`, it counts the characters of its `value`. */
+export default function TextField({ label, limit, error, style, ...props }) {
+  const tone = useTone();
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.labels}>
+        <AppText variant="strong" style={styles.label}>
+          {label}
+        </AppText>
+        {limit && (
+          <AppText variant="caption" shade="muted">
+            {lengthOf(props.value)}/{limit}
+          </AppText>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        autoComplete="off"
+        importantForAutofill="no"
+        placeholderTextColor={tone.muted}
+        textAlignVertical="top"
+        style={[
+          styles.input,
+          { color: tone.text, backgroundColor: tone.surface, borderColor: tone.outline },
+          style,
+        ]}
+        {...props}
+      />
+      <Notice title={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.sm },
+  labels: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
+  label: { flex: 1 },
+  input: {
+    ...TYPE.body,
+    minHeight: TARGET,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.md,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,44 @@
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { MEDICAL_NOTICE } from '../data/messages';
+import useLibrary from '../hooks/useSavedData';
+import { sweepCachedFiles } from '../stores/backups';
+import { ask } from '../stores/dialogs';
+import { watchReduceMotion } from '../stores/reduceMotion';
+import { dismissNotice, openLibrary } from '../stores/savedData';
+import { FONT } from '../theme/type';
+
+const NOTICE = {
+  title: 'Before you start',
+  message: MEDICAL_NOTICE,
+  choices: [{ id: 'confirm', label: 'Got it', kind: 'main' }],
+};
+
+/** Starts the app, and says when its first screen can show. */
+export default function useLaunch() {
+  const [hasFonts, fontError] = useFonts({
+    [FONT.regular]: Nunito_600SemiBold,
+    [FONT.bold]: Nunito_800ExtraBold,
+  });
+  const isReady = hasFonts || Boolean(fontError);
+  const isNoticeDue = useLibrary((library) => library.isNoticeDue);
+
+  useEffect(watchReduceMotion, []);
+
+  // The history is read behind the first screen, so its length never delays that screen.
+  useEffect(() => {
+    if (!isReady) return;
+    hideSplash();
+    openLibrary().then(sweepCachedFiles);
+  }, [isReady]);
+
+  useEffect(() => {
+    if (isNoticeDue) ask(NOTICE).then(dismissNotice);
+  }, [isNoticeDue]);
+
+  return isReady;
+}

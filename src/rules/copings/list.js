@@ -1,0 +1,111 @@
+import { DEFAULT_ICON } from '../../data/copingIcons';
+import { MAX_ACTIVE_COPINGS, MAX_NAME_LENGTH } from '../../data/limits';
+import { SUGGESTIONS } from '../../data/suggestions';
+import Refusal from '../Refusal';
+import { lengthOf } from '../text';
+
+export const inOrder = (copings) => [...copings].sort((a, b) => a.order - b.order);
+export const activeCopings = (copings) => inOrder(copings.filter(({ archived }) => !archived));
+
+const renumber = (copings) => copings.map((coping, order) => ({ ...coping, order }));
+
+export const appendCopings = (copings, added) =>
+  added.length > 0 ? renumber([...inOrder(copings), ...added]) : copings;
+
+export function nameProblem(name) {
+  const length = lengthOf(name);
+  if (length === 0) return 'Give it a name.';
+  if (length > MAX_NAME_LENGTH)
+    return `A name can have up to ${MAX_NAME_LENGTH} characters. This one has ${length}.`;
+  return null;
+}
+
+function requireRoom(copings) {
+  if (activeCopings(copings).length >= MAX_ACTIVE_COPINGS) {
+    throw new Refusal(
+      `You can have up to ${MAX_ACTIVE_COPINGS} copings. Archive one to make room.`,
+    );
+  }
+}
+
+const change = (copings, id, fields) =>
+  copings.map((coping) => (coping.id === id ? { ...coping, ...fields } : coping));
+
+/** Adds the coping, or edits the one with its id. */
+export function putCoping(copings, { id, name, icon, guideType, createdAt }) {
+  const problem = nameProblem(name);
+  if (problem) throw new Refusal(problem);
+
+  const fields = { name: name.trim(), icon, guideType };
+  if (copings.some((coping) => coping.id === id)) return change(copings, id, fields);
+  requireRoom(copings);
+  return appendCopings(copings, [{ id, ...fields, order: 0, archived: false, createdAt }]);
+}
+
+export const archiveCoping = (copings, id) => change(copings, id, { archived: true });
+
+export function restoreCoping(copings, id) {
+  requireRoom(copings.filter((coping) => coping.id !== id));
+  return change(copings, id, { archived: false });
+}
+
+/** Swaps an active coping with the active one before it (-1) or after it (1). */
+export function moveCoping(copings, id, direction) {
+  const active = activeCopings(copings);
+  const moved = active.find((coping) => coping.id === id);
+  const neighbour = moved && active[active.indexOf(moved) + direction];
+  if (!neighbour) return copings;
+
+  const swap = new Map([
+    [moved, neighbour],
+    [neighbour, moved],
+  ]);
+  return renumber(inOrder(copings).map((coping) => swap.get(coping) ?? coping));
+}
+
+/** Whether a record or the session in progress, if there is one, needs the coping's name. */
+export function isCopingUsed(id, sessions, draft) {
+  const usesIt = (session) => session?.copingIds.includes(id);
+  return usesIt(draft) || sessions.some(usesIt);
+}
+
+export const deleteCoping = (copings, id, sessions, draft) =>
+  isCopingUsed(id, sessions, draft)
+    ? archiveCoping(copings, id)
+    : copings.filter((coping) => coping.id !== id);
+
+export const openSuggestions = (copings) =>
+  SUGGESTIONS.filter(
+    ({ guideType }) =>
+      !copings.some((coping) => !coping.archived && coping.guideType === guideType),
+  );
+
+/** Brings back an archived coping of the same name, so that its history stays in one place. */
+export function takeSuggestion(copings, suggestion) {
+  const twin = copings.find(
+    ({ name, guideType }) => name === suggestion.name && guideType === suggestion.guideType,
+  );
+  return twin ? restoreCoping(copings, twin.id) : putCoping(copings, suggestion);
+}
+
+/** Adds an archived stand-in for each coping that a session names and the list lacks. */
+export function withPlaceholders(copings, sessions) {
+  const known = new Set(copings.map(({ id }) => id));
+  const placeholders = [];
+  for (const { copingIds, startedAt } of sessions) {
+    for (const id of copingIds) {
+      if (known.has(id)) continue;
+      known.add(id);
+      placeholders.push({
+        id,
+        name: 'Unknown coping',
+        icon: DEFAULT_ICON,
+        guideType: 'generic',
+        order: 0,
+        archived: true,
+        createdAt: startedAt,
+      });
+    }
+  }
+  return appendCopings(copings, placeholders);
+}

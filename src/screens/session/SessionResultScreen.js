@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import StepScreen from './components/StepScreen';
+import ScrollBody from '../../components/layout/ScrollBody';
+import TagAndNote from '../../components/TagAndNote';
+import Button from '../../components/ui/Button';
+import { SAVE_FAILED } from '../../data/messages';
+import useAnnotation from '../../hooks/useAnnotation';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import { useSession } from '../../hooks/useSavedData';
+import useDraft from '../../stores/draft';
+import { askToQuit, closeSession, saveDraft, useSaveAttempt } from '../../stores/sessionFlow';
+import { SPACE } from '../../theme/measures';
+import Relief from './components/result/Relief';
+import Totals from './components/result/Totals';
+import TotalsCard from './components/result/TotalsCard';
+
+/** Result: the session is saved on the way in, and its tag and note on the way out. */
+export default function OutcomeScreen() {
+  const draft = useDraft();
+  const { status, outcome } = useSaveAttempt();
+  const annotation = useAnnotation(draft.id, useSession(draft.id));
+  const hasFailed = status === 'failed';
+
+  async function handleFinish() {
+    if ((await outcome) && (await annotation.saveBeforeLeaving())) closeSession();
+  }
+
+  const handleClose = hasFailed ? askToQuit : handleFinish;
+  useLeaveGuard(true, handleClose);
+
+  const footer = (
+    <Button
+      testID="next"
+      label={hasFailed ? 'Try again' : 'Finish'}
+      onPress={hasFailed ? saveDraft : handleFinish}
+    />
+  );
+
+  return (
+    <StepScreen
+      step="result"
+      backLabel="Back to the start"
+      onClose={handleClose}
+      error={hasFailed && SAVE_FAILED}
+      footer={footer}
+    >
+      <ScrollBody endsInField style={styles.body}>
+        <Relief session={draft} isSaved={status === 'saved'} />
+        {status === 'saved' ? <Totals /> : <TotalsCard />}
+        <TagAndNote annotation={annotation} />
+      </ScrollBody>
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingTop: 0, paddingHorizontal: SPACE.xxl, gap: SPACE.lg },
+});

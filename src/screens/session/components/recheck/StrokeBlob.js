@@ -1,0 +1,114 @@
+import { useMemo } from 'react';
+import { useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import Blob from '../../../../components/blob/Blob';
+import BlobFace from '../../../../components/blob/BlobFace';
+import BlobLayer from '../../../../components/blob/BlobLayer';
+import { BLOB_BODY } from '../../../../data/blobShape';
+import { MAX_LEVEL } from '../../../../data/limits';
+import { STROKE_POINTS } from '../../../../rules/session/draft';
+import { beginPath, followPath } from '../../../../rules/session/strokes';
+import { feelStroke } from '../../../../services/haptics';
+import { dispatch } from '../../../../stores/draft';
+import useReduceMotion from '../../../../stores/reduceMotion';
+import { WHITE } from '../../../../theme/colors';
+import { SPRINGS, glide, sequence, spring } from '../../../../theme/motion';
+import useBlobSize from '../../useBlobSize';
+import useDraftMotion from '../../useDraftMotion';
+import Disc from '../Disc';
+import TouchArea from '../TouchArea';
+
+const softness = ({ after }) => 1 - after / MAX_LEVEL;
+const hasEased = ({ before, after }) => Number(after < before);
+
+function countStroke() {
+  dispatch({ type: 'stroke' });
+  feelStroke();
+}
+
+/** The blob of Recheck. It leans into the finger, and pales and settles as the value falls. */
+export default function StrokeBlob({ color }) {
+  const size = useBlobSize(435, 230);
+  const area = { width: size * 1.2 + 48, height: size };
+  const force = useReduceMotion() ? 0.25 : 1;
+  const finger = useSharedValue(null);
+  const lean = useSharedValue(0);
+  const held = useSharedValue(0);
+  const glow = useSharedValue(0);
+  const soft = useDraftMotion(softness, 600);
+  const eased = useDraftMotion(hasEased, 200);
+
+  const touches = useMemo(() => {
+    function stroke() {
+      'worklet';
+      glow.set(sequence(glide(1, 260), glide(0, 1100)));
+      scheduleOnRN(countStroke);
+    }
+
+    // Only one finger is followed, so stroking with a whole hand counts once.
+    function onMove({ id, x, y }) {
+      'worklet';
+      const known = finger.get();
+      const path = known?.id === id ? followPath(known.path, { x, y }) : beginPath({ x, y });
+      finger.set({ id, path });
+      lean.set(spring(Math.max(-1, Math.min(1, (2 * x) / area.width - 1)), SPRINGS.soothe));
+      if (known?.id === id && path.strokes > known.path.strokes) stroke();
+    }
+
+    function onDown(touch) {
+      'worklet';
+      held.set(glide(1, 200));
+      if (!finger.get()) onMove(touch);
+    }
+
+    function onRelease() {
+      'worklet';
+      finger.set(null);
+      held.set(glide(0, 500));
+      lean.set(spring(0, SPRINGS.soothe));
+    }
+
+    return { stroke, onDown, onMove, onRelease };
+  }, [area.width, finger, lean, held, glow]);
+
+  const pose = useAnimatedStyle(() => {
+    const settled = 0.1 * soft.get() + 0.06 * force * held.get();
+    return {
+      transform: [
+        { translateX: force * lean.get() * size * 0.06 },
+        { rotate: `${force * lean.get() * 7}deg` },
+        { scaleX: 0.94 + settled },
+        { scaleY: 1.02 - settled },
+      ],
+    };
+  });
+  const halo = useAnimatedStyle(() => ({
+    opacity: 0.05 + 0.06 * soft.get() + 0.12 * glow.get(),
+    transform: [{ scale: 0.92 + 0.08 * force * glow.get() }],
+  }));
+  const pale = useAnimatedStyle(() => ({ opacity: 0.45 * soft.get() }));
+  const isCalm = useDerivedValue(() => Math.round(Math.max(held.get(), eased.get())));
+  const calm = useAnimatedStyle(() => ({ opacity: isCalm.get() }));
+  const uneasy = useAnimatedStyle(() => ({ opacity: 1 - isCalm.get() }));
+
+  return (
+    <TouchArea
+      field="after"
+      hint={`Stroke to take off ${STROKE_POINTS}`}
+      area={area}
+      touches={touches}
+      onActivate={() => touches.stroke()}
+    >
+      <Disc size={size * 1.36} style={[{ backgroundColor: color }, halo]} />
+      <Blob size={size} color={color} pose={pose}>
+        <BlobLayer style={pale}>
+          <Path d={BLOB_BODY} fill={WHITE} />
+        </BlobLayer>
+        <BlobFace face="uneasy" style={uneasy} />
+        <BlobFace face="calm" style={calm} />
+      </Blob>
+    </TouchArea>
+  );
+}

@@ -1,0 +1,7 @@
+import TotalsCard from './TotalsCard';
+import { useStats } from '../../../../hooks/useHistory';
+
+/** The totals have this session in them, so mount this only once it is saved. */
+export default function Totals() {
+  return <TotalsCard {...useStats()} />;
+}

@@ -1,0 +1,108 @@
+import { useMemo, useState } from 'react';
+import { makeMutable, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import Burst, { BURST_MS } from './Burst';
+import HitEffect, { HIT_MS } from './HitEffect';
+import HitFaces, { WINCE_MS } from './HitFaces';
+import Blob from '../../../../components/blob/Blob';
+import { MAX_LEVEL } from '../../../../data/limits';
+import { TAP_POINTS } from '../../../../rules/session/draft';
+import { feelBurst, feelTap } from '../../../../services/haptics';
+import { currentDraft, dispatch } from '../../../../stores/draft';
+import useReduceMotion from '../../../../stores/reduceMotion';
+import { SPRINGS, replay, spring, wave } from '../../../../theme/motion';
+import useBlobSize from '../../useBlobSize';
+import useDraftMotion from '../../useDraftMotion';
+import TouchArea from '../TouchArea';
+
+const POOL_SIZE = 6;
+
+const fullness = ({ before }) => before / MAX_LEVEL;
+const createPool = () =>
+  Array.from({ length: POOL_SIZE }, () => ({
+    progress: makeMutable(1),
+    spot: makeMutable({ x: 0, y: 0, turn: 0 }),
+  }));
+
+function countTap(burst) {
+  const before = currentDraft()?.before;
+  dispatch({ type: 'tap' });
+  feelTap();
+  if (before < MAX_LEVEL && currentDraft().before === MAX_LEVEL) {
+    replay(burst, BURST_MS);
+    feelBurst();
+  }
+}
+
+/** The blob of Strength. A touch starts its effects on the UI thread, and then tells the draft. */
+export default function TapBlob({ color }) {
+  const size = useBlobSize(400, 250);
+  const area = { width: size * 1.2, height: size };
+  const reduceMotion = useReduceMotion();
+  const [pool] = useState(createPool);
+  const hits = useSharedValue(0);
+  const squash = useSharedValue(0);
+  const knock = useSharedValue(0);
+  const wince = useSharedValue(1);
+  const burst = useSharedValue(1);
+  const level = useDraftMotion(fullness, 160);
+
+  const touches = useMemo(() => {
+    const handleTap = () => countTap(burst);
+    return {
+      onDown({ x, y }) {
+        'worklet';
+        const spot = { x: x - size * 0.6, y: y - size / 2, turn: hits.get() };
+        const effect = pool[hits.get() % POOL_SIZE];
+        hits.set(hits.get() + 1);
+        effect.spot.set(spot);
+        replay(effect.progress, HIT_MS);
+        replay(wince, WINCE_MS);
+
+        // Away from the finger; a hit in the middle rocks it left and right in turn.
+        const sway = spot.turn % 2 === 0 ? 0.3 : -0.3;
+        knock.set(Math.max(-1, Math.min(1, sway - spot.x / (size * 0.35))));
+        knock.set(spring(0, SPRINGS.jelly));
+        squash.set(1);
+        squash.set(spring(0, SPRINGS.jelly));
+        scheduleOnRN(handleTap);
+      },
+    };
+  }, [size, pool, hits, squash, knock, wince, burst]);
+
+  const pose = useAnimatedStyle(() => {
+    const force = reduceMotion ? 0 : 1;
+    const fading = force * (1 - burst.get()) ** 2;
+    const grown = 0.86 + 0.14 * level.get() + 0.26 * fading;
+    const squashed =
+      (reduceMotion ? 0.25 * (1 - wince.get()) : squash.get()) +
+      0.9 * fading * wave(4 * burst.get());
+    return {
+      transform: [
+        { translateX: force * knock.get() * size * 0.12 },
+        { rotate: `${force * knock.get() * 7}deg` },
+        { scaleX: grown * (1 + 0.16 * squashed) },
+        { scaleY: grown * (1 - 0.22 * squashed) },
+      ],
+    };
+  });
+
+  return (
+    <TouchArea
+      field="before"
+      hint={`Tap to add ${TAP_POINTS}`}
+      area={area}
+      touches={touches}
+      onActivate={() => touches.onDown({ x: area.width / 2, y: area.height / 2 })}
+    >
+      <Burst progress={burst} size={size} color={color} />
+      {pool.map((effect, index) => (
+        <HitEffect key={index} {...effect} size={size} color={color} />
+      ))}
+      <Blob size={size} color={color} pose={pose}>
+        <HitFaces wince={wince} burst={burst} level={level} />
+      </Blob>
+    </TouchArea>
+  );
+}

@@ -1,0 +1,25 @@
+import { changeLibrary } from './savedData';
+import * as rules from '../rules/copings/list';
+import { toStamp } from '../rules/time/stamps';
+import { newId } from '../services/ids';
+
+const changeCopings = (change) =>
+  changeLibrary(({ copings, sessions }) => ({ copings: change(copings, sessions) }));
+
+const dated = (coping) => ({ ...coping, createdAt: toStamp(new Date()) });
+
+export const saveCoping = (coping) =>
+  changeCopings((copings) => rules.putCoping(copings, dated(coping)));
+
+export const acceptSuggestion = (suggestion) =>
+  changeCopings((copings) => rules.takeSuggestion(copings, dated({ ...suggestion, id: newId() })));
+
+export const moveCoping = (id, direction) =>
+  changeCopings((copings) => rules.moveCoping(copings, id, direction));
+
+export const archiveCoping = (id) => changeCopings((copings) => rules.archiveCoping(copings, id));
+
+export const restoreCoping = (id) => changeCopings((copings) => rules.restoreCoping(copings, id));
+
+export const deleteCoping = (id, draft) =>
+  changeCopings((copings, sessions) => rules.deleteCoping(copings, id, sessions, draft));

@@ -1,0 +1,111 @@
+// The copings and sessions in memory. They change only after storage has taken the change.
+import { createStore } from 'zustand/vanilla';
+
+import { STORAGE_PROBLEMS } from '../data/messages';
+import Refusal from '../rules/Refusal';
+import { NOTHING_STORED, UNKNOWN_CONTENTS, load } from '../services/storage/load';
+import { readNoticeSeen, writeNoticeSeen } from '../services/storage/noticeFlag';
+import { readSetAside } from '../services/storage/setAside';
+import { wipe } from '../services/storage/wipe';
+import { createWriter } from '../services/storage/writer';
+
+const EMPTY = { copings: [], sessions: [], problem: null, hasSetAside: false };
+const UNREAD = { ...EMPTY, isLoaded: false, isNoticeDue: false };
+
+export const libraryStore = createStore(() => UNREAD);
+
+// Null after a read has thrown: on iOS, any write would then make the loss permanent.
+let writer = null;
+let queue = Promise.resolve();
+
+function inTurn(task) {
+  const result = queue.then(task);
+  queue = result.catch(() => {});
+  return result;
+}
+
+function adopt(found) {
+  const { data, isDamaged, hasSetAside } = found;
+  writer = createWriter(found);
+  libraryStore.setState({
+    ...data,
+    hasSetAside,
+    problem: isDamaged ? 'damaged' : null,
+    isLoaded: true,
+  });
+}
+
+async function read() {
+  writer = null;
+  try {
+    libraryStore.setState({ isNoticeDue: !(await readNoticeSeen()) });
+    const found = await load();
+    adopt(found);
+    if (!found.isDamaged) await writer.tidy();
+  } catch {
+    libraryStore.setState({ ...EMPTY, problem: 'unreadable', isLoaded: true });
+  }
+}
+
+export function openLibrary() {
+  libraryStore.setState(UNREAD);
+  queue = Promise.resolve();
+  return inTurn(read);
+}
+
+function currentData() {
+  const { copings, sessions } = libraryStore.getState();
+  return { copings, sessions };
+}
+
+/** The data once earlier changes are in. Refuses if it may be only part of what is stored. */
+export const readLibrary = () =>
+  inTurn(() => {
+    if (!writer) throw new Refusal(STORAGE_PROBLEMS.unreadable);
+    return currentData();
+  });
+
+/** Stores what `change(data)` returns: new `copings`, new `sessions` or both. Resolves to it. */
+export const changeLibrary = (change) =>
+  inTurn(async () => {
+    if (!writer) throw new Error('Storage could not be read.');
+    const data = currentData();
+    const changed = change(data);
+    const { copings = data.copings, sessions = data.sessions } = changed;
+    await writer.write({ copings, sessions });
+    libraryStore.setState({ copings, sessions });
+    return changed;
+  });
+
+export const replaceLibrary = ({ copings, sessions }) =>
+  inTurn(async () => {
+    const replacing = writer ?? createWriter(UNKNOWN_CONTENTS);
+    await replacing.write({ copings, sessions });
+    writer = replacing;
+    libraryStore.setState({ copings, sessions, problem: null });
+  });
+
+export const wipeLibrary = () =>
+  inTurn(async () => {
+    try {
+      await wipe();
+    } catch (error) {
+      // Show what is really left.
+      if (writer) await read();
+      throw error;
+    }
+    adopt(NOTHING_STORED);
+  });
+
+export const readSetAsideText = () => inTurn(() => readSetAside(writer?.unwrittenSetAside() ?? []));
+
+export async function dismissNotice() {
+  libraryStore.setState({ isNoticeDue: false });
+  try {
+    // Like any write, this one waits until damaged text is set aside, and never follows a failed read.
+    await changeLibrary((data) => data);
+    await inTurn(writeNoticeSeen);
+  } catch {
+    // The notice shows again at the next launch.
+  }
+}

@@ -1,0 +1,20 @@
+import { changeLibrary } from './savedData';
+import { tidyNote } from '../rules/text';
+
+const changeSessions = (change) =>
+  changeLibrary(({ sessions }) => ({ sessions: change(sessions) }));
+
+export const saveSession = (session) =>
+  changeSessions((sessions) =>
+    sessions.some(({ id }) => id === session.id) ? sessions : [...sessions, session],
+  );
+
+export const annotateSession = (id, { triggerId, note }) =>
+  changeSessions((sessions) =>
+    sessions.map((session) =>
+      session.id === id ? { ...session, triggerId, note: tidyNote(note) } : session,
+    ),
+  );
+
+export const removeSession = (id) =>
+  changeSessions((sessions) => sessions.filter((session) => session.id !== id));

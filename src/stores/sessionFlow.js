@@ -1,0 +1,42 @@
+// The steps of a session that need more than the reducer: an id, the clock, storage or a question.
+import { create } from 'zustand';
+
+import { confirmLoss } from './dialogs';
+import { currentDraft, dispatch } from './draft';
+import { saveSession } from './savedSessions';
+import { toSession } from '../rules/session/draft';
+import { toStamp } from '../rules/time/stamps';
+import { newId } from '../services/ids';
+
+/** The latest attempt to save: its `status`, and an `outcome` that resolves to whether it worked. */
+export const useSaveAttempt = create(() => ({ status: 'saving', outcome: null }));
+
+export const startSession = (emotionId) =>
+  dispatch({ type: 'pickEmotion', id: newId(), emotionId, at: toStamp(new Date()) });
+
+export function saveDraft() {
+  const settle = (status) => () => {
+    useSaveAttempt.setState({ status });
+    return status === 'saved';
+  };
+  const outcome = saveSession(toSession(currentDraft())).then(settle('saved'), settle('failed'));
+  useSaveAttempt.setState({ status: 'saving', outcome });
+}
+
+export function seeResult() {
+  if (currentDraft()?.step !== 'recheck') return;
+  dispatch({ type: 'seeResult', at: toStamp(new Date()) });
+  saveDraft();
+}
+
+export const closeSession = () => dispatch({ type: 'close' });
+
+export async function askToQuit() {
+  const isSure = await confirmLoss({
+    title: 'Quit this session?',
+    message: "Progress so far won't be saved.",
+    confirm: 'Quit',
+    cancel: 'Keep going',
+  });
+  if (isSure) closeSession();
+}

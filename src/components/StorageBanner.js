@@ -1,8 +1,8 @@
 import { STORAGE_PROBLEMS } from '../data/messages';
-import useLibrary from '../hooks/useSavedData';
-import Notice from './ui/Banner';
+import useSavedData from '../hooks/useSavedData';
+import Banner from './ui/Banner';
 
-export default function StorageNotice() {
-  const problem = useLibrary((library) => library.problem);
-  return <Notice testID="storage-notice" title={STORAGE_PROBLEMS[problem]} />;
+export default function StorageBanner() {
+  const problem = useSavedData((saved) => saved.problem);
+  return <Banner testID="storage-notice" title={STORAGE_PROBLEMS[problem]} />;
 }

@@ -1,4 +1,4 @@
-import useLibrary from '../hooks/useSavedData';
+import useSavedData from '../hooks/useSavedData';
 import { openSuggestions } from '../rules/copings/list';
 import { acceptSuggestion } from '../stores/savedCopings';
 import Chip from './ui/Chip';
@@ -6,7 +6,7 @@ import ChipGroup from './ui/ChipGroup';
 
 /** The suggestions not yet taken. `run` is from the screen's useTask(). */
 export default function SuggestionChips({ run }) {
-  const suggestions = openSuggestions(useLibrary((library) => library.copings));
+  const suggestions = openSuggestions(useSavedData((saved) => saved.copings));
   if (suggestions.length === 0) return null;
 
   return (

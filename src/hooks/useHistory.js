@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useReducer, useState } from 'react';
 
 import useAppState from './useAppState';
-import useLibrary from './useSavedData';
+import useSavedData from './useSavedData';
 import { summarize } from '../rules/stats';
 
 const MINUTE_MS = 60_000;
@@ -26,7 +26,7 @@ function useMinuteTick(isRunning) {
 export default function useHistory() {
   const isFocused = useIsFocused();
   const tick = useMinuteTick(isFocused);
-  const sessions = useLibrary((library) => (isFocused ? library.sessions : null));
+  const sessions = useSavedData((saved) => (isFocused ? saved.sessions : null));
   const [shown, setShown] = useState(() => ({
     source: sessions,
     tick,

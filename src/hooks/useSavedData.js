@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { libraryStore } from '../stores/savedData';
+import { savedData } from '../stores/savedData';
 
-export default function useLibrary(select) {
-  return useStore(libraryStore, select);
+export default function useSavedData(select) {
+  return useStore(savedData, select);
 }
 
 export function useCopingsById() {
-  const copings = useLibrary((library) => library.copings);
+  const copings = useSavedData((saved) => saved.copings);
   return useMemo(() => new Map(copings.map((coping) => [coping.id, coping])), [copings]);
 }
 
 /** The stored session with this id. The search starts from the newest, which is the likeliest. */
 export function useSession(id) {
-  const sessions = useLibrary((library) => library.sessions);
+  const sessions = useSavedData((saved) => saved.sessions);
   return useMemo(() => sessions.findLast((session) => session.id === id), [sessions, id]);
 }

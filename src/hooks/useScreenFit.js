@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import useTextScale from './useTextScale';
 
 /** How tight the screen is, for the few layouts that flexbox can't adapt by itself. */
-export default function useRoom() {
+export default function useScreenFit() {
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
   return {

@@ -1,9 +1,9 @@
 import { useNavigationState } from '@react-navigation/native';
 
 /** Mounts a screen only while it is on top or a swipe could reveal it, however deep the stack. */
-export default function NearTop({ routeKey, children }) {
-  const isNearTop = useNavigationState(({ routes }) =>
+export default function MountTopTwo({ routeKey, children }) {
+  const isInTopTwo = useNavigationState(({ routes }) =>
     routes.slice(-2).some(({ key }) => key === routeKey),
   );
-  return isNearTop ? children : null;
+  return isInTopTwo ? children : null;
 }

@@ -8,7 +8,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { STEP_LISTENERS, followDraft } from './draftStack';
-import NearTop from './MountTopTwo';
+import MountTopTwo from './MountTopTwo';
 import StepStatusBar from './StepStatusBar';
 import TabNavigator from './TabNavigator';
 import { ROUTES } from '../data/routes';
@@ -19,7 +19,7 @@ import WipeScreen from '../screens/records/WipeScreen';
 import CopingPickScreen from '../screens/session/CopingPickScreen';
 import GuideScreen from '../screens/session/GuideScreen';
 import RecheckScreen from '../screens/session/RecheckScreen';
-import OutcomeScreen from '../screens/session/SessionResultScreen';
+import SessionResultScreen from '../screens/session/SessionResultScreen';
 import StrengthScreen from '../screens/session/StrengthScreen';
 import useReduceMotion from '../stores/reduceMotion';
 import { DAY } from '../theme/colors';
@@ -34,7 +34,9 @@ const SLIDE_IN = Platform.OS === 'ios' ? 'simple_push' : 'slide_from_right';
 // The swipe would fight taps, strokes and the slider.
 const NO_SWIPE = { gestureEnabled: false };
 
-const mountNearTop = ({ route, children }) => <NearTop routeKey={route.key}>{children}</NearTop>;
+const mountTopTwo = ({ route, children }) => (
+  <MountTopTwo routeKey={route.key}>{children}</MountTopTwo>
+);
 
 export default function RootStack() {
   const navigation = useNavigationContainerRef();
@@ -56,7 +58,7 @@ export default function RootStack() {
       <StepStatusBar />
       <Stack.Navigator screenOptions={optionsFor}>
         <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
-        <Stack.Group screenLayout={mountNearTop}>
+        <Stack.Group screenLayout={mountTopTwo}>
           <Stack.Screen
             name={ROUTES.STRENGTH}
             component={StrengthScreen}
@@ -76,7 +78,7 @@ export default function RootStack() {
             options={NO_SWIPE}
           />
         </Stack.Group>
-        <Stack.Screen name={ROUTES.RESULT} component={OutcomeScreen} options={NO_SWIPE} />
+        <Stack.Screen name={ROUTES.RESULT} component={SessionResultScreen} options={NO_SWIPE} />
         <Stack.Screen name={ROUTES.MANAGER} component={CopingManagerScreen} />
         <Stack.Screen name={ROUTES.COPING_FORM} component={CopingFormScreen} />
         <Stack.Screen name={ROUTES.RECORD} component={RecordScreen} />

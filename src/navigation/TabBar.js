@@ -40,7 +40,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
               style={styles.tab}
-              faceStyle={styles.face}
+              surfaceStyle={styles.surface}
               onPress={() => navigation.navigate(name)}
             >
               <Icon name={icon} color={color} />
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH },
   mark: { position: 'absolute', top: 0, width: MARK_WIDTH, height: 4 },
   tab: { flex: 1 },
-  face: {
+  surface: {
     minHeight: BUTTON_HEIGHT,
     alignItems: 'center',
     paddingTop: SPACE.md,

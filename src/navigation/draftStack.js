@@ -1,18 +1,18 @@
 // The session's screens are derived from the draft. Nothing pushes or pops them directly.
 import { CommonActions } from '@react-navigation/native';
 
-import { trailOf } from '../rules/session/screens';
+import { screensOf } from '../rules/session/screens';
 import useDraft, { dispatch } from '../stores/draft';
 
-/** Keeps the stack equal to the draft's trail until the returned function is called. */
+/** Keeps the stack equal to the draft's screens until the returned function is called. */
 export function followDraft(navigation) {
   return useDraft.subscribe((draft, previous) => {
-    const trail = trailOf(draft);
-    if (trail.length === trailOf(previous).length) return;
+    const screens = screensOf(draft);
+    if (screens.length === screensOf(previous).length) return;
 
     const state = navigation.getRootState();
     const [tabs, ...shown] = state.routes;
-    const routes = trail.map(({ step, ...params }, index) =>
+    const routes = screens.map(({ step, ...params }, index) =>
       shown[index]?.name === step ? shown[index] : { name: step, params },
     );
     navigation.dispatch(

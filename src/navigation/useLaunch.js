@@ -5,11 +5,11 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { MEDICAL_NOTICE } from '../data/messages';
-import useLibrary from '../hooks/useSavedData';
+import useSavedData from '../hooks/useSavedData';
 import { sweepCachedFiles } from '../stores/backups';
 import { ask } from '../stores/dialogs';
 import { watchReduceMotion } from '../stores/reduceMotion';
-import { dismissNotice, openLibrary } from '../stores/savedData';
+import { dismissMedicalNotice, openSavedData } from '../stores/savedData';
 import { FONT } from '../theme/type';
 
 const NOTICE = {
@@ -25,7 +25,7 @@ export default function useLaunch() {
     [FONT.bold]: Nunito_800ExtraBold,
   });
   const isReady = hasFonts || Boolean(fontError);
-  const isNoticeDue = useLibrary((library) => library.isNoticeDue);
+  const isMedicalNoticeDue = useSavedData((saved) => saved.isMedicalNoticeDue);
 
   useEffect(watchReduceMotion, []);
 
@@ -33,12 +33,12 @@ export default function useLaunch() {
   useEffect(() => {
     if (!isReady) return;
     hideSplash();
-    openLibrary().then(sweepCachedFiles);
+    openSavedData().then(sweepCachedFiles);
   }, [isReady]);
 
   useEffect(() => {
-    if (isNoticeDue) ask(NOTICE).then(dismissNotice);
-  }, [isNoticeDue]);
+    if (isMedicalNoticeDue) ask(NOTICE).then(dismissMedicalNotice);
+  }, [isMedicalNoticeDue]);
 
   return isReady;
 }

@@ -1,12 +1,12 @@
 import {
-  changeLibrary,
-  readLibrary,
+  changeSavedData,
+  readSavedData,
   readSetAsideText,
-  replaceLibrary,
-  wipeLibrary,
+  replaceSavedData,
+  wipeSavedData,
 } from './savedData';
 import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
-import { planMerge, planReplace, requireRoomFor } from '../rules/backup/plans';
+import { planMerge, planReplace, requireWithinLimits } from '../rules/backup/plans';
 import UnreadableFile from '../rules/backup/UnreadableFile';
 import { toStamp } from '../rules/time/stamps';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
@@ -24,7 +24,7 @@ function tryToTidy(removeFiles) {
 }
 
 export async function exportBackup() {
-  const text = writeBackup(await readLibrary(), toStamp(new Date()));
+  const text = writeBackup(await readSavedData(), toStamp(new Date()));
   await shareFile({ name: fileName('coping-skills', 'json'), mimeType: 'application/json', text });
 }
 
@@ -52,23 +52,23 @@ export async function openBackup(file) {
 
 export async function mergeBackup(backup) {
   // After a failed read this refuses with the cause, where a write would only fail.
-  await readLibrary();
-  return changeLibrary((local) => {
+  await readSavedData();
+  return changeSavedData((local) => {
     const plan = planMerge(local, backup);
-    requireRoomFor(plan);
+    requireWithinLimits(plan);
     return plan;
   });
 }
 
 export async function replaceWithBackup(backup) {
   const plan = planReplace(backup);
-  requireRoomFor(plan);
-  await replaceLibrary(plan);
+  requireWithinLimits(plan);
+  await replaceSavedData(plan);
   return plan;
 }
 
 export async function deleteAllData() {
-  await wipeLibrary();
+  await wipeSavedData();
   clearCachedFiles();
 }
 

@@ -34,6 +34,6 @@ export async function confirmLoss({ title, message, confirm, cancel }) {
 
 export const dropDialogs = () => useDialogs.setState([], true);
 
-export default function useDialog() {
+export default function useFirstDialog() {
   return useDialogs((dialogs) => dialogs[0]);
 }

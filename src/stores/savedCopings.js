@@ -1,10 +1,10 @@
-import { changeLibrary } from './savedData';
+import { changeSavedData } from './savedData';
 import * as rules from '../rules/copings/list';
 import { toStamp } from '../rules/time/stamps';
 import { newId } from '../services/ids';
 
 const changeCopings = (change) =>
-  changeLibrary(({ copings, sessions }) => ({ copings: change(copings, sessions) }));
+  changeSavedData(({ copings, sessions }) => ({ copings: change(copings, sessions) }));
 
 const dated = (coping) => ({ ...coping, createdAt: toStamp(new Date()) });
 

@@ -4,21 +4,21 @@ import { createStore } from 'zustand/vanilla';
 import { STORAGE_PROBLEMS } from '../data/messages';
 import Refusal from '../rules/Refusal';
 import { NOTHING_STORED, UNKNOWN_CONTENTS, load } from '../services/storage/load';
-import { readNoticeSeen, writeNoticeSeen } from '../services/storage/noticeFlag';
+import { readNoticeSeen, writeNoticeSeen } from '../services/storage/medicalNotice';
 import { readSetAside } from '../services/storage/setAside';
 import { wipe } from '../services/storage/wipe';
 import { createWriter } from '../services/storage/writer';
 
 const EMPTY = { copings: [], sessions: [], problem: null, hasSetAside: false };
-const UNREAD = { ...EMPTY, isLoaded: false, isNoticeDue: false };
+const UNREAD = { ...EMPTY, isLoaded: false, isMedicalNoticeDue: false };
 
-export const libraryStore = createStore(() => UNREAD);
+export const savedData = createStore(() => UNREAD);
 
 // Null after a read has thrown: on iOS, any write would then make the loss permanent.
 let writer = null;
 let queue = Promise.resolve();
 
-function inTurn(task) {
+function enqueue(task) {
   const result = queue.then(task);
   queue = result.catch(() => {});
   return result;
@@ -27,7 +27,7 @@ function inTurn(task) {
 function adopt(found) {
   const { data, isDamaged, hasSetAside } = found;
   writer = createWriter(found);
-  libraryStore.setState({
+  savedData.setState({
     ...data,
     hasSetAside,
     problem: isDamaged ? 'damaged' : null,
@@ -38,55 +38,55 @@ function adopt(found) {
 async function read() {
   writer = null;
   try {
-    libraryStore.setState({ isNoticeDue: !(await readNoticeSeen()) });
+    savedData.setState({ isMedicalNoticeDue: !(await readNoticeSeen()) });
     const found = await load();
     adopt(found);
     if (!found.isDamaged) await writer.tidy();
   } catch {
-    libraryStore.setState({ ...EMPTY, problem: 'unreadable', isLoaded: true });
+    savedData.setState({ ...EMPTY, problem: 'unreadable', isLoaded: true });
   }
 }
 
-export function openLibrary() {
-  libraryStore.setState(UNREAD);
+export function openSavedData() {
+  savedData.setState(UNREAD);
   queue = Promise.resolve();
-  return inTurn(read);
+  return enqueue(read);
 }
 
 function currentData() {
-  const { copings, sessions } = libraryStore.getState();
+  const { copings, sessions } = savedData.getState();
   return { copings, sessions };
 }
 
 /** The data once earlier changes are in. Refuses if it may be only part of what is stored. */
-export const readLibrary = () =>
-  inTurn(() => {
+export const readSavedData = () =>
+  enqueue(() => {
     if (!writer) throw new Refusal(STORAGE_PROBLEMS.unreadable);
     return currentData();
   });
 
 /** Stores what `change(data)` returns: new `copings`, new `sessions` or both. Resolves to it. */
-export const changeLibrary = (change) =>
-  inTurn(async () => {
+export const changeSavedData = (change) =>
+  enqueue(async () => {
     if (!writer) throw new Error('Storage could not be read.');
     const data = currentData();
     const changed = change(data);
     const { copings = data.copings, sessions = data.sessions } = changed;
     await writer.write({ copings, sessions });
-    libraryStore.setState({ copings, sessions });
+    savedData.setState({ copings, sessions });
     return changed;
   });
 
-export const replaceLibrary = ({ copings, sessions }) =>
-  inTurn(async () => {
+export const replaceSavedData = ({ copings, sessions }) =>
+  enqueue(async () => {
     const replacing = writer ?? createWriter(UNKNOWN_CONTENTS);
     await replacing.write({ copings, sessions });
     writer = replacing;
-    libraryStore.setState({ copings, sessions, problem: null });
+    savedData.setState({ copings, sessions, problem: null });
   });
 
-export const wipeLibrary = () =>
-  inTurn(async () => {
+export const wipeSavedData = () =>
+  enqueue(async () => {
     try {
       await wipe();
     } catch (error) {
@@ -97,14 +97,15 @@ export const wipeLibrary = () =>
     adopt(NOTHING_STORED);
   });
 
-export const readSetAsideText = () => inTurn(() => readSetAside(writer?.unwrittenSetAside() ?? []));
+export const readSetAsideText = () =>
+  enqueue(() => readSetAside(writer?.unwrittenSetAside() ?? []));
 
-export async function dismissNotice() {
-  libraryStore.setState({ isNoticeDue: false });
+export async function dismissMedicalNotice() {
+  savedData.setState({ isMedicalNoticeDue: false });
   try {
     // Like any write, this one waits until damaged text is set aside, and never follows a failed read.
-    await changeLibrary((data) => data);
-    await inTurn(writeNoticeSeen);
+    await changeSavedData((data) => data);
+    await enqueue(writeNoticeSeen);
   } catch {
     // The notice shows again at the next launch.
   }

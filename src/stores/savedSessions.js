@@ -1,8 +1,8 @@
-import { changeLibrary } from './savedData';
+import { changeSavedData } from './savedData';
 import { tidyNote } from '../rules/text';
 
 const changeSessions = (change) =>
-  changeLibrary(({ sessions }) => ({ sessions: change(sessions) }));
+  changeSavedData(({ sessions }) => ({ sessions: change(sessions) }));
 
 export const saveSession = (session) =>
   changeSessions((sessions) =>

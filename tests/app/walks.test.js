@@ -24,7 +24,7 @@ const MOVES = {
   stroke,
   slide: ({ level }) => slide(level),
   reset: () => press('reset'),
-  stack: () => press('another'),
+  tryAnother: () => press('another'),
   quit: () => press('close', 'confirm'),
   cancel: () => press('close', 'cancel'),
 };

@@ -5,14 +5,14 @@ import {
   planMerge,
   planReplace,
   previewImport,
-  requireRoomFor,
+  requireWithinLimits,
 } from '../../src/rules/backup/plans';
 import UnreadableFile from '../../src/rules/backup/UnreadableFile';
 import { importedText } from '../../src/rules/backup/wording';
 import { activeCopings } from '../../src/rules/copings/list';
 import { summarize } from '../../src/rules/stats';
 import { forEachPaced } from '../../src/services/pacing';
-import { SEEDED, libraries } from '../support/arbitraries';
+import { SEEDED, anySavedData } from '../support/arbitraries';
 import { REJECTION_CAUSES, fixtureBytes, fixtureJson, fixtureNames } from '../support/fixtures';
 import { COPINGS, aBackup, aCoping, aHistory, aSession } from '../support/histories';
 
@@ -84,7 +84,7 @@ describe('reading a file', () => {
 
   test('export and then import gives the same data', () =>
     fc.assert(
-      fc.asyncProperty(libraries, async (data) => {
+      fc.asyncProperty(anySavedData, async (data) => {
         expect(dataOf(planReplace(await read(writeBackup(data, AT))))).toEqual(data);
       }),
       SEEDED,
@@ -121,7 +121,7 @@ describe('reading a file', () => {
 describe('planning an import', () => {
   test('Merge twice equals Merge once, and every local session stays as it was', () => {
     fc.assert(
-      fc.property(libraries, libraries, fc.nat(5), (local, other, kept) => {
+      fc.property(anySavedData, anySavedData, fc.nat(5), (local, other, kept) => {
         const backup = { ...other, copings: other.copings.slice(kept) };
         const once = dataOf(planMerge(local, backup));
         expect(dataOf(planMerge(once, backup))).toEqual(once);
@@ -165,9 +165,9 @@ describe('planning an import', () => {
     const sessions = Array(75_000).fill(aSession(1, { note: '長'.repeat(100) }));
     expect(() => requireFileSize(50_000_000)).not.toThrow();
     expect(() => requireFileSize(50_000_001)).toThrow('It is larger than 50 MB');
-    expect(() => requireRoomFor({ copings: [], sessions })).toThrow('past 40 MB');
-    expect(() => requireRoomFor({ copings: Array(10_000).fill(aCoping(1)), sessions: [] })).toThrow(
-      'past 1.5 MB',
-    );
+    expect(() => requireWithinLimits({ copings: [], sessions })).toThrow('past 40 MB');
+    expect(() =>
+      requireWithinLimits({ copings: Array(10_000).fill(aCoping(1)), sessions: [] }),
+    ).toThrow('past 1.5 MB');
   });
 });

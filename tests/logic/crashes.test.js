@@ -1,6 +1,6 @@
 // Fails, and kills the app at, every single storage call of every kind of change.
 import { mergeBackup, replaceWithBackup } from '../../src/stores/backups';
-import { libraryStore, wipeLibrary } from '../../src/stores/savedData';
+import { savedData, wipeSavedData } from '../../src/stores/savedData';
 import { annotateSession, removeSession, saveSession } from '../../src/stores/savedSessions';
 import { COPINGS, aCoping, aHistory, aSession } from '../support/histories';
 import { aLongHistory, launchWith, relaunch, shownData } from '../support/launch';
@@ -66,7 +66,7 @@ describe.each(Object.keys(SIZES))('on a %s history', (size) => {
         const expected = hasWorked ? 'new' : 'old';
         expect(nameOf(shownData())).toBe(expected);
         expect(nameOf(await relaunch())).toBe(expected);
-        expect(libraryStore.getState().problem).toBeNull();
+        expect(savedData.getState().problem).toBeNull();
         expect(disk.keys()).toEqual(
           ['copings', 'sessions', ...(disk.read('sessions').pages ?? [])].sort(),
         );
@@ -74,11 +74,11 @@ describe.each(Object.keys(SIZES))('on a %s history', (size) => {
     );
 
     test('a wipe leaves the whole history or none', () =>
-      atEveryCall(SIZES[size](1), wipeLibrary, fault, async (hasWorked, nameOf) => {
+      atEveryCall(SIZES[size](1), wipeSavedData, fault, async (hasWorked, nameOf) => {
         const data = await relaunch();
         expect(hasWorked).toBe(false);
         if (data.sessions.length > 0) expect(nameOf(data)).toBe('old');
-        expect(libraryStore.getState().problem).toBeNull();
+        expect(savedData.getState().problem).toBeNull();
       }));
   });
 
@@ -104,7 +104,7 @@ test('a wipe that is cut short never uncovers the history that a Replace left be
     await replaceWithBackup({ copings: RENAMED, sessions: replaced });
     disk.heal();
     disk.fault = FAULTS['is where the app is killed'](at);
-    await succeeds(wipeLibrary());
+    await succeeds(wipeSavedData());
     expect([replaced, []]).toContainEqual((await relaunch()).sessions);
   }
 });

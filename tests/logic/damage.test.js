@@ -1,12 +1,12 @@
 import { mergeBackup } from '../../src/stores/backups';
 import {
-  dismissNotice,
-  libraryStore,
-  openLibrary,
-  readLibrary,
+  dismissMedicalNotice,
+  savedData,
+  openSavedData,
+  readSavedData,
   readSetAsideText,
-  replaceLibrary,
-  wipeLibrary,
+  replaceSavedData,
+  wipeSavedData,
 } from '../../src/stores/savedData';
 import { saveSession } from '../../src/stores/savedSessions';
 import { COPINGS, aSession } from '../support/histories';
@@ -15,7 +15,7 @@ import { disk } from '../support/memoryStorage';
 
 jest.mock('../../src/services/files', () => ({}));
 
-const state = libraryStore.getState;
+const state = savedData.getState;
 const setAside = () =>
   disk
     .keys()
@@ -62,7 +62,7 @@ describe('corrupt data', () => {
     const text = `[${'😀'.repeat(450_000)}`;
     disk.reset({ sessions: text });
     await relaunch();
-    await dismissNotice();
+    await dismissMedicalNotice();
     expect(
       setAside().map((piece) => Buffer.byteLength(piece) <= 1_500_000 && piece.isWellFormed()),
     ).toEqual([true, true]);
@@ -104,7 +104,7 @@ describe.each([
   beforeEach(async () => {
     disk.reset(stored);
     disk.failOn(method, key);
-    await openLibrary();
+    await openSavedData();
     disk.heal();
   });
 
@@ -116,22 +116,22 @@ describe.each([
       isLoaded: true,
     });
     await expect(saveSession(aSession(2))).rejects.toThrow();
-    await expect(readLibrary()).rejects.toThrow('restart the app');
+    await expect(readSavedData()).rejects.toThrow('restart the app');
     await expect(mergeBackup(stored)).rejects.toThrow('restart the app');
-    await dismissNotice();
+    await dismissMedicalNotice();
     expect(disk.writes).toEqual([]);
     expect(await relaunch()).toEqual(stored);
   });
 
   test('Replace overrides that', async () => {
-    await replaceLibrary({ copings: COPINGS, sessions: [] });
+    await replaceSavedData({ copings: COPINGS, sessions: [] });
     await saveSession(aSession(2));
     expect(state().problem).toBeNull();
     expect((await relaunch()).sessions).toEqual([aSession(2)]);
   });
 
   test('a wipe overrides that', async () => {
-    await wipeLibrary();
+    await wipeSavedData();
     await saveSession(aSession(2));
     expect(shownData().sessions).toEqual([aSession(2)]);
     expect(disk.keys()).toEqual(['sessions']);

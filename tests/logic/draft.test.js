@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { SESSION, createRowReader } from '../../src/rules/schema';
 import { reduceDraft, toSession } from '../../src/rules/session/draft';
-import { trailOf } from '../../src/rules/session/screens';
+import { screensOf } from '../../src/rules/session/screens';
 import { SEEDED } from '../support/arbitraries';
 import { idOf } from '../support/histories';
 import SessionModel, { walks } from '../support/SessionModel';
@@ -19,12 +19,12 @@ const ACTION_STEPS = {
   finishGuide: 'guide',
   stroke: 'recheck',
   slide: 'recheck',
-  stack: 'recheck',
+  tryAnother: 'recheck',
   seeResult: 'recheck',
 };
 
 const stepOf = (draft) => draft?.step ?? 'emotion';
-const screensOf = (draft) => ['emotion', ...trailOf(draft).map(({ step }) => step)];
+const stackOf = (draft) => ['emotion', ...screensOf(draft).map(({ step }) => step)];
 const act = (draft, type, fields) =>
   reduceDraft(draft, {
     type,
@@ -55,11 +55,11 @@ test('1,000 random walks agree with a separate model', () => {
 
       for (const numbers of walk) {
         const move = model.choose(numbers);
-        const earlier = screensOf(draft);
+        const earlier = stackOf(draft);
         model.apply(move);
         if (move.name !== 'cancel') draft = act(draft, typeOf(move, stepOf(draft)), move);
 
-        if (move.name === 'back') expect(screensOf(draft)).toEqual(earlier.slice(0, -1));
+        if (move.name === 'back') expect(stackOf(draft)).toEqual(earlier.slice(0, -1));
         if (draft?.step === 'result') {
           const session = toSession(draft);
           expect(session).toMatchObject(model.saved.at(-1));
@@ -67,7 +67,7 @@ test('1,000 random walks agree with a separate model', () => {
           savedCount += 1;
           draft = act(draft, 'close');
         }
-        expect(screensOf(draft).join()).toBe(model.screens.join());
+        expect(stackOf(draft).join()).toBe(model.screens.join());
         deepest = Math.max(deepest, model.tries.length);
         // No dead end: the forward actions alone finish the session from here.
         expect(play([...TO_RECHECK, 'seeResult'], draft).step).toBe('result');
@@ -101,7 +101,11 @@ test('picking again keeps the strength and takes the new emotion and time', () =
 });
 
 test('a session stops taking copings at the 100 that a backup may hold', () => {
-  const rounds = Array.from({ length: 120 }, () => ['stack', 'pickCoping', 'finishGuide']).flat();
+  const rounds = Array.from({ length: 120 }, () => [
+    'tryAnother',
+    'pickCoping',
+    'finishGuide',
+  ]).flat();
   const draft = play([...TO_RECHECK, ...rounds]);
   expect(draft.copingIds).toHaveLength(100);
   expect(draft.step).toBe('recheck');

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import {
-  changeLibrary,
-  openLibrary,
-  replaceLibrary,
-  wipeLibrary,
+  changeSavedData,
+  openSavedData,
+  replaceSavedData,
+  wipeSavedData,
 } from '../../src/stores/savedData';
 import { annotateSession, removeSession, saveSession } from '../../src/stores/savedSessions';
 import { SEEDED } from '../support/arbitraries';
@@ -56,8 +56,8 @@ test('a plain array past the paging size opens, and is paged by the next save', 
 test('50,000 sessions with full Japanese notes load back, and a change rewrites one page', async () => {
   const sessions = aLongHistory(1, 50_000);
   disk.reset();
-  await openLibrary();
-  await replaceLibrary({ copings: COPINGS, sessions });
+  await openSavedData();
+  await replaceSavedData({ copings: COPINGS, sessions });
   expect(largestWrite()).toBeLessThan(LIMIT);
   expect(JSON.stringify((await relaunch()).sessions) === JSON.stringify(sessions)).toBe(true);
 
@@ -84,7 +84,7 @@ test('after any run of changes, the pages hold the rows in order and nothing els
       async (splices) => {
         await launchWith({ copings: COPINGS, sessions: aLongHistory() });
         for (const [index, [at, removed, added]] of splices.entries()) {
-          await changeLibrary(({ sessions }) => ({
+          await changeSavedData(({ sessions }) => ({
             sessions: sessions.toSpliced(at, removed, ...aLongHistory(index + 2, added)),
           }));
         }
@@ -102,7 +102,7 @@ test('after any run of changes, the pages hold the rows in order and nothing els
 test('changes made at once, and before the launch read ends, all land', async () => {
   disk.reset({ copings: COPINGS, sessions: [aSession(1)] });
   await Promise.all([
-    openLibrary(),
+    openSavedData(),
     saveSession(aSession(2)),
     saveSession(aSession(3)),
     saveSession(aSession(2)),
@@ -113,7 +113,7 @@ test('changes made at once, and before the launch read ends, all land', async ()
 test('an import that fills the disk leaves room for the next save', async () => {
   await launchWith({ copings: COPINGS, sessions: [aSession(1)] });
   disk.capacity = 500_000;
-  await expect(replaceLibrary({ copings: COPINGS, sessions: aLongHistory() })).rejects.toThrow(
+  await expect(replaceSavedData({ copings: COPINGS, sessions: aLongHistory() })).rejects.toThrow(
     'full',
   );
   expect(disk.keys()).toEqual(['copings', 'sessions']);
@@ -130,7 +130,7 @@ test('a wipe leaves only the notice flag', async () => {
     'sessions.page.old': '[]',
     stray: '1',
   });
-  await wipeLibrary();
+  await wipeSavedData();
   expect(disk.keys()).toEqual(['noticeSeen']);
   expect(shownData()).toEqual({ copings: [], sessions: [] });
 });

@@ -9,7 +9,7 @@ const MOVES = {
   strength: ['tap', 'tap', 'tap', 'next', 'next', 'next', 'reset', 'back', 'cancel'],
   coping: ['pick', 'pick', 'pick', 'back', 'back', 'cancel'],
   guide: ['next', 'next', 'next', 'back', 'back', 'cancel'],
-  recheck: ['stroke', 'slide', 'stack', 'stack', 'back', 'back', 'next', 'cancel'],
+  recheck: ['stroke', 'slide', 'tryAnother', 'tryAnother', 'back', 'back', 'next', 'cancel'],
 };
 
 /** A walk is a list of numbers. Each picks a move that the screen of the moment offers. */
@@ -60,7 +60,7 @@ export default class SessionModel {
     if (name === 'reset') this.strength = 0;
     if (name === 'stroke') this.tries.at(-1).level = Math.max(0, this.level - 2);
     if (name === 'slide') this.tries.at(-1).level = level;
-    if (name === 'stack') this.screens.push('coping');
+    if (name === 'tryAnother') this.screens.push('coping');
     if (move === 'next on strength' && this.strength > 0) this.screens.push('coping');
     if (move === 'next on guide') this.screens.push('recheck');
     if (move === 'next on recheck') this.save();

@@ -69,7 +69,7 @@ const copings = fc
   )
   .map((all) => all.map((fields, number) => aCoping(number, fields)));
 
-export const libraries = fc.record(
+export const anySavedData = fc.record(
   { copings, sessions: sessionsNear(Date.parse('2027-01-06T12:00:00Z')) },
   { noNullPrototype: true },
 );

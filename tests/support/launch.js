@@ -1,6 +1,6 @@
 import { aHistory } from './histories';
 import { disk } from './memoryStorage';
-import { libraryStore, openLibrary, replaceLibrary } from '../../src/stores/savedData';
+import { savedData, openSavedData, replaceSavedData } from '../../src/stores/savedData';
 
 export const FULL_NOTE = '長'.repeat(100);
 
@@ -9,22 +9,22 @@ export const aLongHistory = (seed = 1, count = 2700) =>
   aHistory(count, { seed, fields: { note: FULL_NOTE } });
 
 export function shownData() {
-  const { copings, sessions } = libraryStore.getState();
+  const { copings, sessions } = savedData.getState();
   return { copings, sessions };
 }
 
 /** Starts the app anew on whatever the disk holds, and returns the data that it shows. */
 export async function relaunch() {
   disk.heal();
-  await openLibrary();
+  await openSavedData();
   return shownData();
 }
 
 /** Leaves the app running on a disk that holds `data` as the app itself stores it. */
 export async function launchWith(data) {
   disk.reset();
-  await openLibrary();
-  await replaceLibrary(data);
+  await openSavedData();
+  await replaceSavedData(data);
   await relaunch();
   disk.heal();
 }

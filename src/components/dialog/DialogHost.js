@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import Dialog from './Dialog';
-import useDialog from '../../stores/dialogs';
+import useFirstDialog from '../../stores/dialogs';
 
 // Dialogs are plain views over the app. On iOS a native modal can fail to show while the file
 // picker, the share sheet or another modal is still sliding away.
 export default function DialogHost({ children }) {
-  const dialog = useDialog();
+  const dialog = useFirstDialog();
   const isCovered = Boolean(dialog);
 
   return (

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import useRoom from '../../hooks/useScreenFit';
+import useScreenFit from '../../hooks/useScreenFit';
 import { SPACE } from '../../theme/measures';
 import AppText from '../ui/AppText';
 import Heading from '../ui/Heading';
 
 /** A centred title over a muted line. */
 export default function Prompt({ title, line }) {
-  const { isNarrow } = useRoom();
+  const { isNarrow } = useScreenFit();
 
   return (
     <View style={styles.prompt}>

@@ -2,16 +2,16 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import useRoom from '../../hooks/useScreenFit';
+import useScreenFit from '../../hooks/useScreenFit';
 import { ToneContext } from '../../hooks/useTone';
 import { DAY } from '../../theme/colors';
 import { COLUMN_WIDTH, SPACE } from '../../theme/measures';
-import Notice from '../ui/Banner';
+import Banner from '../ui/Banner';
 
 /** The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard. */
 export default function Screen({ testID, tone = DAY, error, footer, children }) {
   const insets = useSafeAreaInsets();
-  const { isShort } = useRoom();
+  const { isShort } = useScreenFit();
   const paddingBottom = Math.max(insets.bottom + SPACE.sm, isShort ? SPACE.lg : SPACE.footer);
 
   return (
@@ -24,7 +24,7 @@ export default function Screen({ testID, tone = DAY, error, footer, children }) 
           {children}
           {footer && (
             <View style={[styles.footer, { paddingBottom }]}>
-              <Notice title={error} />
+              <Banner title={error} />
               {footer}
             </View>
           )}

@@ -8,13 +8,13 @@ import useTone from '../../hooks/useTone';
 import { ICON, SPACE } from '../../theme/measures';
 
 /** A message in the page, which a screen reader announces. Without a `title` it shows nothing. */
-export default function Notice({ title, detail, icon = 'circle-alert', testID }) {
+export default function Banner({ title, detail, icon = 'circle-alert', testID }) {
   const tone = useTone();
   useAnnouncement([title, detail].filter(Boolean).join('. '));
 
   if (!title) return null;
   return (
-    <Card accessible role="alert" aria-live="polite" testID={testID} style={styles.notice}>
+    <Card accessible role="alert" aria-live="polite" testID={testID} style={styles.banner}>
       <Icon name={icon} size={ICON.sm} color={tone.accent} />
       <View style={styles.words}>
         <AppText variant="label">{title}</AppText>
@@ -25,6 +25,6 @@ export default function Notice({ title, detail, icon = 'circle-alert', testID })
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', paddingVertical: SPACE.md },
+  banner: { flexDirection: 'row', paddingVertical: SPACE.md },
   words: { flex: 1 },
 });

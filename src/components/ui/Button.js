@@ -11,18 +11,18 @@ import { BUTTON_HEIGHT, ICON, RADIUS, SPACE, TARGET } from '../../theme/measures
 function lookOf(kind, tone) {
   const outlined = [styles.outlined, { backgroundColor: tone.surface, borderColor: tone.line }];
   return {
-    main: { face: { boxShadow: tone.glow }, color: INK, variant: 'heading' },
-    second: { face: outlined, color: tone.text, variant: 'strong' },
-    danger: { face: outlined, color: tone.accent, variant: 'strong' },
-    quiet: { face: styles.quiet, color: tone.muted, variant: 'body' },
+    main: { surface: { boxShadow: tone.glow }, color: INK, variant: 'heading' },
+    second: { surface: outlined, color: tone.text, variant: 'strong' },
+    danger: { surface: outlined, color: tone.accent, variant: 'strong' },
+    quiet: { surface: styles.quiet, color: tone.muted, variant: 'body' },
   }[kind];
 }
 
 export default function Button({ label, icon, kind = 'main', ...props }) {
-  const { face, color, variant } = lookOf(kind, useTone());
+  const { surface, color, variant } = lookOf(kind, useTone());
 
   return (
-    <Squishy faceStyle={[styles.face, face]} {...props}>
+    <Squishy surfaceStyle={[styles.surface, surface]} {...props}>
       {kind === 'main' && <ButtonGradient />}
       <View style={styles.content}>
         {icon && <Icon name={icon} size={ICON.sm} color={color} />}
@@ -35,7 +35,7 @@ export default function Button({ label, icon, kind = 'main', ...props }) {
 }
 
 const styles = StyleSheet.create({
-  face: {
+  surface: {
     minHeight: BUTTON_HEIGHT,
     borderRadius: RADIUS.pill,
     paddingHorizontal: SPACE.xl,

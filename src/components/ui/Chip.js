@@ -19,7 +19,7 @@ export default function Chip({ label, icon, isChosen, ...props }) {
     <Squishy
       aria-checked={isChosen}
       style={styles.target}
-      faceStyle={[styles.face, fill, label && styles.labelled]}
+      surfaceStyle={[styles.surface, fill, label && styles.labelled]}
       {...props}
     >
       {icon && <Icon name={icon} size={ICON.sm} color={color} />}
@@ -34,7 +34,7 @@ export default function Chip({ label, icon, isChosen, ...props }) {
 
 const styles = StyleSheet.create({
   target: { maxWidth: '100%' },
-  face: {
+  surface: {
     minHeight: TARGET,
     minWidth: TARGET,
     flexDirection: 'row',

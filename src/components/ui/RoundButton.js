@@ -11,7 +11,7 @@ export default function RoundButton({ icon, label, ...props }) {
     <Squishy
       aria-label={label}
       style={styles.target}
-      faceStyle={[styles.face, { backgroundColor: tone.surface, boxShadow: tone.shadow }]}
+      surfaceStyle={[styles.surface, { backgroundColor: tone.surface, boxShadow: tone.shadow }]}
       {...props}
     >
       <Icon name={icon} size={ICON.sm} />
@@ -21,5 +21,5 @@ export default function RoundButton({ icon, label, ...props }) {
 
 const styles = StyleSheet.create({
   target: { width: TARGET, height: TARGET },
-  face: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  surface: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,14 +4,14 @@ import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
 import Squishy from './Squishy';
-import useRoom from '../../hooks/useScreenFit';
+import useScreenFit from '../../hooks/useScreenFit';
 import { ICON, SPACE } from '../../theme/measures';
 
 const CHEVRON = <Icon name="chevron-right" size={ICON.sm} />;
 
 /** A pressable card: a disc, a label over a muted line, and a chevron or what `end` gives. */
 export default function Row({ disc, label, detail, end, ...props }) {
-  const { isLargeText } = useRoom();
+  const { isLargeText } = useScreenFit();
 
   return (
     <Squishy {...props}>

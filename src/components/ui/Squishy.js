@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { shieldPress } from './TapShield';
 import { PRESSED_SCALE, SPRINGS, spring } from '../../theme/motion';
 
-/** Everything that can be pressed. `style` places the touch area; `faceStyle` is what squishes. */
+/** Everything that can be pressed. `style` places the touch area; `surfaceStyle` is what squishes. */
 export default function Squishy({
   role = 'button',
   onPress,
   disabled,
-  faceStyle,
+  surfaceStyle,
   children,
   ...props
 }) {
@@ -38,7 +38,7 @@ export default function Squishy({
       onPressOut={() => scale.set(spring(1, SPRINGS.press))}
       {...props}
     >
-      <Animated.View style={[styles.face, faceStyle, disabled && styles.disabled, squish]}>
+      <Animated.View style={[styles.surface, surfaceStyle, disabled && styles.disabled, squish]}>
         {children}
       </Animated.View>
     </Pressable>
@@ -46,6 +46,6 @@ export default function Squishy({
 }
 
 const styles = StyleSheet.create({
-  face: { flexGrow: 1 },
+  surface: { flexGrow: 1 },
   disabled: { opacity: 0.45 },
 });

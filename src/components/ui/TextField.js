@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import AppText from './AppText';
-import Notice from './Banner';
+import Banner from './Banner';
 import useTone from '../../hooks/useTone';
 import { lengthOf } from '../../rules/text';
 import { RADIUS, SPACE, TARGET } from '../../theme/measures';
@@ -36,7 +36,7 @@ export default function TextField({ label, limit, error, style, ...props }) {
         ]}
         {...props}
       />
-      <Notice title={error} />
+      <Banner title={error} />
     </View>
   );
 }

@@ -40,7 +40,7 @@ export default [
   'You let some of it go.',
   'That was worth stopping for.',
   'You handled that with care.',
-  'Notice how this feels.',
+  'Banner how this feels.',
   'You opened a window in there.',
   'Thank yourself for this one.',
   'You steadied the boat a bit.',

@@ -43,7 +43,7 @@ export const previewImport = (local, backup) => ({
   replaceRemoves: notIn(planReplace(backup), local),
 });
 
-export function requireRoomFor(plan) {
+export function requireWithinLimits(plan) {
   if (utf8Size(JSON.stringify(plan.copings)) > MAX_VALUE_BYTES) {
     throw new UnreadableFile(`It would bring your copings past ${MAX_VALUE_BYTES / MB} MB`);
   }

@@ -20,7 +20,7 @@ export function nameProblem(name) {
   return null;
 }
 
-function requireRoom(copings) {
+function requireFreeSlot(copings) {
   if (activeCopings(copings).length >= MAX_ACTIVE_COPINGS) {
     throw new Refusal(
       `You can have up to ${MAX_ACTIVE_COPINGS} copings. Archive one to make room.`,
@@ -38,14 +38,14 @@ export function putCoping(copings, { id, name, icon, guideType, createdAt }) {
 
   const fields = { name: name.trim(), icon, guideType };
   if (copings.some((coping) => coping.id === id)) return change(copings, id, fields);
-  requireRoom(copings);
+  requireFreeSlot(copings);
   return appendCopings(copings, [{ id, ...fields, order: 0, archived: false, createdAt }]);
 }
 
 export const archiveCoping = (copings, id) => change(copings, id, { archived: true });
 
 export function restoreCoping(copings, id) {
-  requireRoom(copings.filter((coping) => coping.id !== id));
+  requireFreeSlot(copings.filter((coping) => coping.id !== id));
   return change(copings, id, { archived: false });
 }
 

@@ -18,7 +18,7 @@ const BLANK = {
 };
 
 export const canLeaveStrength = (draft) => draft.before >= TAP_POINTS;
-export const canStack = (draft) => draft.copingIds.length < MAX_COPINGS_PER_SESSION;
+export const canTryAnother = (draft) => draft.copingIds.length < MAX_COPINGS_PER_SESSION;
 
 const clamp = (level) => Math.min(MAX_LEVEL, Math.max(0, Math.round(level)));
 
@@ -60,7 +60,7 @@ const ACTIONS = {
   recheck: {
     stroke: ({ after }) => ({ after: clamp(after - STROKE_POINTS) }),
     slide: (draft, { level }) => ({ after: clamp(level) }),
-    stack: (draft) => (canStack(draft) ? { step: 'coping' } : {}),
+    tryAnother: (draft) => (canTryAnother(draft) ? { step: 'coping' } : {}),
     seeResult: (draft, { at }) => ({ step: 'result', endedAt: at }),
     back: () => ({ step: 'guide' }),
   },

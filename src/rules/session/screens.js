@@ -1,8 +1,8 @@
 /** The screens that lead to the draft's step, from Strength on: the navigator's stack. */
-export function trailOf(draft) {
+export function screensOf(draft) {
   if (!draft || draft.step === 'emotion') return [];
 
-  const trail = [
+  const screens = [
     { step: 'strength' },
     ...draft.copingIds.flatMap((copingId) => [
       { step: 'coping' },
@@ -10,7 +10,7 @@ export function trailOf(draft) {
       { step: 'recheck' },
     ]),
   ];
-  if (draft.step === 'guide') trail.pop();
-  if (draft.step === 'coping' || draft.step === 'result') trail.push({ step: draft.step });
-  return trail;
+  if (draft.step === 'guide') screens.pop();
+  if (draft.step === 'coping' || draft.step === 'result') screens.push({ step: draft.step });
+  return screens;
 }

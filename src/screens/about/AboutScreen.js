@@ -4,7 +4,7 @@ import BackupRows from './components/BackupRows';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TabTitle from '../../components/layout/TabTitle';
-import StorageNotice from '../../components/StorageBanner';
+import StorageBanner from '../../components/StorageBanner';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import Heading from '../../components/ui/Heading';
@@ -19,7 +19,7 @@ export default function AboutScreen({ navigation }) {
     <Screen testID="screen-about">
       <ScrollBody>
         <TabTitle title="About" />
-        <StorageNotice />
+        <StorageBanner />
         <AppText variant="small" shade="muted">
           Your data stays on this device, so Export is the way to keep your records or move them to
           a new phone.

@@ -5,10 +5,10 @@ import { messageOf } from '../../hooks/useTask';
 import { previewImport } from '../../rules/backup/plans';
 import UnreadableFile from '../../rules/backup/UnreadableFile';
 import { importedText, previewText } from '../../rules/backup/wording';
-import { rest } from '../../services/pacing';
+import { yieldToUi } from '../../services/pacing';
 import * as backups from '../../stores/backups';
 import { ask } from '../../stores/dialogs';
-import { readLibrary } from '../../stores/savedData';
+import { readSavedData } from '../../stores/savedData';
 
 const EXPORT_FAILED = "Couldn't export, try again";
 const CHOICES = [
@@ -21,7 +21,7 @@ const IMPORTS = {
   'import-replace': backups.replaceWithBackup,
 };
 
-/** Export and import, with what they are `busyWith` and the props of a Notice about the last one. */
+/** Export and import, with what they are `busyWith` and the props of a Banner about the last one. */
 export default function useBackup() {
   const [busyWith, setBusyWith] = useState(null);
   const [message, setMessage] = useState(null);
@@ -29,7 +29,7 @@ export default function useBackup() {
   async function whileBusy(label, work) {
     setBusyWith(label);
     try {
-      await rest();
+      await yieldToUi();
       return await work();
     } finally {
       setBusyWith(null);
@@ -55,7 +55,7 @@ export default function useBackup() {
     if (!file) return;
 
     const backup = await whileBusy('Reading the file…', () => backups.openBackup(file));
-    const local = await readLibrary().catch(() => null);
+    const local = await readSavedData().catch(() => null);
     const preview = previewText(backup, local && previewImport(local, backup));
     const store =
       IMPORTS[await ask({ title: 'Import this backup?', message: preview, choices: CHOICES })];

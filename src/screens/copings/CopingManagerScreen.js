@@ -9,13 +9,13 @@ import { LIST_STYLE } from '../../components/layout/ScrollBody';
 import SuggestionChips from '../../components/SuggestionChips';
 import AppText from '../../components/ui/AppText';
 import { MAX_ACTIVE_COPINGS } from '../../data/limits';
-import useLibrary from '../../hooks/useSavedData';
+import useSavedData from '../../hooks/useSavedData';
 import useTask from '../../hooks/useTask';
 import { activeCopings, inOrder } from '../../rules/copings/list';
 import { SPACE } from '../../theme/measures';
 
 export default function CopingManagerScreen() {
-  const copings = useLibrary((library) => library.copings);
+  const copings = useSavedData((saved) => saved.copings);
   const { run, error } = useTask();
   const active = activeCopings(copings);
   const archived = inOrder(copings.filter((coping) => coping.archived));

@@ -10,7 +10,7 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Heading from '../../components/ui/Heading';
 import useGoBack from '../../hooks/useGoBack';
-import useLibrary from '../../hooks/useSavedData';
+import useSavedData from '../../hooks/useSavedData';
 import useTask from '../../hooks/useTask';
 import { countOf } from '../../rules/wording';
 import { deleteAllData } from '../../stores/backups';
@@ -38,7 +38,7 @@ function lossesOf({ sessions, copings, problem, hasSetAside }) {
 }
 
 export default function WipeScreen() {
-  const losses = lossesOf(useLibrary((library) => library));
+  const losses = lossesOf(useSavedData((saved) => saved));
   const goBack = useGoBack();
   const { run, error } = useTask();
   const [stage, setStage] = useState('listing');

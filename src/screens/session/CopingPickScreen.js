@@ -3,7 +3,7 @@ import StepScreen from './components/StepScreen';
 import OnceLoaded from '../../components/layout/OnceLoaded';
 import Prompt from '../../components/layout/Prompt';
 import ScrollBody from '../../components/layout/ScrollBody';
-import StorageNotice from '../../components/StorageBanner';
+import StorageBanner from '../../components/StorageBanner';
 import Button from '../../components/ui/Button';
 import { ROUTES } from '../../data/routes';
 import useTask from '../../hooks/useTask';
@@ -24,7 +24,7 @@ export default function CopingPickScreen({ navigation }) {
     <StepScreen step="coping" error={error} footer={footer}>
       <ScrollBody>
         <Prompt title="What will you try?" line="One small thing is enough." />
-        <StorageNotice />
+        <StorageBanner />
         <OnceLoaded>
           <CopingChoices run={run} />
         </OnceLoaded>

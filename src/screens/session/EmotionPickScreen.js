@@ -8,11 +8,11 @@ import Prompt from '../../components/layout/Prompt';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import Stage from '../../components/layout/Stage';
-import StorageNotice from '../../components/StorageBanner';
+import StorageBanner from '../../components/StorageBanner';
 import { EMOTIONS } from '../../data/emotions';
 import useAppState from '../../hooks/useAppState';
 import usePhrase from '../../hooks/usePhrase';
-import useRoom from '../../hooks/useScreenFit';
+import useScreenFit from '../../hooks/useScreenFit';
 import { dispatch, useDraftEmotion } from '../../stores/draft';
 import { SPACE } from '../../theme/measures';
 
@@ -23,7 +23,7 @@ export default function EmotionPickScreen({ navigation }) {
   const greeting = usePhrase('greet');
   const chosen = useDraftEmotion();
   const size = useBlobSize(420, 210);
-  const { isShort, isLargeText } = useRoom();
+  const { isShort, isLargeText } = useScreenFit();
 
   useEffect(() => navigation.addListener('blur', leaveTab), [navigation]);
   useAppState((state) => state === 'background' && leaveTab());
@@ -32,7 +32,7 @@ export default function EmotionPickScreen({ navigation }) {
     <Screen testID="screen-emotion">
       <ScrollBody style={[styles.body, !isShort && styles.roomy]}>
         <Prompt title="How are you feeling?" line={greeting} />
-        <StorageNotice />
+        <StorageBanner />
         <Stage>{!isLargeText && <Blob size={size} color={chosen?.color} />}</Stage>
         <View style={styles.grid}>
           {EMOTIONS.map((emotion) => (

@@ -9,7 +9,7 @@ import Prompt from '../../components/layout/Prompt';
 import ScrollBody from '../../components/layout/ScrollBody';
 import Button from '../../components/ui/Button';
 import { useCopingsById } from '../../hooks/useSavedData';
-import useRoom from '../../hooks/useScreenFit';
+import useScreenFit from '../../hooks/useScreenFit';
 import { dispatch, useDraftEmotion } from '../../stores/draft';
 
 const OWN_GUIDES = { breathe: BreatheGuide, stretch: StretchGuide, write: WriteGuide };
@@ -19,7 +19,7 @@ export default function GuideScreen({ route }) {
   const { color } = useDraftEmotion();
   const isFocused = useIsFocused();
   // With large text, the guide and its cue need that line's room.
-  const { isLargeText } = useRoom();
+  const { isLargeText } = useScreenFit();
   const Guide = OWN_GUIDES[guideType] ?? LoopGuide;
 
   return (

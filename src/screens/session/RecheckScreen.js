@@ -10,7 +10,7 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import Stage from '../../components/layout/Stage';
 import Button from '../../components/ui/Button';
 import usePhrase from '../../hooks/usePhrase';
-import { canStack } from '../../rules/session/draft';
+import { canTryAnother } from '../../rules/session/draft';
 import useDraft, { dispatch, useDraftEmotion } from '../../stores/draft';
 import { seeResult } from '../../stores/sessionFlow';
 import { SPACE } from '../../theme/measures';
@@ -18,7 +18,7 @@ import { SPACE } from '../../theme/measures';
 export default function RecheckScreen() {
   const { color } = useDraftEmotion();
   const phrase = usePhrase('recheck');
-  const hasRoom = useDraft((draft) => draft && canStack(draft));
+  const canAddCoping = useDraft((draft) => draft && canTryAnother(draft));
 
   return (
     <StepScreen
@@ -37,8 +37,8 @@ export default function RecheckScreen() {
           testID="another"
           kind="second"
           label="Try another coping"
-          disabled={!hasRoom}
-          onPress={() => dispatch({ type: 'stack' })}
+          disabled={!canAddCoping}
+          onPress={() => dispatch({ type: 'tryAnother' })}
         />
       </ScrollBody>
     </StepScreen>

@@ -16,7 +16,7 @@ import Totals from './components/result/Totals';
 import TotalsCard from './components/result/TotalsCard';
 
 /** Result: the session is saved on the way in, and its tag and note on the way out. */
-export default function OutcomeScreen() {
+export default function SessionResultScreen() {
   const draft = useDraft();
   const { status, outcome } = useSaveAttempt();
   const annotation = useAnnotation(draft.id, useSession(draft.id));

@@ -9,7 +9,7 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import Stage from '../../components/layout/Stage';
 import Button from '../../components/ui/Button';
 import usePhrase from '../../hooks/usePhrase';
-import useRoom from '../../hooks/useScreenFit';
+import useScreenFit from '../../hooks/useScreenFit';
 import { dispatch, useDraftEmotion } from '../../stores/draft';
 import { SPACE } from '../../theme/measures';
 
@@ -17,7 +17,9 @@ export default function StrengthScreen() {
   const { label, color } = useDraftEmotion();
   const phrase = usePhrase('tap');
   // A long title in large text would push the blob down against Next.
-  const title = useRoom().isLargeText ? 'How strong?' : `How strong is the ${label.toLowerCase()}?`;
+  const title = useScreenFit().isLargeText
+    ? 'How strong?'
+    : `How strong is the ${label.toLowerCase()}?`;
 
   return (
     <StepScreen step="strength" footer={<NextButton />}>

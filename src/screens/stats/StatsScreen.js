@@ -10,7 +10,7 @@ import OnceLoaded from '../../components/layout/OnceLoaded';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TabTitle from '../../components/layout/TabTitle';
-import StorageNotice from '../../components/StorageBanner';
+import StorageBanner from '../../components/StorageBanner';
 import { useStats } from '../../hooks/useHistory';
 import { SPACE } from '../../theme/measures';
 
@@ -21,7 +21,7 @@ export default function StatsScreen() {
     <Screen testID="screen-stats">
       <ScrollBody style={styles.body}>
         <TabTitle title="Stats" />
-        <StorageNotice />
+        <StorageBanner />
         <OnceLoaded>
           {stats.totalSessions === 0 && <Encouragement />}
           <Tiles stats={stats} />

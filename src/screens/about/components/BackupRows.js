@@ -1,14 +1,14 @@
-import Notice from '../../../components/ui/Banner';
+import Banner from '../../../components/ui/Banner';
 import Busy from '../../../components/ui/Busy';
 import IconDisc from '../../../components/ui/IconDisc';
 import Row from '../../../components/ui/Row';
-import useLibrary from '../../../hooks/useSavedData';
+import useSavedData from '../../../hooks/useSavedData';
 import { PASTELS } from '../../../theme/colors';
 import useBackup from '../useBackup';
 
 export default function BackupRows() {
   const { busyWith, message, handleExport, handleImport, handleExportSetAside } = useBackup();
-  const hasSetAside = useLibrary((library) => library.hasSetAside);
+  const hasSetAside = useSavedData((saved) => saved.hasSetAside);
   const isBusy = Boolean(busyWith);
 
   return (
@@ -30,7 +30,7 @@ export default function BackupRows() {
         onPress={handleImport}
       />
       {isBusy && <Busy label={busyWith} />}
-      <Notice {...message} />
+      <Banner {...message} />
       {hasSetAside && (
         <Row
           testID="export-set-aside"

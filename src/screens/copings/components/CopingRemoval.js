@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import Button from '../../../components/ui/Button';
-import useLibrary from '../../../hooks/useSavedData';
+import useSavedData from '../../../hooks/useSavedData';
 import { isCopingUsed } from '../../../rules/copings/list';
 import { confirmLoss } from '../../../stores/dialogs';
 import { currentDraft } from '../../../stores/draft';
 
 export default function CopingRemoval({ coping, onArchive, onDelete }) {
   const { id, name, archived } = coping;
-  const sessions = useLibrary((library) => library.sessions);
+  const sessions = useSavedData((saved) => saved.sessions);
   const isUsed = useMemo(() => isCopingUsed(id, sessions, currentDraft()), [id, sessions]);
 
   async function handleDelete() {

@@ -6,14 +6,14 @@ import Heading from '../../../components/ui/Heading';
 import RoundButton from '../../../components/ui/RoundButton';
 import Row from '../../../components/ui/Row';
 import { ROUTES } from '../../../data/routes';
-import useRoom from '../../../hooks/useScreenFit';
+import useScreenFit from '../../../hooks/useScreenFit';
 import { moveCoping, restoreCoping } from '../../../stores/savedCopings';
 import { SPACE } from '../../../theme/measures';
 
 /** A row of the manager. `isFirst` and `isLast` are within its part, active or archived. */
 export default function ManagedCoping({ coping, isFirst, isLast, run }) {
   const navigation = useNavigation();
-  const { isNarrow } = useRoom();
+  const { isNarrow } = useScreenFit();
   const { id, name, archived } = coping;
 
   return (

@@ -7,14 +7,14 @@ import AppText from '../../../components/ui/AppText';
 import Squishy from '../../../components/ui/Squishy';
 import { TABS } from '../../../data/routes';
 import usePhrase from '../../../hooks/usePhrase';
-import useLibrary from '../../../hooks/useSavedData';
+import useSavedData from '../../../hooks/useSavedData';
 import { SPACE } from '../../../theme/measures';
 
 export default function NoRecords() {
   const navigation = useNavigation();
   const phrase = usePhrase('empty');
-  // There may be records that could not be read. StorageNotice says so.
-  const isUnknown = useLibrary((library) => library.problem === 'unreadable');
+  // There may be records that could not be read. StorageBanner says so.
+  const isUnknown = useSavedData((saved) => saved.problem === 'unreadable');
   if (isUnknown) return null;
 
   return (

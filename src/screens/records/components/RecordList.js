@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import NoRecords from './NoRecords';
 import RecordRow from './RecordRow';
 import { LIST_STYLE } from '../../../components/layout/ScrollBody';
-import StorageNotice from '../../../components/StorageBanner';
+import StorageBanner from '../../../components/StorageBanner';
 import useHistory from '../../../hooks/useHistory';
 import { useCopingsById } from '../../../hooks/useSavedData';
 import { newestFirst } from '../../../rules/records';
@@ -38,7 +38,7 @@ export default function RecordList() {
       initialNumToRender={8}
       windowSize={7}
       contentContainerStyle={LIST_STYLE}
-      ListHeaderComponent={StorageNotice}
+      ListHeaderComponent={StorageBanner}
       ListEmptyComponent={NoRecords}
     />
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
-import useRoom from '../../../hooks/useScreenFit';
+import useScreenFit from '../../../hooks/useScreenFit';
 import useTone from '../../../hooks/useTone';
 import useDraft from '../../../stores/draft';
 import { FIXED_TYPE } from '../../../theme/type';
@@ -9,7 +9,7 @@ import { FIXED_TYPE } from '../../../theme/type';
 export default function BigPercent({ field }) {
   const level = useDraft((draft) => draft?.[field]);
   const { text: color } = useTone();
-  const { isShort } = useRoom();
+  const { isShort } = useScreenFit();
 
   return (
     <Text

@@ -7,13 +7,13 @@ import SuggestionChips from '../../../components/SuggestionChips';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import Row from '../../../components/ui/Row';
-import useLibrary from '../../../hooks/useSavedData';
+import useSavedData from '../../../hooks/useSavedData';
 import { activeCopings } from '../../../rules/copings/list';
 import { dispatch } from '../../../stores/draft';
 import { SPACE } from '../../../theme/measures';
 
 export default function CopingChoices({ run }) {
-  const copings = activeCopings(useLibrary((library) => library.copings));
+  const copings = activeCopings(useSavedData((saved) => saved.copings));
 
   // Suggestions that an empty list brought out stay for the rest of the visit.
   const [isSuggesting, setIsSuggesting] = useState(false);

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Icon from '../../../components/ui/Icon';
 import Squishy from '../../../components/ui/Squishy';
-import useRoom from '../../../hooks/useScreenFit';
+import useScreenFit from '../../../hooks/useScreenFit';
 import { startSession } from '../../../stores/sessionFlow';
 import { DAY, INK } from '../../../theme/colors';
 import { RADIUS, SPACE } from '../../../theme/measures';
 
 export default function EmotionTile({ emotion: { id, label, color, icon }, isChosen }) {
-  const { isShort, isNarrow, isLargeText } = useRoom();
+  const { isShort, isNarrow, isLargeText } = useScreenFit();
 
   return (
     <Squishy
@@ -17,7 +17,7 @@ export default function EmotionTile({ emotion: { id, label, color, icon }, isCho
       aria-pressed={isChosen}
       accessibilityState={{ selected: isChosen }}
       style={[styles.cell, isNarrow && styles.tight, isLargeText && styles.half]}
-      faceStyle={[
+      surfaceStyle={[
         styles.tile,
         !isShort && styles.tall,
         { backgroundColor: color, borderColor: isChosen ? INK : color },

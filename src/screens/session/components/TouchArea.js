@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
-import { absorbFlicks } from '../../../services/flicks';
+import { preventFling } from '../../../services/fling';
 import useDraft from '../../../stores/draft';
 
 // In a browser, Gesture Handler reports Enter and Space as touches. They count as clicks instead.
@@ -52,7 +52,7 @@ export default function TouchArea({ field, hint, area, touches, onActivate, chil
   return (
     <GestureDetector gesture={gesture}>
       <View
-        ref={absorbFlicks}
+        ref={preventFling}
         testID="blob"
         accessible
         role="button"

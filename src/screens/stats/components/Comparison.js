@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/ui/AppText';
-import useRoom from '../../../hooks/useScreenFit';
+import useScreenFit from '../../../hooks/useScreenFit';
 import {
   averageChangeText,
   averageText,
@@ -14,7 +14,7 @@ import { RADIUS, SPACE } from '../../../theme/measures';
 
 /** Two periods side by side, over their difference. */
 export default function Comparison({ now, earlier }) {
-  const { isLargeText } = useRoom();
+  const { isLargeText } = useScreenFit();
 
   return (
     <View style={styles.comparison}>

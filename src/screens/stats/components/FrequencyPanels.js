@@ -38,7 +38,7 @@ export default function FrequencyPanels({ stats }) {
         title="Frequent feelings"
         detail={`Out of ${countOf(totalSessions, 'session')}`}
         isEmpty={emotions.length === 0}
-        hope="All eight are welcome here"
+        emptyText="All eight are welcome here"
       >
         {barsOf(emotions, totalSessions)}
       </Panel>
@@ -46,7 +46,7 @@ export default function FrequencyPanels({ stats }) {
         title="Frequent triggers"
         detail={tagged}
         isEmpty={triggers.length === 0}
-        hope="Add a tag to a session whenever you feel like it"
+        emptyText="Add a tag to a session whenever you feel like it"
       >
         {barsOf(triggers, taggedSessions)}
       </Panel>
@@ -54,7 +54,7 @@ export default function FrequencyPanels({ stats }) {
         title="Feelings by trigger"
         detail={tagged}
         isEmpty={pairs.length === 0}
-        hope={`Tag ${TAGS_FOR_PAIRS} sessions to see what goes together`}
+        emptyText={`Tag ${TAGS_FOR_PAIRS} sessions to see what goes together`}
       >
         {barsOf(showsAllPairs ? pairs : pairs.slice(0, PAIRS_AT_FIRST), taggedSessions)}
         {pairs.length > PAIRS_AT_FIRST && (

@@ -25,7 +25,7 @@ export default function HoursPanel({ hours, total }) {
       title="Time of day"
       detail={`The hour when each session began. The tallest bar is ${most} of ${total}.`}
       isEmpty={total === 0}
-      hope="Your own rhythm will show here"
+      emptyText="Your own rhythm will show here"
     >
       <View
         accessible

@@ -5,15 +5,15 @@ import Card from '../../../components/ui/Card';
 import Heading from '../../../components/ui/Heading';
 import { NO_VALUE } from '../../../rules/wording';
 
-/** A wide card. `detail` says what it counts; while `isEmpty`, it shows a dash and `hope`. */
-export default function Panel({ title, detail, isEmpty, hope, children }) {
+/** A wide card. `detail` says what it counts; while `isEmpty`, it shows a dash and `emptyText`. */
+export default function Panel({ title, detail, isEmpty, emptyText, children }) {
   return (
     <Card>
       <View>
         <Heading level={2}>{title}</Heading>
         {isEmpty && <AppText variant="title">{NO_VALUE}</AppText>}
         <AppText variant="caption" shade="muted">
-          {isEmpty ? hope : detail}
+          {isEmpty ? emptyText : detail}
         </AppText>
       </View>
       {!isEmpty && children}

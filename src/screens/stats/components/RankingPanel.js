@@ -13,7 +13,7 @@ export default function RankingPanel({ ranking }) {
       title="What helps most"
       detail={`Average relief per session, for copings that you tried ${USES_TO_RANK} times or more`}
       isEmpty={ranking.length === 0}
-      hope={`Try a coping ${USES_TO_RANK} times to rank it`}
+      emptyText={`Try a coping ${USES_TO_RANK} times to rank it`}
     >
       {ranking.map(({ copingId, uses, averageRelief }) => {
         // While this tab is hidden, its ranking can outlast the copings that a wipe removed.

@@ -9,7 +9,7 @@ export default function RecentPanel({ stats }) {
       title="Recent change"
       detail="Sessions, and their average relief in points"
       isEmpty={stats.totalSessions === 0}
-      hope="Your weeks and months will sit side by side here"
+      emptyText="Your weeks and months will sit side by side here"
     >
       <Comparison
         now={period('last7Days', 'Last 7 days')}

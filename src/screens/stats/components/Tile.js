@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import IconDisc from '../../../components/ui/IconDisc';
-import useRoom from '../../../hooks/useScreenFit';
+import useScreenFit from '../../../hooks/useScreenFit';
 import { SPACE } from '../../../theme/measures';
 
 export default function Tile({ id, icon, color, value, label, detail }) {
-  const { isLargeText } = useRoom();
+  const { isLargeText } = useScreenFit();
 
   return (
     <Card accessible style={[styles.tile, isLargeText && styles.whole]}>

@@ -6,7 +6,7 @@ import { NO_VALUE, countOf, nounFor, percentText } from '../../../rules/wording'
 import { PASTELS } from '../../../theme/colors';
 import { SPACE } from '../../../theme/measures';
 
-// `detail` says what the number counts; `hope` stands in for it before the first session.
+// `detail` says what the number counts; `emptyText` stands in for it before the first session.
 const tilesOf = (stats) => [
   {
     id: 'sessions',
@@ -15,7 +15,7 @@ const tilesOf = (stats) => [
     value: stats.totalSessions,
     label: nounFor(stats.totalSessions, 'session'),
     detail: 'Every one that you saved',
-    hope: 'One is enough to begin',
+    emptyText: 'One is enough to begin',
   },
   {
     id: 'days',
@@ -24,7 +24,7 @@ const tilesOf = (stats) => [
     value: stats.totalDays,
     label: nounFor(stats.totalDays, 'day'),
     detail: 'With at least one session',
-    hope: 'Any day can be the first',
+    emptyText: 'Any day can be the first',
   },
   {
     id: 'cleared',
@@ -33,7 +33,7 @@ const tilesOf = (stats) => [
     value: stats.clearedWorries,
     label: `${nounFor(stats.clearedWorries, 'worry', 'worries')} cleared`,
     detail: `One per ${RELIEF_PER_WORRY} of your ${countOf(stats.totalRelief, 'relief point')}`,
-    hope: 'Small reliefs add up',
+    emptyText: 'Small reliefs add up',
   },
   {
     id: 'calm-rate',
@@ -42,7 +42,7 @@ const tilesOf = (stats) => [
     value: percentText(stats.calmSessions, stats.totalSessions),
     label: 'calm rate',
     detail: `The feeling went down in ${stats.calmSessions} of ${stats.totalSessions}`,
-    hope: 'Every answer is welcome',
+    emptyText: 'Every answer is welcome',
   },
   {
     id: 'current-streak',
@@ -51,7 +51,7 @@ const tilesOf = (stats) => [
     value: stats.currentStreak,
     label: 'current streak',
     detail: 'Days in a row, up to today or yesterday',
-    hope: 'Come only when you need to',
+    emptyText: 'Come only when you need to',
   },
   {
     id: 'longest-streak',
@@ -60,7 +60,7 @@ const tilesOf = (stats) => [
     value: stats.longestStreak,
     label: 'longest streak',
     detail: 'Your most days in a row',
-    hope: 'There is nothing to keep up',
+    emptyText: 'There is nothing to keep up',
   },
   {
     id: 'taps',
@@ -69,7 +69,7 @@ const tilesOf = (stats) => [
     value: stats.totalTaps,
     label: nounFor(stats.totalTaps, 'tap'),
     detail: `On Pofu, in ${countOf(stats.totalSessions, 'session')}`,
-    hope: 'Pofu is ready for the first one',
+    emptyText: 'Pofu is ready for the first one',
   },
 ];
 
@@ -78,8 +78,8 @@ export default function Tiles({ stats }) {
 
   return (
     <View style={styles.tiles}>
-      {tilesOf(stats).map(({ hope, ...tile }) => (
-        <Tile key={tile.id} {...tile} {...(isEmpty && { value: NO_VALUE, detail: hope })} />
+      {tilesOf(stats).map(({ emptyText, ...tile }) => (
+        <Tile key={tile.id} {...tile} {...(isEmpty && { value: NO_VALUE, detail: emptyText })} />
       ))}
     </View>
   );

@@ -27,7 +27,7 @@ const LOOPS = {
     face: 'calm',
   },
   drink: {
-    cue: 'Sip slowly. Notice the taste.',
+    cue: 'Sip slowly. Banner the taste.',
     periodMs: 6000,
     tilt: 7,
     hop: 0,

@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import TextField from '../../../../components/ui/TextField';
 import useAppState from '../../../../hooks/useAppState';
-import useRoom from '../../../../hooks/useScreenFit';
+import useScreenFit from '../../../../hooks/useScreenFit';
 
 // Some Android keyboards ignore autoCorrect. This is the one other switch for suggestions.
 const KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'default';
@@ -11,7 +11,7 @@ const KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'default';
 /** The field has no value and no change handler: the app's code never holds what is typed. */
 export default function WriteGuide() {
   const [isActive, setIsActive] = useState(true);
-  const { isShort } = useRoom();
+  const { isShort } = useScreenFit();
   useAppState((state) => setIsActive(state === 'active'));
 
   return (

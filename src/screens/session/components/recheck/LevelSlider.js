@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/ui/AppText';
 import { MAX_LEVEL } from '../../../../data/limits';
-import { absorbFlicks } from '../../../../services/flicks';
+import { preventFling } from '../../../../services/fling';
 import useDraft, { dispatch } from '../../../../stores/draft';
 import { NIGHT, WHITE } from '../../../../theme/colors';
 import { SPACE, TARGET } from '../../../../theme/measures';
@@ -43,7 +43,7 @@ export default function LevelSlider() {
     <View>
       {/* The library's slider tells a browser no value and takes no keys, so this view does both. */}
       <View
-        ref={absorbFlicks}
+        ref={preventFling}
         testID="slider"
         accessible
         role="slider"

@@ -6,7 +6,7 @@ import AppText from '../../../../components/ui/AppText';
 import Heading from '../../../../components/ui/Heading';
 import { EMOTION_BY_ID } from '../../../../data/emotions';
 import usePhrase from '../../../../hooks/usePhrase';
-import useRoom from '../../../../hooks/useScreenFit';
+import useScreenFit from '../../../../hooks/useScreenFit';
 import { reliefOf } from '../../../../rules/records';
 import { nounFor } from '../../../../rules/wording';
 import { SPACE } from '../../../../theme/measures';
@@ -15,7 +15,7 @@ import Stars from '../Stars';
 export default function Relief({ session, isSaved }) {
   const relief = reliefOf(session);
   const phrase = usePhrase(relief > 0 ? 'praise' : 'noRelief');
-  const { isShort } = useRoom();
+  const { isShort } = useScreenFit();
 
   return (
     <View style={styles.relief}>

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/ui/AppText';
 import Card from '../../../../components/ui/Card';
-import useRoom from '../../../../hooks/useScreenFit';
+import useScreenFit from '../../../../hooks/useScreenFit';
 import { NO_VALUE, nounFor } from '../../../../rules/wording';
 import { SPACE } from '../../../../theme/measures';
 
 /** With no props, it shows dashes. */
 export default function TotalsCard({ totalSessions, totalDays, clearedWorries }) {
-  const { isLargeText } = useRoom();
+  const { isLargeText } = useScreenFit();
   const totals = [
     ['sessions', totalSessions, nounFor(totalSessions, 'session')],
     ['days', totalDays, nounFor(totalDays, 'day')],

@@ -1,2 +1,2 @@
 /** A ref for a view that is dragged on. A phone needs nothing; see the web twin. */
-export function absorbFlicks() {}
+export function preventFling() {}

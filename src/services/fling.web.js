@@ -1,6 +1,6 @@
 // Chrome starts a fling from a quick drag even where nothing scrolls, and then spends the next tap
 // on stopping it.
-export function absorbFlicks(element) {
+export function preventFling(element) {
   element?.addEventListener('touchmove', preventDefault, { passive: false });
 }
 

@@ -1,10 +1,6 @@
+// The session's routes are named in steps.js.
 export const ROUTES = {
   TABS: 'tabs',
-  STRENGTH: 'strength',
-  COPING: 'coping',
-  GUIDE: 'guide',
-  RECHECK: 'recheck',
-  RESULT: 'result',
   MANAGER: 'manager',
   COPING_FORM: 'copingForm',
   RECORD: 'record',

@@ -1,51 +1,46 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useReducer, useState } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
-import useAppState from './useAppState';
-import useSavedData from './useSavedData';
-import { summarize } from '../rules/stats';
+import { byId } from '../rules/records';
+import { savedData } from '../stores/savedData';
 
 const MINUTE_MS = 60_000;
 
-/** A count that rises as each minute begins, so at midnight too, and on return to the app. */
-function useMinuteTick(isRunning) {
-  const [tick, advance] = useReducer((count) => count + 1, 0);
-  useAppState((state) => isRunning && state === 'active' && advance());
-  useEffect(() => {
-    if (!isRunning) return undefined;
-    const timer = setTimeout(advance, MINUTE_MS - (Date.now() % MINUTE_MS));
-    return () => clearTimeout(timer);
-  }, [isRunning, tick]);
-  return tick;
+const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+
+function watchMinutes(onChange) {
+  let timer;
+  function tick() {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    onChange();
+  }
+  tick();
+  const subscription = AppState.addEventListener('change', tick);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
 }
 
+const watchNothing = () => () => {};
+
 /**
- * The sessions and the time, fresh while this screen is in view. A hidden screen keeps what it
- * last showed, so that it adds no work to a save.
+ * The sessions, the copings that they name and the time, all from one moment. A hidden screen is
+ * not told of changes, so it adds no work to a save; it catches up when it comes into view.
  */
 export default function useHistory() {
   const isFocused = useIsFocused();
-  const tick = useMinuteTick(isFocused);
-  const sessions = useSavedData((saved) => (isFocused ? saved.sessions : null));
-  const [shown, setShown] = useState(() => ({
-    source: sessions,
-    tick,
-    history: { sessions: sessions ?? [], now: new Date() },
-  }));
+  const { sessions, copings } = useSyncExternalStore(
+    isFocused ? savedData.subscribe : watchNothing,
+    savedData.getState,
+  );
+  const minute = useSyncExternalStore(isFocused ? watchMinutes : watchNothing, thisMinute);
 
-  if (shown.source !== sessions || shown.tick !== tick) {
-    const next = {
-      source: sessions,
-      tick,
-      history: sessions ? { sessions, now: new Date() } : shown.history,
-    };
-    setShown(next);
-    return next.history;
-  }
-  return shown.history;
-}
-
-export function useStats() {
-  const { sessions, now } = useHistory();
-  return useMemo(() => summarize(sessions, now), [sessions, now]);
+  return {
+    sessions,
+    copingsById: useMemo(() => byId(copings), [copings]),
+    now: useMemo(() => new Date(minute), [minute]),
+  };
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { byId } from '../rules/records';
 import { savedData } from '../stores/savedData';
 
 export default function useSavedData(select) {
@@ -9,7 +10,7 @@ export default function useSavedData(select) {
 
 export function useCopingsById() {
   const copings = useSavedData((saved) => saved.copings);
-  return useMemo(() => new Map(copings.map((coping) => [coping.id, coping])), [copings]);
+  return useMemo(() => byId(copings), [copings]);
 }
 
 /** The stored session with this id. The search starts from the newest, which is the likeliest. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { SAVE_FAILED } from '../data/messages';
-import Refusal from '../rules/Refusal';
+import { Refusal } from '../rules/errors';
 
 export const messageOf = (error, fallback = SAVE_FAILED) =>
   error instanceof Refusal ? error.message : fallback;

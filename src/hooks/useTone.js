@@ -4,7 +4,7 @@ import { DAY } from '../theme/colors';
 
 export const ToneContext = createContext(DAY);
 
-/** The colours of the screen around a component: DAY or NIGHT. */
+/** @returns {import('../theme/colors').Tone} The colours of the screen around a component. */
 export default function useTone() {
   return useContext(ToneContext);
 }

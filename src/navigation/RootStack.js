@@ -8,10 +8,11 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { STEP_LISTENERS, followDraft } from './draftStack';
-import MountTopTwo from './MountTopTwo';
+import SessionGate from './SessionGate';
 import StepStatusBar from './StepStatusBar';
 import TabNavigator from './TabNavigator';
 import { ROUTES } from '../data/routes';
+import { STEP } from '../data/steps';
 import CopingFormScreen from '../screens/copings/CopingFormScreen';
 import CopingManagerScreen from '../screens/copings/CopingManagerScreen';
 import RecordScreen from '../screens/records/RecordScreen';
@@ -34,8 +35,8 @@ const SLIDE_IN = Platform.OS === 'ios' ? 'simple_push' : 'slide_from_right';
 // The swipe would fight taps, strokes and the slider.
 const NO_SWIPE = { gestureEnabled: false };
 
-const mountTopTwo = ({ route, children }) => (
-  <MountTopTwo routeKey={route.key}>{children}</MountTopTwo>
+const gateSession = ({ route, children }) => (
+  <SessionGate routeKey={route.key}>{children}</SessionGate>
 );
 
 export default function RootStack() {
@@ -44,7 +45,7 @@ export default function RootStack() {
   useEffect(() => followDraft(navigation), [navigation]);
 
   const optionsFor = ({ route }) => {
-    const slide = route.name === ROUTES.STRENGTH ? 'slide_from_bottom' : SLIDE_IN;
+    const slide = route.name === STEP.STRENGTH ? 'slide_from_bottom' : SLIDE_IN;
     return {
       headerShown: false,
       animation: reduceMotion ? 'fade' : slide,
@@ -58,27 +59,27 @@ export default function RootStack() {
       <StepStatusBar />
       <Stack.Navigator screenOptions={optionsFor}>
         <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
-        <Stack.Group screenLayout={mountTopTwo}>
+        <Stack.Group screenLayout={gateSession}>
           <Stack.Screen
-            name={ROUTES.STRENGTH}
+            name={STEP.STRENGTH}
             component={StrengthScreen}
             listeners={STEP_LISTENERS}
             options={NO_SWIPE}
           />
           <Stack.Screen
-            name={ROUTES.COPING}
+            name={STEP.COPING}
             component={CopingPickScreen}
             listeners={STEP_LISTENERS}
           />
-          <Stack.Screen name={ROUTES.GUIDE} component={GuideScreen} listeners={STEP_LISTENERS} />
+          <Stack.Screen name={STEP.GUIDE} component={GuideScreen} listeners={STEP_LISTENERS} />
           <Stack.Screen
-            name={ROUTES.RECHECK}
+            name={STEP.RECHECK}
             component={RecheckScreen}
             listeners={STEP_LISTENERS}
             options={NO_SWIPE}
           />
+          <Stack.Screen name={STEP.RESULT} component={SessionResultScreen} options={NO_SWIPE} />
         </Stack.Group>
-        <Stack.Screen name={ROUTES.RESULT} component={SessionResultScreen} options={NO_SWIPE} />
         <Stack.Screen name={ROUTES.MANAGER} component={CopingManagerScreen} />
         <Stack.Screen name={ROUTES.COPING_FORM} component={CopingFormScreen} />
         <Stack.Screen name={ROUTES.RECORD} component={RecordScreen} />

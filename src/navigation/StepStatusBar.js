@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 
+import { toneOfStep } from '../data/steps';
 import useDraft from '../stores/draft';
-import { toneOfStep } from '../theme/colors';
 
 export default function StepStatusBar() {
   const style = useDraft((draft) => toneOfStep(draft?.step).statusBar);

@@ -1,5 +1,7 @@
 import { dayOf } from './time/stamps';
 
+export const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+
 export const reliefOf = ({ before, after }) => Math.max(0, before - after);
 
 /** Newest recorded day first, and within a day the latest instant first. */

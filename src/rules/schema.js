@@ -14,6 +14,33 @@ import {
 import { TRIGGER_IDS } from '../data/triggers';
 import { readStamp } from './time/stamps';
 
+/**
+ * @typedef {object} Coping
+ * @property {string} id A UUID.
+ * @property {string} name
+ * @property {string} icon A Lucide name, which may be one that the app can't draw.
+ * @property {string} guideType An id from data/guides.js.
+ * @property {number} order Its place in the user's list.
+ * @property {boolean} archived
+ * @property {string} createdAt A stamp, as in time/stamps.js.
+ */
+
+/**
+ * @typedef {object} Session
+ * @property {string} id A UUID.
+ * @property {string} startedAt A stamp. The day and hour written in it are the session's.
+ * @property {string} endedAt A stamp.
+ * @property {string} emotionId An id from data/emotions.js.
+ * @property {number} before The level on Strength, 0 to 100.
+ * @property {number} after The level on the last Recheck, 0 to 100.
+ * @property {number} tapCount
+ * @property {string[]} copingIds In the order tried. One may be there twice.
+ * @property {string | null} triggerId An id from data/triggers.js.
+ * @property {string | null} note
+ */
+
+/** @typedef {{ copings: Coping[], sessions: Session[] }} Data All that a user keeps. */
+
 const string = v.string('must be text');
 const uuid = v.pipe(string, v.uuid('must be a UUID'));
 const stamp = v.pipe(string, v.transform(readStamp), v.string('must be a real date and time'));

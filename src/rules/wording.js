@@ -50,6 +50,5 @@ export function rangeText({ from, to }) {
   return start + shortDayText(to);
 }
 
-// A hidden list may still hold a session for a moment after a wipe has taken its copings.
 export const copingNames = ({ copingIds }, copingsById) =>
-  copingIds.map((id) => copingsById.get(id)?.name).join(', ');
+  copingIds.map((id) => copingsById.get(id).name).join(', ');

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import Refusal from '../rules/Refusal';
+import { Refusal } from '../rules/errors';
 
 const exportFolder = () => new Directory(Paths.cache, 'exports');
 
@@ -39,7 +39,17 @@ export async function shareFile({ name, mimeType, text }) {
   await shareAsync(file.uri, { mimeType });
 }
 
-/** Null if the user cancels. Any type is offered, since Android may mislabel JSON. */
+/**
+ * @typedef {object} PickedFile
+ * @property {number} size In bytes.
+ * @property {() => Promise<Uint8Array | ArrayBuffer>} readBytes
+ * @property {() => void} discard Removes any copy that picking it made.
+ */
+
+/**
+ * Any type is offered, since Android may mislabel JSON.
+ * @returns {Promise<PickedFile | null>} Null if the user cancels.
+ */
 export async function pickFile() {
   const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
   if (canceled) return null;

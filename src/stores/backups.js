@@ -7,7 +7,7 @@ import {
 } from './savedData';
 import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
 import { planMerge, planReplace, requireWithinLimits } from '../rules/backup/plans';
-import UnreadableFile from '../rules/backup/UnreadableFile';
+import { UnreadableFile } from '../rules/errors';
 import { toStamp } from '../rules/time/stamps';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
 import { forEachPaced } from '../services/pacing';

@@ -8,6 +8,7 @@ const useDraft = create(() => null);
 
 export const currentDraft = useDraft.getState;
 
+/** @param {import('../rules/session/draft').DraftAction} action */
 export function dispatch(action) {
   useDraft.setState((draft) => reduceDraft(draft, action), true);
 }

@@ -2,7 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { STORAGE_PROBLEMS } from '../data/messages';
-import Refusal from '../rules/Refusal';
+import { Refusal } from '../rules/errors';
 import { NOTHING_STORED, UNKNOWN_CONTENTS, load } from '../services/storage/load';
 import { readNoticeSeen, writeNoticeSeen } from '../services/storage/medicalNotice';
 import { readSetAside } from '../services/storage/setAside';

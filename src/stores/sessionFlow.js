@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { confirmLoss } from './dialogs';
 import { currentDraft, dispatch } from './draft';
 import { saveSession } from './savedSessions';
+import { STEP } from '../data/steps';
 import { toSession } from '../rules/session/draft';
 import { toStamp } from '../rules/time/stamps';
 import { newId } from '../services/ids';
@@ -24,7 +25,7 @@ export function saveDraft() {
 }
 
 export function seeResult() {
-  if (currentDraft()?.step !== 'recheck') return;
+  if (currentDraft()?.step !== STEP.RECHECK) return;
   dispatch({ type: 'seeResult', at: toStamp(new Date()) });
   saveDraft();
 }

@@ -18,6 +18,24 @@ export const PASTELS = {
 
 export const CHART = { bar: '#9A82E6', empty: '#ECE6E2' };
 
+/**
+ * @typedef {object} Tone The colours of one kind of screen: DAY or NIGHT.
+ * @property {string[]} ground The stops of the background, from the top.
+ * @property {string} text
+ * @property {string} muted Secondary text.
+ * @property {string} accent
+ * @property {string[]} button The stops of the main button, from the left.
+ * @property {string} glow The main button's box shadow.
+ * @property {string} surface Cards, chips and fields.
+ * @property {string} [shadow] A card's box shadow.
+ * @property {string} line Faint borders and tracks.
+ * @property {string} outline A field's border.
+ * @property {string} chosen The fill of a chosen chip.
+ * @property {string} mark The step dots so far.
+ * @property {'dark' | 'light'} statusBar
+ */
+
+/** @type {Tone} */
 export const DAY = {
   ground: ['#FFF9F0', '#FFEEDF'],
   text: INK,
@@ -34,6 +52,7 @@ export const DAY = {
   statusBar: 'dark',
 };
 
+/** @type {Tone} */
 export const NIGHT = {
   ground: ['#1B1B45', '#352C66', '#54407D'],
   text: '#FFF7EC',
@@ -49,6 +68,3 @@ export const NIGHT = {
   mark: '#FFE6A8',
   statusBar: 'light',
 };
-
-/** Venting is bright, and looking back is under the night sky. */
-export const toneOfStep = (step) => (step === 'recheck' || step === 'result' ? NIGHT : DAY);

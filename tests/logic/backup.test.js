@@ -7,9 +7,9 @@ import {
   previewImport,
   requireWithinLimits,
 } from '../../src/rules/backup/plans';
-import UnreadableFile from '../../src/rules/backup/UnreadableFile';
 import { importedText } from '../../src/rules/backup/wording';
 import { activeCopings } from '../../src/rules/copings/list';
+import { UnreadableFile } from '../../src/rules/errors';
 import { summarize } from '../../src/rules/stats';
 import { forEachPaced } from '../../src/services/pacing';
 import { SEEDED, anySavedData } from '../support/arbitraries';

@@ -1,13 +1,13 @@
 import { createElement, memo } from 'react';
 
 import { ICONS } from './icons';
-import { DEFAULT_ICON } from '../../data/copingIcons';
 import useTone from '../../hooks/useTone';
 import { ICON } from '../../theme/measures';
 
 function Icon({ name, size = ICON.md, color }) {
   const tone = useTone();
-  return createElement(ICONS.get(name) ?? ICONS.get(DEFAULT_ICON), {
+  if (!ICONS.has(name)) throw new Error(`icons.js has no "${name}".`);
+  return createElement(ICONS.get(name), {
     size,
     color: color ?? tone.text,
     style: { flexShrink: 0 },

@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTES, MB } from '../../data/limits';
+import { UnreadableFile } from '../errors';
 import { COPING, SESSION, createRowReader, isTime } from '../schema';
-import UnreadableFile from './UnreadableFile';
 
 const FORMAT = 'pofu-backup';
 const VERSION = 1;

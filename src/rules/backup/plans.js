@@ -3,7 +3,7 @@ import { MAX_ACTIVE_COPINGS, MAX_EXPORT_BYTES, MAX_VALUE_BYTES, MB } from '../..
 import { activeCopings, appendCopings, inOrder, withPlaceholders } from '../copings/list';
 import { utf8Size } from '../text';
 import { writeBackup } from './file';
-import UnreadableFile from './UnreadableFile';
+import { UnreadableFile } from '../errors';
 
 // Every stamp is as long as this one.
 const ANY_STAMP = '2027-01-01T00:00:00.000+00:00';

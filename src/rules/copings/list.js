@@ -1,7 +1,7 @@
 import { DEFAULT_ICON } from '../../data/copingIcons';
 import { MAX_ACTIVE_COPINGS, MAX_NAME_LENGTH } from '../../data/limits';
 import { SUGGESTIONS } from '../../data/suggestions';
-import Refusal from '../Refusal';
+import { Refusal } from '../errors';
 import { lengthOf } from '../text';
 
 export const inOrder = (copings) => [...copings].sort((a, b) => a.order - b.order);

@@ -1,11 +1,26 @@
 import { MAX_COPINGS_PER_SESSION, MAX_LEVEL } from '../../data/limits';
+import { STEP } from '../../data/steps';
 
-export const STEPS = ['emotion', 'strength', 'coping', 'guide', 'recheck', 'result'];
 export const TAP_POINTS = 5;
 export const STROKE_POINTS = 2;
 
+/**
+ * @typedef {import('../schema').Session & { step: string, levelsAtPick: number[] }} Draft
+ * The session in progress. `step` is one of STEP. `endedAt` is null until Result. `levelsAtPick`
+ * holds, for each coping, the level when it was picked: going back past the coping restores it.
+ */
+
+/**
+ * @typedef {{ type: 'pickEmotion', id: string, emotionId: string, at: string }
+ *   | { type: 'pickCoping', copingId: string }
+ *   | { type: 'slide', level: number }
+ *   | { type: 'seeResult', at: string }
+ *   | { type: 'tap' | 'reset' | 'confirmStrength' | 'finishGuide' | 'stroke' | 'tryAnother' }
+ *   | { type: 'back' | 'leaveTab' | 'close' }} DraftAction
+ */
+
 const BLANK = {
-  step: 'emotion',
+  step: STEP.EMOTION,
   endedAt: null,
   before: 0,
   after: 0,
@@ -13,7 +28,6 @@ const BLANK = {
   copingIds: [],
   triggerId: null,
   note: null,
-  // For each coping, the value when it was picked. Going back past the coping restores it.
   levelsAtPick: [],
 };
 
@@ -24,50 +38,55 @@ const clamp = (level) => Math.min(MAX_LEVEL, Math.max(0, Math.round(level)));
 
 // Each step's actions return the fields that they change, or null to end the draft.
 const ACTIONS = {
-  emotion: {
+  [STEP.EMOTION]: {
     pickEmotion: (draft, { id, emotionId, at }) => ({
-      step: 'strength',
+      step: STEP.STRENGTH,
       id,
       emotionId,
       startedAt: at,
     }),
     leaveTab: () => null,
   },
-  strength: {
+  [STEP.STRENGTH]: {
     tap: ({ before, tapCount }) => ({ before: clamp(before + TAP_POINTS), tapCount: tapCount + 1 }),
     reset: () => ({ before: 0 }),
     confirmStrength: (draft) =>
-      canLeaveStrength(draft) ? { step: 'coping', after: draft.before } : {},
-    back: () => ({ step: 'emotion' }),
+      canLeaveStrength(draft) ? { step: STEP.COPING, after: draft.before } : {},
+    back: () => ({ step: STEP.EMOTION }),
   },
-  coping: {
+  [STEP.COPING]: {
     pickCoping: ({ copingIds, levelsAtPick, after }, { copingId }) => ({
-      step: 'guide',
+      step: STEP.GUIDE,
       copingIds: [...copingIds, copingId],
       levelsAtPick: [...levelsAtPick, after],
     }),
-    back: ({ copingIds }) => ({ step: copingIds.length > 0 ? 'recheck' : 'strength' }),
+    back: ({ copingIds }) => ({ step: copingIds.length > 0 ? STEP.RECHECK : STEP.STRENGTH }),
   },
-  guide: {
-    finishGuide: () => ({ step: 'recheck' }),
+  [STEP.GUIDE]: {
+    finishGuide: () => ({ step: STEP.RECHECK }),
     back: ({ copingIds, levelsAtPick }) => ({
-      step: 'coping',
+      step: STEP.COPING,
       copingIds: copingIds.slice(0, -1),
       levelsAtPick: levelsAtPick.slice(0, -1),
       after: levelsAtPick.at(-1),
     }),
   },
-  recheck: {
+  [STEP.RECHECK]: {
     stroke: ({ after }) => ({ after: clamp(after - STROKE_POINTS) }),
     slide: (draft, { level }) => ({ after: clamp(level) }),
-    tryAnother: (draft) => (canTryAnother(draft) ? { step: 'coping' } : {}),
-    seeResult: (draft, { at }) => ({ step: 'result', endedAt: at }),
-    back: () => ({ step: 'guide' }),
+    tryAnother: (draft) => (canTryAnother(draft) ? { step: STEP.COPING } : {}),
+    seeResult: (draft, { at }) => ({ step: STEP.RESULT, endedAt: at }),
+    back: () => ({ step: STEP.GUIDE }),
   },
-  result: {},
+  [STEP.RESULT]: {},
 };
 
-/** The session in progress, or null for none. An action from another step changes nothing. */
+/**
+ * An action from another step changes nothing.
+ * @param {Draft | null} draft Null when there is no session in progress.
+ * @param {DraftAction} action
+ * @returns {Draft | null}
+ */
 export function reduceDraft(draft, action) {
   if (action.type === 'close') return null;
 
@@ -78,6 +97,7 @@ export function reduceDraft(draft, action) {
   return changes && { ...current, ...changes };
 }
 
+/** @type {(draft: Draft) => import('../schema').Session} */
 export function toSession(draft) {
   const { id, startedAt, endedAt, emotionId, before, after, tapCount, copingIds, triggerId, note } =
     draft;

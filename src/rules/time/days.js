@@ -1,33 +1,29 @@
-// A day is a number such as 20270105, so days sort and compare as numbers.
-import { addDays } from 'date-fns/addDays';
-import { startOfMonth } from 'date-fns/startOfMonth';
+// A day is a number such as 20270105, so days sort and compare as numbers. They are counted in
+// UTC, which has no clock changes and has never skipped a day.
 
 const SHORTEST_MONTH = 28;
-
-// date-fns counts in the device's zone, and some zones have skipped a whole day (Samoa, in 2011).
-// The calendar repeats every 400 years, so the counting is done where no zone has a history.
-const SAFE_YEARS = 2000;
 
 export const yearOf = (day) => Math.floor(day / 10000);
 export const monthOf = (day) => Math.floor(day / 100) % 100;
 export const dayOfMonth = (day) => day % 100;
 
-const toDate = (day) => new Date(yearOf(day) + SAFE_YEARS, monthOf(day) - 1, dayOfMonth(day), 12);
+const toDay = (year, monthIndex, date) => year * 10000 + (monthIndex + 1) * 100 + date;
+const inUtc = (day, shift) =>
+  new Date(Date.UTC(yearOf(day), monthOf(day) - 1, dayOfMonth(day) + shift));
 
-export const dayOfDate = (date) =>
-  date.getFullYear() * 10000 + (date.getMonth() + 1) * 100 + date.getDate();
-
-const fromDate = (date) => dayOfDate(date) - SAFE_YEARS * 10000;
+/** The day on the device's calendar at that moment. */
+export const dayOfDate = (date) => toDay(date.getFullYear(), date.getMonth(), date.getDate());
 
 export function shiftDay(day, amount) {
   const landing = dayOfMonth(day) + amount;
-  const staysInMonth = landing >= 1 && landing <= SHORTEST_MONTH;
-  return staysInMonth ? day + amount : fromDate(addDays(toDate(day), amount));
+  if (landing >= 1 && landing <= SHORTEST_MONTH) return day + amount;
+  const date = inUtc(day, amount);
+  return toDay(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
 }
 
-export const firstOfMonth = (day) => fromDate(startOfMonth(toDate(day)));
+export const firstOfMonth = (day) => day - dayOfMonth(day) + 1;
 
 export const isRealDay = (day) => shiftDay(day, 0) === day;
 
 /** 0 is Sunday. */
-export const weekdayOf = (day) => toDate(day).getDay();
+export const weekdayOf = (day) => inUtc(day, 0).getUTCDay();

@@ -6,6 +6,7 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import StorageBanner from '../../components/StorageBanner';
 import Button from '../../components/ui/Button';
 import { ROUTES } from '../../data/routes';
+import { STEP } from '../../data/steps';
 import useTask from '../../hooks/useTask';
 
 export default function CopingPickScreen({ navigation }) {
@@ -21,7 +22,7 @@ export default function CopingPickScreen({ navigation }) {
   );
 
   return (
-    <StepScreen step="coping" error={error} footer={footer}>
+    <StepScreen step={STEP.COPING} error={error} footer={footer}>
       <ScrollBody>
         <Prompt title="What will you try?" line="One small thing is enough." />
         <StorageBanner />

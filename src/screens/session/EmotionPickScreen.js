@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import BlobStage from './components/BlobStage';
 import EmotionTile from './components/EmotionTile';
-import useBlobSize from './useBlobSize';
 import Blob from '../../components/blob/Blob';
 import Prompt from '../../components/layout/Prompt';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
-import Stage from '../../components/layout/Stage';
 import StorageBanner from '../../components/StorageBanner';
 import { EMOTIONS } from '../../data/emotions';
 import useAppState from '../../hooks/useAppState';
@@ -22,7 +21,6 @@ const leaveTab = () => dispatch({ type: 'leaveTab' });
 export default function EmotionPickScreen({ navigation }) {
   const greeting = usePhrase('greet');
   const chosen = useDraftEmotion();
-  const size = useBlobSize(420, 210);
   const { isShort, isLargeText } = useScreenFit();
 
   useEffect(() => navigation.addListener('blur', leaveTab), [navigation]);
@@ -33,7 +31,11 @@ export default function EmotionPickScreen({ navigation }) {
       <ScrollBody style={[styles.body, !isShort && styles.roomy]}>
         <Prompt title="How are you feeling?" line={greeting} />
         <StorageBanner />
-        <Stage>{!isLargeText && <Blob size={size} color={chosen?.color} />}</Stage>
+        {!isLargeText && (
+          <BlobStage largest={210}>
+            {(size) => <Blob size={size} color={chosen?.color} />}
+          </BlobStage>
+        )}
         <View style={styles.grid}>
           {EMOTIONS.map((emotion) => (
             <EmotionTile key={emotion.id} emotion={emotion} isChosen={emotion === chosen} />

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
+import { STEP } from '../../data/steps';
 import BreatheGuide from './components/guides/BreatheGuide';
 import LoopGuide from './components/guides/LoopGuide';
 import StretchGuide from './components/guides/StretchGuide';
@@ -24,7 +25,7 @@ export default function GuideScreen({ route }) {
 
   return (
     <StepScreen
-      step="guide"
+      step={STEP.GUIDE}
       footer={
         <Button testID="next" label="Done!" onPress={() => dispatch({ type: 'finishGuide' })} />
       }

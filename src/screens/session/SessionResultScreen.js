@@ -5,6 +5,7 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import TagAndNote from '../../components/TagAndNote';
 import Button from '../../components/ui/Button';
 import { SAVE_FAILED } from '../../data/messages';
+import { STEP } from '../../data/steps';
 import useAnnotation from '../../hooks/useAnnotation';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import { useSession } from '../../hooks/useSavedData';
@@ -39,7 +40,7 @@ export default function SessionResultScreen() {
 
   return (
     <StepScreen
-      step="result"
+      step={STEP.RESULT}
       backLabel="Back to the start"
       onClose={handleClose}
       error={hasFailed && SAVE_FAILED}

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import BigPercent from './components/BigPercent';
+import BlobStage from './components/BlobStage';
 import StepScreen from './components/StepScreen';
+import { STEP } from '../../data/steps';
 import NextButton from './components/strength/NextButton';
 import TapBlob from './components/strength/TapBlob';
 import Prompt from '../../components/layout/Prompt';
 import ScrollBody from '../../components/layout/ScrollBody';
-import Stage from '../../components/layout/Stage';
 import Button from '../../components/ui/Button';
 import usePhrase from '../../hooks/usePhrase';
 import useScreenFit from '../../hooks/useScreenFit';
@@ -22,13 +23,11 @@ export default function StrengthScreen() {
     : `How strong is the ${label.toLowerCase()}?`;
 
   return (
-    <StepScreen step="strength" footer={<NextButton />}>
+    <StepScreen step={STEP.STRENGTH} footer={<NextButton />}>
       <ScrollBody style={styles.body}>
         <Prompt title={title} line={phrase} />
         <BigPercent field="before" />
-        <Stage>
-          <TapBlob color={color} />
-        </Stage>
+        <BlobStage largest={250}>{(size) => <TapBlob size={size} color={color} />}</BlobStage>
         <Button
           testID="reset"
           kind="quiet"

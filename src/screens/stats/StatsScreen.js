@@ -11,11 +11,11 @@ import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TabTitle from '../../components/layout/TabTitle';
 import StorageBanner from '../../components/StorageBanner';
-import { useStats } from '../../hooks/useHistory';
+import useStats from '../../hooks/useStats';
 import { SPACE } from '../../theme/measures';
 
 export default function StatsScreen() {
-  const stats = useStats();
+  const { stats, copingsById } = useStats();
 
   return (
     <Screen testID="screen-stats">
@@ -25,7 +25,7 @@ export default function StatsScreen() {
         <OnceLoaded>
           {stats.totalSessions === 0 && <Encouragement />}
           <Tiles stats={stats} />
-          <RankingPanel ranking={stats.ranking} />
+          <RankingPanel ranking={stats.ranking} copingsById={copingsById} />
           <RecentPanel stats={stats} />
           <HoursPanel hours={stats.hours} total={stats.totalSessions} />
           <FrequencyPanels stats={stats} />

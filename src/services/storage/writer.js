@@ -13,7 +13,7 @@ const keysOf = (pages) => pages.map(({ key }) => key);
  * Moves storage from one whole state to the next. One write decides each change: before it a
  * launch finds the old data, and after it the new. Calls must not overlap.
  *
- * `found` is what load() returned, or one of the states beside it.
+ * `found` is what load() returned, NOTHING_STORED or UNKNOWN_CONTENTS.
  */
 export function createWriter(found) {
   let { values, pages } = found;

@@ -6,15 +6,13 @@ import RecordRow from './RecordRow';
 import { LIST_STYLE } from '../../../components/layout/ScrollBody';
 import StorageBanner from '../../../components/StorageBanner';
 import useHistory from '../../../hooks/useHistory';
-import { useCopingsById } from '../../../hooks/useSavedData';
 import { newestFirst } from '../../../rules/records';
 import { dayOf } from '../../../rules/time/stamps';
 import { todayOf } from '../../../rules/time/today';
 import { dayHeading } from '../../../rules/wording';
 
 export default function RecordList() {
-  const { sessions, now } = useHistory();
-  const copingsById = useCopingsById();
+  const { sessions, copingsById, now } = useHistory();
   const sorted = useMemo(() => newestFirst(sessions), [sessions]);
   const today = useMemo(() => todayOf(sessions, now), [sessions, now]);
 

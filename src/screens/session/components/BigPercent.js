@@ -7,7 +7,7 @@ import { FIXED_TYPE } from '../../../theme/type';
 
 /** The draft's `before` or `after`. Its height is fixed, so nothing moves as it changes. */
 export default function BigPercent({ field }) {
-  const level = useDraft((draft) => draft?.[field]);
+  const level = useDraft((draft) => draft[field]);
   const { text: color } = useTone();
   const { isShort } = useScreenFit();
 

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { STEP } from '../../../data/steps';
 import useTone from '../../../hooks/useTone';
-import { STEPS } from '../../../rules/session/draft';
 import { RADIUS, SPACE } from '../../../theme/measures';
+
+const STEPS = Object.values(STEP);
 
 export default function StepDots({ step }) {
   const tone = useTone();

@@ -1,8 +1,8 @@
 import StepDots from './StepDots';
 import Screen from '../../../components/layout/Screen';
 import TopBar from '../../../components/layout/TopBar';
+import { toneOfStep } from '../../../data/steps';
 import { askToQuit } from '../../../stores/sessionFlow';
-import { toneOfStep } from '../../../theme/colors';
 
 /** The frame of a session's screen: back, the step dots and ×. */
 export default function StepScreen({

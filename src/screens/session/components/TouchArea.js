@@ -22,7 +22,7 @@ function activationProps(onActivate) {
  * moves and when the last one lifts. To a screen reader it is a button that speaks a draft `field`.
  */
 export default function TouchArea({ field, hint, area, touches, onActivate, children }) {
-  const level = useDraft((draft) => draft?.[field]);
+  const level = useDraft((draft) => draft[field]);
 
   // Gesture.Tap would drop a finger that overlaps another.
   const gesture = useMemo(() => {

@@ -3,7 +3,7 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import useCues from './useCues';
 import Blob from '../../../../components/blob/Blob';
 import Disc from '../Disc';
-import GuideStage, { STAGE_SCALE, useGuideBlobSize } from './GuideStage';
+import GuideStage, { STAGE_SCALE } from './GuideStage';
 
 const CUES = [
   { text: 'Breathe in…', ms: 4000, to: 1 },
@@ -11,7 +11,6 @@ const CUES = [
 ];
 
 export default function BreatheGuide({ color }) {
-  const size = useGuideBlobSize();
   const { text, motion: breath } = useCues(CUES);
 
   const outer = useAnimatedStyle(() => ({ transform: [{ scale: 0.68 + 0.32 * breath.get() }] }));
@@ -22,10 +21,14 @@ export default function BreatheGuide({ color }) {
   const halo = { backgroundColor: color, opacity: 0.22 };
 
   return (
-    <GuideStage size={size} cue={text}>
-      <Disc size={size * STAGE_SCALE} style={[halo, outer]} />
-      <Disc size={size * STAGE_SCALE} style={[halo, inner]} />
-      <Blob size={size} color={color} face="calm" pose={pose} />
+    <GuideStage cue={text}>
+      {(size) => (
+        <>
+          <Disc size={size * STAGE_SCALE} style={[halo, outer]} />
+          <Disc size={size * STAGE_SCALE} style={[halo, inner]} />
+          <Blob size={size} color={color} face="calm" pose={pose} />
+        </>
+      )}
     </GuideStage>
   );
 }

@@ -6,7 +6,7 @@ import { GUIDE_BY_ID } from '../../../../data/guides';
 import useLoop from '../../../../hooks/useLoop';
 import { wave } from '../../../../theme/motion';
 import Disc from '../Disc';
-import GuideStage, { useGuideBlobSize } from './GuideStage';
+import GuideStage from './GuideStage';
 
 // In one period the blob tilts each way once (degrees), hops twice (points) and swells once.
 const LOOPS = {
@@ -56,7 +56,6 @@ const ICON_SIZE = 56;
 export default function LoopGuide({ guideType, color }) {
   const { cue, periodMs, tilt, hop, swell, face } = LOOPS[guideType];
   const guide = GUIDE_BY_ID[guideType];
-  const size = useGuideBlobSize();
   const turns = useLoop(periodMs);
 
   const pose = useAnimatedStyle(() => {
@@ -71,18 +70,22 @@ export default function LoopGuide({ guideType, color }) {
   });
   const drift = useAnimatedStyle(() => ({
     transform: [
-      { translateX: size * 0.52 },
-      { translateY: -size * 0.56 + 6 * wave(turns.get() + 0.25) },
+      { translateX: 90 },
+      { translateY: -100 + 6 * wave(turns.get() + 0.25) },
       { rotate: `${-tilt * wave(turns.get())}deg` },
     ],
   }));
 
   return (
-    <GuideStage size={size} cue={cue}>
-      <Blob size={size} color={color} face={face} pose={pose} />
-      <Disc size={ICON_SIZE} style={drift}>
-        <IconDisc icon={guide.icon} color={guide.color} size={ICON_SIZE} />
-      </Disc>
+    <GuideStage cue={cue}>
+      {(size) => (
+        <>
+          <Blob size={size} color={color} face={face} pose={pose} />
+          <Disc size={ICON_SIZE} style={drift}>
+            <IconDisc icon={guide.icon} color={guide.color} size={ICON_SIZE} />
+          </Disc>
+        </>
+      )}
     </GuideStage>
   );
 }

@@ -1,6 +1,6 @@
 import { useAnimatedStyle } from 'react-native-reanimated';
 
-import GuideStage, { useGuideBlobSize } from './GuideStage';
+import GuideStage from './GuideStage';
 import useCues from './useCues';
 import Blob from '../../../../components/blob/Blob';
 
@@ -10,7 +10,6 @@ const CUES = [
 ];
 
 export default function StretchGuide({ color }) {
-  const size = useGuideBlobSize();
   const { text, motion: lean } = useCues(CUES);
 
   const pose = useAnimatedStyle(() => {
@@ -25,8 +24,12 @@ export default function StretchGuide({ color }) {
   });
 
   return (
-    <GuideStage size={size} cue={text}>
-      <Blob size={size} color={color} face="calm" pose={pose} />
+    <GuideStage cue={text}>
+      {(size) => (
+        <>
+          <Blob size={size} color={color} face="calm" pose={pose} />
+        </>
+      )}
     </GuideStage>
   );
 }

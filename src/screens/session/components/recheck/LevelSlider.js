@@ -30,8 +30,8 @@ const WEB_LOOK = Platform.select({
 const slideTo = (level) => dispatch({ type: 'slide', level });
 
 export default function LevelSlider() {
-  const before = useDraft((draft) => draft?.before);
-  const after = useDraft((draft) => draft?.after);
+  const before = useDraft((draft) => draft.before);
+  const after = useDraft((draft) => draft.after);
 
   function handleStep(name, event) {
     if (!STEPS[name]) return;

@@ -15,7 +15,6 @@ import { dispatch } from '../../../../stores/draft';
 import useReduceMotion from '../../../../stores/reduceMotion';
 import { WHITE } from '../../../../theme/colors';
 import { SPRINGS, glide, sequence, spring } from '../../../../theme/motion';
-import useBlobSize from '../../useBlobSize';
 import useDraftMotion from '../../useDraftMotion';
 import Disc from '../Disc';
 import TouchArea from '../TouchArea';
@@ -29,8 +28,7 @@ function countStroke() {
 }
 
 /** The blob of Recheck. It leans into the finger, and pales and settles as the value falls. */
-export default function StrokeBlob({ color }) {
-  const size = useBlobSize(435, 230);
+export default function StrokeBlob({ size, color }) {
   const area = { width: size * 1.2 + 48, height: size };
   const force = useReduceMotion() ? 0.25 : 1;
   const finger = useSharedValue(null);

@@ -19,7 +19,7 @@ const ABOVE_FINGER = 40;
 /** One tap's shockwave, particles and number. It stays mounted, unseen, until its next turn. */
 export default function HitEffect({ progress, spot, size, color }) {
   const reduceMotion = useReduceMotion();
-  const isFull = useDraft((draft) => draft?.before === MAX_LEVEL);
+  const isFull = useDraft((draft) => draft.before === MAX_LEVEL);
 
   const shockwave = useAnimatedStyle(() => ({
     opacity: 1 - progress.get(),

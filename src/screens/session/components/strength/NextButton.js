@@ -2,9 +2,9 @@ import Button from '../../../../components/ui/Button';
 import { canLeaveStrength } from '../../../../rules/session/draft';
 import useDraft, { dispatch } from '../../../../stores/draft';
 
-// Apart from its screen, so that the first tap renders only this.
+// A component of its own, so that the tap that enables it does not render the whole screen.
 export default function NextButton() {
-  const isEnabled = useDraft((draft) => draft && canLeaveStrength(draft));
+  const isEnabled = useDraft(canLeaveStrength);
   return (
     <Button
       testID="next"

@@ -12,7 +12,6 @@ import { feelBurst, feelTap } from '../../../../services/haptics';
 import { currentDraft, dispatch } from '../../../../stores/draft';
 import useReduceMotion from '../../../../stores/reduceMotion';
 import { SPRINGS, replay, spring, wave } from '../../../../theme/motion';
-import useBlobSize from '../../useBlobSize';
 import useDraftMotion from '../../useDraftMotion';
 import TouchArea from '../TouchArea';
 
@@ -26,6 +25,7 @@ const createPool = () =>
   }));
 
 function countTap(burst) {
+  // A tap comes from the UI thread, so it can arrive just after the session was quit.
   const before = currentDraft()?.before;
   dispatch({ type: 'tap' });
   feelTap();
@@ -36,8 +36,7 @@ function countTap(burst) {
 }
 
 /** The blob of Strength. A touch starts its effects on the UI thread, and then tells the draft. */
-export default function TapBlob({ color }) {
-  const size = useBlobSize(400, 250);
+export default function TapBlob({ size, color }) {
   const area = { width: size * 1.2, height: size };
   const reduceMotion = useReduceMotion();
   const [pool] = useState(createPool);

@@ -1,2 +1,0 @@
-/** An error whose message is written for the user. */
-export default class Refusal extends Error {}

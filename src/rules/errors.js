@@ -1,0 +1,5 @@
+/** An error whose message is written for the user. */
+export class Refusal extends Error {}
+
+/** A file that can't be imported. The message is the cause. */
+export class UnreadableFile extends Refusal {}

@@ -1,6 +1,4 @@
-const STORAGE = {
-  '^@react-native-async-storage/async-storage$': '<rootDir>/tests/support/memoryStorage.js',
-};
+const standIns = require('./tests/support/standIns');
 
 const onPhone = (platform) => ({
   displayName: platform,
@@ -10,7 +8,7 @@ const onPhone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
   fakeTimers: { enableGlobally: true },
   moduleNameMapper: {
-    ...STORAGE,
+    '^@react-native-async-storage/async-storage$': '<rootDir>/tests/support/memoryStorage.js',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
@@ -21,12 +19,9 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
-      testMatch: ['<rootDir>/tests/logic/**/*.test.js'],
+      testMatch: ['<rootDir>/tests/{logic,hermes}/**/*.test.js'],
       testEnvironment: '<rootDir>/tests/support/ZoneEnvironment.js',
-      moduleNameMapper: {
-        ...STORAGE,
-        '^expo-modules-core$': '<rootDir>/tests/support/nodeUuid.js',
-      },
+      moduleNameMapper: standIns,
     },
     onPhone('ios'),
     onPhone('android'),

@@ -6,8 +6,6 @@ import { COPINGS, aCoping, aHistory, aSession } from '../support/histories';
 import { aLongHistory, launchWith, relaunch, shownData } from '../support/launch';
 import { disk } from '../support/memoryStorage';
 
-jest.mock('../../src/services/files', () => ({}));
-
 const NEW_COPING = aCoping(50);
 const RENAMED = COPINGS.map((coping) => ({ ...coping, name: `New ${coping.name}` }));
 const SIZES = { plain: (seed) => aHistory(20, { seed }), paged: aLongHistory };

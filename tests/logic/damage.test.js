@@ -13,8 +13,6 @@ import { COPINGS, aSession } from '../support/histories';
 import { aLongHistory, launchWith, relaunch, shownData } from '../support/launch';
 import { disk } from '../support/memoryStorage';
 
-jest.mock('../../src/services/files', () => ({}));
-
 const state = savedData.getState;
 const setAside = () =>
   disk

@@ -1,6 +1,8 @@
 // AsyncStorage in memory, with Android's limits, a multiSet that is not atomic, and faults to order.
 const READABLE_BYTES = 2 * 1024 * 1024;
 
+const bytesOf = (text) => new TextEncoder().encode(text).length;
+
 export const disk = {
   reset(entries = {}) {
     this.values = new Map(
@@ -60,13 +62,13 @@ const storage = {
   getItem: (key) =>
     perform({ method: 'getItem', key }, () => {
       const value = disk.values.get(key) ?? null;
-      if (value && Buffer.byteLength(value) > READABLE_BYTES)
+      if (value && bytesOf(value) > READABLE_BYTES)
         throw new Error('Row too big to fit into CursorWindow');
       return value;
     }),
 
   setItem: (key, value) =>
-    perform({ method: 'setItem', key, bytes: Buffer.byteLength(value) }, () => {
+    perform({ method: 'setItem', key, bytes: bytesOf(value) }, () => {
       const others = [...disk.values].reduce(
         (sum, [name, text]) => sum + (name === key ? 0 : (text?.length ?? 0)),
         0,

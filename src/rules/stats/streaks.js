@@ -11,12 +11,8 @@ export const currentStreak = (days, today) =>
 
 export function longestStreak(days) {
   let longest = 0;
-  let run = 0;
-  let previous = null;
-  for (const day of Int32Array.from(days.keys()).sort()) {
-    run = shiftDay(day, -1) === previous ? run + 1 : 1;
-    longest = Math.max(longest, run);
-    previous = day;
-  }
+  days.forEach((_, day) => {
+    if (!days.has(shiftDay(day, 1))) longest = Math.max(longest, runEndingOn(days, day));
+  });
   return longest;
 }

@@ -1,0 +1,66 @@
+// Each export runs on both engines, with JSON in and JSON out.
+import { reduceDraft } from '../../../src/rules/session/draft';
+import { screensOf } from '../../../src/rules/session/screens';
+import { beginPath, followPath } from '../../../src/rules/session/strokes';
+import { summarize } from '../../../src/rules/stats';
+import { dayOfDate, shiftDay } from '../../../src/rules/time/days';
+import { readStamp, toStamp } from '../../../src/rules/time/stamps';
+import { averageText, dayHeading, percentText } from '../../../src/rules/wording';
+import { exportBackup, mergeBackup, openBackup } from '../../../src/stores/backups';
+import { annotateSession, saveSession } from '../../../src/stores/savedSessions';
+import { aBackup, aSession } from '../../support/histories';
+import { aLongHistory, relaunch } from '../../support/launch';
+import { fileOf, shared } from '../../support/memoryFiles';
+import { disk } from '../../support/memoryStorage';
+
+const upTo = (length) => Array.from({ length }, (_, index) => index);
+
+export const stats = (cases) =>
+  cases.map(({ sessions, now }) => summarize(sessions, new Date(now)));
+
+export const draftWalks = (walks) =>
+  walks.map((actions) => {
+    let draft = null;
+    return actions.map((action) => {
+      draft = reduceDraft(draft, action);
+      return [draft, screensOf(draft)];
+    });
+  });
+
+export const strokes = (paths) =>
+  paths.map(([first, ...others]) => others.reduce(followPath, beginPath(first)).strokes);
+
+export const times = ({ instants, texts }) => ({
+  stamps: instants.map((instant) => toStamp(new Date(instant))),
+  days: instants.map((instant) => dayOfDate(new Date(instant))),
+  read: texts.map(readStamp),
+  headings: upTo(800).map((back) => dayHeading(shiftDay(20280305, -back), 20280305)),
+});
+
+export const wording = () =>
+  upTo(41).map((whole) =>
+    upTo(whole + 1).map((part) => [percentText(part, whole), averageText(part / (whole + 1))]),
+  );
+
+export async function readFiles(files) {
+  const results = [];
+  for (const bytes of files)
+    results.push(await openBackup(fileOf(new Uint8Array(bytes))).catch(({ message }) => message));
+  return results;
+}
+
+/** An import that needs pages, a save, an edit, a reload and an export. */
+export async function roundTrip() {
+  const sessions = aLongHistory();
+  disk.reset();
+  await relaunch();
+  await mergeBackup(
+    await openBackup(fileOf(new TextEncoder().encode(JSON.stringify(aBackup({ sessions }))))),
+  );
+  await saveSession(aSession(1));
+  await annotateSession(sessions[300].id, { triggerId: 'work', note: ' 🇯🇵 é ' });
+  await relaunch();
+  await exportBackup();
+  const { exportedAt, ...exported } = JSON.parse(shared.at(-1));
+  return { exported, pageSizes: disk.read('sessions').pages.map((key) => disk.read(key).length) };
+}

@@ -33,6 +33,28 @@ const NETWORK_MEMBERS = [
   'createDownloadTask',
 ];
 
+// Node would hide each of these.
+const HERMES = 'Hermes lacks this, or gets it wrong.';
+const HERMES_GLOBALS = ['Intl', 'crypto', 'Atomics', 'SharedArrayBuffer', 'FinalizationRegistry'];
+const HERMES_MEMBERS = [
+  'toSorted',
+  'groupBy',
+  'fromAsync',
+  'toLocaleString',
+  'toLocaleDateString',
+  'toLocaleTimeString',
+];
+const HERMES_SYNTAX = [
+  {
+    selector: 'Identifier[name=/^(Big)?(Int|Uint|Float)\\d+(Clamped)?Array$/]',
+    message: 'On Hermes, a typed array made from an iterator is empty.',
+  },
+  {
+    selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+    message: 'Hermes keeps an old time zone. Use services/clock.js.',
+  },
+];
+
 const restrictImports = (...patterns) => [
   'error',
   {
@@ -87,15 +109,19 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         ...NETWORK_GLOBALS.map((name) => ({ name, message: OFFLINE })),
+        ...HERMES_GLOBALS.map((name) => ({ name, message: HERMES })),
       ],
       'no-restricted-properties': [
         'error',
         ...NETWORK_MEMBERS.map((property) => ({ property, message: OFFLINE })),
+        ...HERMES_MEMBERS.map((property) => ({ property, message: HERMES })),
       ],
+      'no-restricted-syntax': ['error', ...HERMES_SYNTAX],
       'no-restricted-imports': restrictImports(),
     },
   },
   ...layerRules,
+  { files: ['src/**/*.web.js'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['*.config.js', 'plugins/**', 'scripts/**', 'tests/**', 'bench/**'],
     languageOptions: { globals: globals.node },

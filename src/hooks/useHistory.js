@@ -3,11 +3,13 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { byId } from '../rules/records';
+import { currentStamp } from '../services/clock';
 import { savedData } from '../stores/savedData';
 
 const MINUTE_MS = 60_000;
 
-const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+// With its offset, so that a change of zone counts as a change.
+const thisMinute = () => currentStamp().replace(/\d\d\.\d{3}/, '00.000');
 
 function watchMinutes(onChange) {
   let timer;

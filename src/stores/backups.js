@@ -8,12 +8,12 @@ import {
 import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
 import { planMerge, planReplace, requireWithinLimits } from '../rules/backup/plans';
 import { UnreadableFile } from '../rules/errors';
-import { toStamp } from '../rules/time/stamps';
+import { currentStamp } from '../services/clock';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
 import { forEachPaced } from '../services/pacing';
 
 const fileName = (subject, extension) =>
-  `${subject}-${toStamp(new Date()).slice(0, 19).replace('T', '-').replaceAll(':', '')}.${extension}`;
+  `${subject}-${currentStamp().slice(0, 19).replace('T', '-').replaceAll(':', '')}.${extension}`;
 
 function tryToTidy(removeFiles) {
   try {
@@ -24,7 +24,7 @@ function tryToTidy(removeFiles) {
 }
 
 export async function exportBackup() {
-  const text = writeBackup(await readSavedData(), toStamp(new Date()));
+  const text = writeBackup(await readSavedData(), currentStamp());
   await shareFile({ name: fileName('coping-skills', 'json'), mimeType: 'application/json', text });
 }
 

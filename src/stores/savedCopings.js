@@ -1,12 +1,12 @@
 import { changeSavedData } from './savedData';
 import * as rules from '../rules/copings/list';
-import { toStamp } from '../rules/time/stamps';
+import { currentStamp } from '../services/clock';
 import { newId } from '../services/ids';
 
 const changeCopings = (change) =>
   changeSavedData(({ copings, sessions }) => ({ copings: change(copings, sessions) }));
 
-const dated = (coping) => ({ ...coping, createdAt: toStamp(new Date()) });
+const dated = (coping) => ({ ...coping, createdAt: currentStamp() });
 
 export const saveCoping = (coping) =>
   changeCopings((copings) => rules.putCoping(copings, dated(coping)));

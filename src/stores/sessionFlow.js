@@ -6,14 +6,14 @@ import { currentDraft, dispatch } from './draft';
 import { saveSession } from './savedSessions';
 import { STEP } from '../data/steps';
 import { toSession } from '../rules/session/draft';
-import { toStamp } from '../rules/time/stamps';
+import { currentStamp } from '../services/clock';
 import { newId } from '../services/ids';
 
 /** The latest attempt to save: its `status`, and an `outcome` that resolves to whether it worked. */
 export const useSaveAttempt = create(() => ({ status: 'saving', outcome: null }));
 
 export const startSession = (emotionId) =>
-  dispatch({ type: 'pickEmotion', id: newId(), emotionId, at: toStamp(new Date()) });
+  dispatch({ type: 'pickEmotion', id: newId(), emotionId, at: currentStamp() });
 
 export function saveDraft() {
   const settle = (status) => () => {
@@ -26,7 +26,7 @@ export function saveDraft() {
 
 export function seeResult() {
   if (currentDraft()?.step !== STEP.RECHECK) return;
-  dispatch({ type: 'seeResult', at: toStamp(new Date()) });
+  dispatch({ type: 'seeResult', at: currentStamp() });
   saveDraft();
 }
 

@@ -62,7 +62,7 @@ describe('the generated projects', () => {
   });
 });
 
-test("ESLint refuses the network and logs in the app's source", () => {
+test("ESLint refuses the network, logs and what fails on Hermes in the app's source", () => {
   const lines = [
     "import 'expo/fetch';",
     "import '../screens/about/AboutScreen';",
@@ -72,6 +72,13 @@ test("ESLint refuses the network and logs in the app's source", () => {
     "new WebSocket('');",
     "navigator.sendBeacon('');",
     "console.log('');",
+    'Int32Array.from(new Set());',
+    'new Uint8Array(new Set());',
+    '[].toSorted();',
+    'Object.groupBy([], String);',
+    'new Intl.Segmenter();',
+    'crypto.randomUUID();',
+    'new Date();',
   ];
   const args = [
     'node_modules/eslint/bin/eslint.js',

@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { ROUTES } from '../data/routes';
+import useGoTo from '../hooks/useGoTo';
 import Button from './ui/Button';
 
 export default function AddCopingButton() {
-  const navigation = useNavigation();
+  const goTo = useGoTo();
   return (
     <Button
       testID="add"
       icon="plus"
       label="Add a coping"
-      onPress={() => navigation.navigate(ROUTES.COPING_FORM, {})}
+      onPress={() => goTo(ROUTES.COPING_FORM, {})}
     />
   );
 }

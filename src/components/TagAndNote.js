@@ -1,12 +1,14 @@
 import { MAX_NOTE_LENGTH } from '../data/limits';
 import { TRIGGERS } from '../data/triggers';
-import { fitEdit } from '../rules/text';
+import { noteProblem } from '../rules/text';
 import Chip from './ui/Chip';
 import ChipGroup from './ui/ChipGroup';
 import TextField from './ui/TextField';
 
 /** The fields for a useAnnotation(). */
-export default function TagAndNote({ annotation: { triggerId, setTriggerId, note, setNote } }) {
+export default function TagAndNote({ annotation: { edits, edit } }) {
+  const { triggerId, note } = edits;
+
   return (
     <>
       <ChipGroup title="What triggered it? (optional)" role="group">
@@ -17,7 +19,7 @@ export default function TagAndNote({ annotation: { triggerId, setTriggerId, note
             role="checkbox"
             label={label}
             isChosen={id === triggerId}
-            onPress={() => setTriggerId(id === triggerId ? null : id)}
+            onPress={() => edit({ triggerId: id === triggerId ? null : id })}
           />
         ))}
       </ChipGroup>
@@ -30,7 +32,8 @@ export default function TagAndNote({ annotation: { triggerId, setTriggerId, note
         submitBehavior="blurAndSubmit"
         limit={MAX_NOTE_LENGTH}
         value={note}
-        onChangeText={(edited) => setNote(fitEdit(note, edited, MAX_NOTE_LENGTH))}
+        error={noteProblem(note)}
+        onChangeText={(text) => edit({ note: text })}
       />
     </>
   );

@@ -1,4 +1,5 @@
 export const SAVE_FAILED = "Couldn't save, try again";
+export const SPACE_HINT = 'This device may be short of space.';
 
 export const MEDICAL_NOTICE =
   'Coping Skills is a self-care aid. It is not medical care, and it is not a crisis service. ' +

@@ -12,9 +12,3 @@ export function useCopingsById() {
   const copings = useSavedData((saved) => saved.copings);
   return useMemo(() => byId(copings), [copings]);
 }
-
-/** The stored session with this id. The search starts from the newest, which is the likeliest. */
-export function useSession(id) {
-  const sessions = useSavedData((saved) => saved.sessions);
-  return useMemo(() => sessions.findLast((session) => session.id === id), [sessions, id]);
-}

@@ -4,10 +4,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { STEP_LISTENERS, followDraft } from './draftStack';
+import { STEP_LISTENERS, followDraft, initialStack } from './draftStack';
 import SessionGate from './SessionGate';
 import StepStatusBar from './StepStatusBar';
 import TabNavigator from './TabNavigator';
@@ -42,6 +42,7 @@ const gateSession = ({ route, children }) => (
 export default function RootStack() {
   const navigation = useNavigationContainerRef();
   const reduceMotion = useReduceMotion();
+  const [initialState] = useState(initialStack);
   useEffect(() => followDraft(navigation), [navigation]);
 
   const optionsFor = ({ route }) => {
@@ -55,7 +56,12 @@ export default function RootStack() {
   };
 
   return (
-    <NavigationContainer ref={navigation} theme={THEME} documentTitle={TITLE}>
+    <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
+      theme={THEME}
+      documentTitle={TITLE}
+    >
       <StepStatusBar />
       <Stack.Navigator screenOptions={optionsFor}>
         <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import ButtonGradient from '../components/ui/ButtonGradient';
 import Icon from '../components/ui/Icon';
 import Squishy from '../components/ui/Squishy';
+import { roleProps } from '../services/accessibility';
 import { DAY } from '../theme/colors';
 import { BUTTON_HEIGHT, COLUMN_WIDTH, SPACE } from '../theme/measures';
 import { FADE_MS, glide } from '../theme/motion';
@@ -19,11 +20,18 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
     transform: [{ translateX: (position.get() + 0.5) * tabWidth - MARK_WIDTH / 2 }],
   }));
 
+  function handlePress(key, name) {
+    // The bar can still be pressed while another screen slides in over it.
+    if (!navigation.isFocused()) return;
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   useEffect(() => position.set(glide(state.index, FADE_MS)), [position, state.index]);
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...roleProps('tablist')} style={styles.tabs}>
         <Animated.View style={[styles.mark, slide]}>
           <ButtonGradient />
         </Animated.View>
@@ -41,7 +49,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
               accessibilityLargeContentTitle={title}
               style={styles.tab}
               surfaceStyle={styles.surface}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => handlePress(key, name)}
             >
               <Icon name={icon} color={color} />
               <Text maxFontSizeMultiplier={1.4} style={[FIXED_TYPE.tab, { color }]}>

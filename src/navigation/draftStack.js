@@ -1,19 +1,28 @@
 // The session's screens are derived from the draft. Nothing pushes or pops them directly.
 import { CommonActions } from '@react-navigation/native';
 
+import { ROUTES } from '../data/routes';
 import { screensOf } from '../rules/session/screens';
-import useDraft, { dispatch } from '../stores/draft';
+import useDraft, { currentDraft, dispatch } from '../stores/draft';
+
+const routesOf = (draft) => screensOf(draft).map(({ step, ...params }) => ({ name: step, params }));
+
+/** Android can mount the app afresh in mid-session, so the stack starts from the draft. */
+export function initialStack() {
+  const routes = routesOf(currentDraft());
+  return { routes: [{ name: ROUTES.TABS }, ...routes], index: routes.length };
+}
 
 /** Keeps the stack equal to the draft's screens until the returned function is called. */
 export function followDraft(navigation) {
   return useDraft.subscribe((draft, previous) => {
-    const screens = screensOf(draft);
-    if (screens.length === screensOf(previous).length) return;
+    const wanted = routesOf(draft);
+    if (wanted.length === screensOf(previous).length) return;
 
     const state = navigation.getRootState();
     const [tabs, ...shown] = state.routes;
-    const routes = screens.map(({ step, ...params }, index) =>
-      shown[index]?.name === step ? shown[index] : { name: step, params },
+    const routes = wanted.map((route, index) =>
+      shown[index]?.name === route.name ? shown[index] : route,
     );
     navigation.dispatch(
       CommonActions.reset({ ...state, routes: [tabs, ...routes], index: routes.length }),

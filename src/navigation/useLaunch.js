@@ -7,9 +7,9 @@ import { useEffect } from 'react';
 import { MEDICAL_NOTICE } from '../data/messages';
 import useSavedData from '../hooks/useSavedData';
 import { sweepCachedFiles } from '../stores/backups';
-import { ask } from '../stores/dialogs';
+import { ask, dropDialogs } from '../stores/dialogs';
 import { watchReduceMotion } from '../stores/reduceMotion';
-import { dismissMedicalNotice, openSavedData } from '../stores/savedData';
+import { dismissMedicalNotice, needsOpening, openSavedData } from '../stores/savedData';
 import { FONT } from '../theme/type';
 
 const NOTICE = {
@@ -28,12 +28,14 @@ export default function useLaunch() {
   const isMedicalNoticeDue = useSavedData((saved) => saved.isMedicalNoticeDue);
 
   useEffect(watchReduceMotion, []);
+  // Questions belong to the screens that asked them.
+  useEffect(() => dropDialogs, []);
 
   // The history is read behind the first screen, so its length never delays that screen.
   useEffect(() => {
     if (!isReady) return;
     hideSplash();
-    openSavedData().then(sweepCachedFiles);
+    if (needsOpening()) openSavedData().then(sweepCachedFiles);
   }, [isReady]);
 
   useEffect(() => {

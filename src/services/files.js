@@ -8,7 +8,7 @@ import { Refusal } from '../rules/errors';
 
 const exportFolder = () => new Directory(Paths.cache, 'exports');
 
-// The picker copies the chosen file into the cache. Before that, iOS has put a copy in an inbox.
+// On iOS the picker copies the chosen file into an inbox, and from there into the cache.
 function pickerFolders() {
   const cached = new Directory(Paths.cache, 'DocumentPicker');
   if (Platform.OS !== 'ios') return [cached];
@@ -51,7 +51,11 @@ export async function shareFile({ name, mimeType, text }) {
  * @returns {Promise<PickedFile | null>} Null if the user cancels.
  */
 export async function pickFile() {
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  // Android would copy even a video whole, on the main thread. It can read the file where it is.
+  const { canceled, assets } = await getDocumentAsync({
+    type: '*/*',
+    copyToCacheDirectory: Platform.OS === 'ios',
+  });
   if (canceled) return null;
 
   const file = new File(assets[0].uri);

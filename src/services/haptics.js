@@ -1,13 +1,38 @@
 import {
+  AndroidHaptics,
   ImpactFeedbackStyle,
   NotificationFeedbackType,
   impactAsync,
   notificationAsync,
+  performAndroidHapticsAsync,
 } from 'expo-haptics';
+import { Platform } from 'react-native';
+
+// The burst's two pulses, and a pause that sets them apart from the next tap.
+const BURST_MS = 220;
+
+let isBursting = false;
 
 // A device without haptics rejects the call. The visuals play all the same.
 const skip = () => {};
 
-export const feelTap = () => impactAsync(ImpactFeedbackStyle.Medium).catch(skip);
-export const feelBurst = () => notificationAsync(NotificationFeedbackType.Success).catch(skip);
-export const feelStroke = () => impactAsync(ImpactFeedbackStyle.Soft).catch(skip);
+// On Android an impact is a weak buzz of 50 ms, where the system's own clicks are crisp.
+const click = (androidClick, impact) =>
+  (Platform.OS === 'android'
+    ? performAndroidHapticsAsync(androidClick)
+    : impactAsync(impact)
+  ).catch(skip);
+
+export function feelTap() {
+  // iOS plays both. Elsewhere there is one motor, and the tap would cut the burst off.
+  if (!isBursting || Platform.OS === 'ios')
+    click(AndroidHaptics.Virtual_Key, ImpactFeedbackStyle.Medium);
+}
+
+export function feelBurst() {
+  isBursting = true;
+  setTimeout(() => (isBursting = false), BURST_MS);
+  notificationAsync(NotificationFeedbackType.Success).catch(skip);
+}
+
+export const feelStroke = () => click(AndroidHaptics.Clock_Tick, ImpactFeedbackStyle.Soft);

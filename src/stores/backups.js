@@ -8,7 +8,7 @@ import {
 import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
 import { planMerge, planReplace, requireWithinLimits } from '../rules/backup/plans';
 import { UnreadableFile } from '../rules/errors';
-import { currentStamp } from '../services/clock';
+import { currentStamp, refreshZone } from '../services/clock';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
 import { forEachPaced } from '../services/pacing';
 
@@ -42,7 +42,11 @@ export const chooseBackup = () => pickFile().catch(cannotOpen);
 export async function openBackup(file) {
   try {
     requireFileSize(file.size);
-    return await readBackup(await file.readBytes().catch(cannotOpen), forEachPaced);
+    const bytes = await file.readBytes().catch(cannotOpen);
+    // A cloud drive may have given the size as 0.
+    requireFileSize(bytes.byteLength);
+    refreshZone();
+    return await readBackup(bytes, forEachPaced);
   } finally {
     tryToTidy(file.discard);
   }

@@ -10,7 +10,7 @@ import { wipe } from '../services/storage/wipe';
 import { createWriter } from '../services/storage/writer';
 
 const EMPTY = { copings: [], sessions: [], problem: null, hasSetAside: false };
-const UNREAD = { ...EMPTY, isLoaded: false, isMedicalNoticeDue: false };
+const UNREAD = { ...EMPTY, isOpen: false, isLoaded: false, isMedicalNoticeDue: false };
 
 export const savedData = createStore(() => UNREAD);
 
@@ -47,8 +47,14 @@ async function read() {
   }
 }
 
+/** When Android mounts the app afresh, the data is still in memory. A failed read is tried again. */
+export function needsOpening() {
+  const { isOpen, problem } = savedData.getState();
+  return !isOpen || problem === 'unreadable';
+}
+
 export function openSavedData() {
-  savedData.setState(UNREAD);
+  savedData.setState({ ...UNREAD, isOpen: true });
   queue = Promise.resolve();
   return enqueue(read);
 }

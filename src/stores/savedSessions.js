@@ -1,8 +1,12 @@
-import { changeSavedData } from './savedData';
+import { changeSavedData, savedData } from './savedData';
 import { tidyNote } from '../rules/text';
 
 const changeSessions = (change) =>
   changeSavedData(({ sessions }) => ({ sessions: change(sessions) }));
+
+/** The search starts from the newest, which is the likeliest. */
+export const findSession = (id) =>
+  savedData.getState().sessions.findLast((session) => session.id === id);
 
 export const saveSession = (session) =>
   changeSessions((sessions) =>

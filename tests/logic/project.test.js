@@ -27,11 +27,12 @@ describe('the generated projects', () => {
   });
   afterAll(() => rmSync(folder, { recursive: true }));
 
-  test('an Android release may only vibrate, whatever its libraries ask for', () => {
+  test('an Android release has no network, storage or media permission', () => {
     expect(permissionsOf('main').sort()).toEqual([
       'VIBRATE',
       'no INTERNET',
       'no READ_EXTERNAL_STORAGE',
+      'no READ_MEDIA_IMAGES',
       'no SYSTEM_ALERT_WINDOW',
       'no WRITE_EXTERNAL_STORAGE',
     ]);
@@ -55,11 +56,33 @@ describe('the generated projects', () => {
     expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=256$/m);
   });
 
+  test('a right-to-left language and dark mode change nothing', () => {
+    const strings = read('android/app/src/main/res/values/strings.xml');
+    expect(strings).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
+    expect(strings).toMatch(/"expo_system_ui_user_interface_style"[^>]*>light</);
+    expect(read('ios/CopingSkills/Info.plist')).toMatch(/supportsRTL<\/key>\s*<false/);
+  });
+
   test('iOS keeps storage out of iCloud, and allows no arbitrary loads', () => {
     const plist = read('ios/CopingSkills/Info.plist');
     expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
     expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
   });
+});
+
+test("the installed AsyncStorage never deletes Android's database when it fails to open", () => {
+  const source = readFileSync(
+    path.join(
+      ROOT,
+      'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
+    ),
+    'utf8',
+  );
+  const [opening] = source.match(/boolean ensureDatabase\(\)[^]*?\n {2}\}/);
+  expect(opening).toContain('getWritableDatabase()');
+  expect(opening).not.toContain('deleteDatabase()');
+  // Android's own handler would delete a database that it finds corrupt.
+  expect(source).toContain('DATABASE_VERSION, corruptDatabase -> {});');
 });
 
 test("ESLint refuses the network, logs and what fails on Hermes in the app's source", () => {

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../theme/measures';
@@ -11,6 +11,13 @@ export default function ScrollBody({ ref, endsInField, style, children }) {
   const ownRef = useRef(null);
   const scroller = ref ?? ownRef;
   const revealField = () => endsInField && Keyboard.isVisible() && scroller.current.scrollToEnd();
+
+  // iOS has made room for the keyboard before it counts as visible, so no layout follows this.
+  const handleKeyboard = useEffectEvent(revealField);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboard());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <ScrollView

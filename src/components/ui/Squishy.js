@@ -2,6 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { shieldPress } from './TapShield';
+import { roleProps } from '../../services/accessibility';
 import { PRESSED_SCALE, SPRINGS, spring } from '../../theme/motion';
 
 /** Everything that can be pressed. `style` places the touch area; `surfaceStyle` is what squishes. */
@@ -30,7 +31,7 @@ export default function Squishy({
 
   return (
     <Pressable
-      role={role}
+      {...roleProps(role)}
       onKeyDown={handleKeyDown}
       disabled={disabled}
       onPress={handlePress}

@@ -12,9 +12,11 @@ import IconDisc from '../../components/ui/IconDisc';
 import Row from '../../components/ui/Row';
 import { MEDICAL_NOTICE } from '../../data/messages';
 import { ROUTES } from '../../data/routes';
+import useGoTo from '../../hooks/useGoTo';
 import { PASTELS } from '../../theme/colors';
 
-export default function AboutScreen({ navigation }) {
+export default function AboutScreen() {
+  const goTo = useGoTo();
   return (
     <Screen testID="screen-about">
       <ScrollBody>
@@ -30,7 +32,7 @@ export default function AboutScreen({ navigation }) {
           disc={<IconDisc icon="heart" color={PASTELS.coral} />}
           label="Your copings"
           detail="Add, rename, reorder or archive"
-          onPress={() => navigation.navigate(ROUTES.MANAGER)}
+          onPress={() => goTo(ROUTES.MANAGER)}
         />
         <Card>
           <Heading level={2}>Not medical care</Heading>

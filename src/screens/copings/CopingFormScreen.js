@@ -32,9 +32,9 @@ const blankCoping = () => ({
 
 /** Edits the coping in the route's params, or adds one if there is none. */
 export default function CopingFormScreen({ route }) {
-  const { coping } = route.params;
+  const { coping, edits } = route.params;
   const [initial] = useState(() => coping ?? blankCoping());
-  const [fields, setFields] = useState(initial);
+  const [fields, setFields] = useState(edits ?? initial);
   const [isDone, setIsDone] = useState(false);
   const [isChecked, setIsChecked] = useState(false);
   const body = useRef(null);
@@ -43,7 +43,7 @@ export default function CopingFormScreen({ route }) {
   const nameError = isChecked && nameProblem(fields.name);
   const isEdited = ['name', 'icon', 'guideType'].some((key) => fields[key] !== initial[key]);
 
-  useLeaveGuard(isEdited && !isDone, async (leave) => (await confirmLoss(DISCARD)) && leave());
+  useLeaveGuard(isEdited && !isDone, () => confirmLoss(DISCARD), fields);
   useEffect(() => {
     if (isDone) goBack();
   }, [isDone, goBack]);

@@ -9,10 +9,8 @@ import Button from '../../components/ui/Button';
 import useAnnotation from '../../hooks/useAnnotation';
 import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
-import { useSession } from '../../hooks/useSavedData';
-import useTask from '../../hooks/useTask';
 import { confirmLoss } from '../../stores/dialogs';
-import { removeSession } from '../../stores/savedSessions';
+import { findSession, removeSession } from '../../stores/savedSessions';
 
 const DELETE = {
   title: 'Delete this record?',
@@ -21,32 +19,43 @@ const DELETE = {
   cancel: 'Keep it',
 };
 
-export default function RecordScreen({ route }) {
-  const { id } = route.params;
-  const stored = useSession(id);
-  // Only the tag and note can change, and the screen outlives a deleted record by a moment.
-  const [session] = useState(stored);
-  const annotation = useAnnotation(id, stored);
-  const goBack = useGoBack();
-  const { run, error } = useTask();
-  const isDeleted = !stored;
+const DELETE_FAILED = {
+  title: "Couldn't delete this record",
+  message: 'It is still here, unchanged.',
+  confirm: 'Try again',
+  cancel: 'Keep it',
+};
 
-  useLeaveGuard(
-    annotation.isEdited && !isDeleted,
-    async (leave) => (await annotation.saveBeforeLeaving()) && leave(),
-  );
+export default function RecordScreen({ route }) {
+  const { id, edits } = route.params;
+  // Only the tag and note can change, and the screen outlives a deleted record by a moment.
+  const [session] = useState(() => findSession(id));
+  const [isDeleted, setIsDeleted] = useState(false);
+  const annotation = useAnnotation(id, edits);
+  const goBack = useGoBack();
+
+  useLeaveGuard(!isDeleted, annotation.saveBeforeLeaving, annotation.edits);
   useEffect(() => {
     if (isDeleted) goBack();
   }, [isDeleted, goBack]);
 
   async function handleDelete() {
-    if (await confirmLoss(DELETE)) run(() => removeSession(id));
+    let isSure = await confirmLoss(DELETE);
+    while (isSure) {
+      try {
+        await removeSession(id);
+        setIsDeleted(true);
+        return;
+      } catch {
+        isSure = await confirmLoss(DELETE_FAILED);
+      }
+    }
   }
 
   const footer = <Button testID="next" label="Done" onPress={goBack} />;
 
   return (
-    <Screen testID="screen-record" error={error} footer={footer}>
+    <Screen testID="screen-record" footer={footer}>
       <TopBar title="Record" />
       <ScrollBody endsInField>
         <RecordSummary session={session} onDelete={handleDelete} />

@@ -6,9 +6,11 @@ import Screen from '../../components/layout/Screen';
 import TabTitle from '../../components/layout/TabTitle';
 import Button from '../../components/ui/Button';
 import { ROUTES } from '../../data/routes';
+import useGoTo from '../../hooks/useGoTo';
 import { SPACE } from '../../theme/measures';
 
-export default function RecordsScreen({ navigation }) {
+export default function RecordsScreen() {
+  const goTo = useGoTo();
   return (
     <Screen testID="screen-records">
       <View style={styles.header}>
@@ -18,7 +20,7 @@ export default function RecordsScreen({ navigation }) {
             kind="quiet"
             icon="trash"
             label="Delete all data"
-            onPress={() => navigation.navigate(ROUTES.WIPE)}
+            onPress={() => goTo(ROUTES.WIPE)}
           />
         </TabTitle>
       </View>

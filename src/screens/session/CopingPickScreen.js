@@ -7,9 +7,11 @@ import StorageBanner from '../../components/StorageBanner';
 import Button from '../../components/ui/Button';
 import { ROUTES } from '../../data/routes';
 import { STEP } from '../../data/steps';
+import useGoTo from '../../hooks/useGoTo';
 import useTask from '../../hooks/useTask';
 
-export default function CopingPickScreen({ navigation }) {
+export default function CopingPickScreen() {
+  const goTo = useGoTo();
   const { run, error } = useTask();
 
   const footer = (
@@ -17,7 +19,7 @@ export default function CopingPickScreen({ navigation }) {
       testID="manage"
       kind="second"
       label="Edit copings"
-      onPress={() => navigation.navigate(ROUTES.MANAGER)}
+      onPress={() => goTo(ROUTES.MANAGER)}
     />
   );
 

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import StepScreen from './components/StepScreen';
@@ -7,8 +8,6 @@ import Button from '../../components/ui/Button';
 import { SAVE_FAILED } from '../../data/messages';
 import { STEP } from '../../data/steps';
 import useAnnotation from '../../hooks/useAnnotation';
-import useLeaveGuard from '../../hooks/useLeaveGuard';
-import { useSession } from '../../hooks/useSavedData';
 import useDraft from '../../stores/draft';
 import { askToQuit, closeSession, saveDraft, useSaveAttempt } from '../../stores/sessionFlow';
 import { SPACE } from '../../theme/measures';
@@ -17,10 +16,10 @@ import Totals from './components/result/Totals';
 import TotalsCard from './components/result/TotalsCard';
 
 /** Result: the session is saved on the way in, and its tag and note on the way out. */
-export default function SessionResultScreen() {
+export default function SessionResultScreen({ navigation }) {
   const draft = useDraft();
   const { status, outcome } = useSaveAttempt();
-  const annotation = useAnnotation(draft.id, useSession(draft.id));
+  const annotation = useAnnotation(draft.id);
   const hasFailed = status === 'failed';
 
   async function handleFinish() {
@@ -28,7 +27,10 @@ export default function SessionResultScreen() {
   }
 
   const handleClose = hasFailed ? askToQuit : handleFinish;
-  useLeaveGuard(true, handleClose);
+  // Only the draft takes this screen away, by a reset. Every way back asks it to.
+  usePreventRemove(true, ({ data: { action } }) =>
+    action.type === 'RESET' ? navigation.dispatch(action) : handleClose(),
+  );
 
   const footer = (
     <Button

@@ -1,11 +1,12 @@
 // Drives the whole app, through its real navigator.
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { impactAsync, notificationAsync } from 'expo-haptics';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import { device } from './deviceFiles';
+import { motor } from './deviceHaptics';
 import App from '../../../App';
 import { dropDialogs } from '../../../src/stores/dialogs';
+import { savedData } from '../../../src/stores/savedData';
 import { closeSession } from '../../../src/stores/sessionFlow';
 import { COPINGS } from '../../support/histories';
 import { disk } from '../../support/memoryStorage';
@@ -20,6 +21,8 @@ export async function restart() {
   await cleanupAsync();
   closeSession();
   dropDialogs();
+  DeviceEventEmitter.emit('keyboardDidHide');
+  savedData.setState(savedData.getInitialState(), true);
   AppState.addEventListener = (event, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -28,11 +31,26 @@ export async function restart() {
   await wait();
 }
 
+/** Android recreates the activity: React mounts afresh, and the modules live on. */
+export async function remount() {
+  await cleanupAsync();
+  render(<App />);
+  await wait();
+}
+
+/** iOS lays out for the keyboard first, and counts it as visible only later. Android is the reverse. */
+export function showKeyboard() {
+  const event = { endCoordinates: { screenY: 500, height: 300 } };
+  const emit = (name) => act(() => DeviceEventEmitter.emit(name, event));
+  emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow');
+  fireEvent(screen.getByTestId('body'), 'layout');
+  if (Platform.OS === 'ios') emit('keyboardDidShow');
+}
+
 export async function launch(stored = { copings: COPINGS }, prepare) {
   disk.reset({ noticeSeen: true, ...stored });
   device.reset();
-  impactAsync.mockReset().mockResolvedValue();
-  notificationAsync.mockReset().mockResolvedValue();
+  motor.reset();
   prepare?.();
   await restart();
 }
@@ -61,7 +79,7 @@ export function type(testID, text) {
   fireEvent.changeText(screen.getByTestId(testID), text);
 }
 
-function blobHandlers() {
+export function blobHandlers() {
   let node = screen.getByTestId('blob');
   while (!node.props.gesture) node = node.parent;
   return node.props.gesture.handlers;
@@ -71,7 +89,8 @@ export async function tap(times = 1, fingers = 1) {
   const changedTouches = Array.from({ length: fingers }, (_, id) => ({ id, x: 100, y: 100 }));
   const { onTouchesDown } = blobHandlers();
   await act(async () => {
-    for (let count = 0; count < times; count += 1) onTouchesDown({ changedTouches }, MANAGER);
+    for (let count = 0; count < times; count += 1)
+      onTouchesDown({ changedTouches, numberOfTouches: fingers }, MANAGER);
   });
   await wait();
 }
@@ -79,7 +98,7 @@ export async function tap(times = 1, fingers = 1) {
 export async function stroke() {
   const { onTouchesDown, onTouchesMove, onFinalize } = blobHandlers();
   await act(async () => {
-    onTouchesDown({ changedTouches: [{ id: 0, x: 50, y: 80 }] }, MANAGER);
+    onTouchesDown({ changedTouches: [{ id: 0, x: 50, y: 80 }], numberOfTouches: 1 }, MANAGER);
     onTouchesMove({ allTouches: [{ id: 0, x: 110, y: 80 }] });
     onFinalize();
   });
@@ -103,6 +122,7 @@ export async function hardwareBack() {
   await wait();
 }
 
+/** Resolves to whether the swipe bounced, as it does on a screen that prevents its dismissal. */
 export async function swipeBack() {
   const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } =
     nativeScreens().at(-1).props;
@@ -112,6 +132,7 @@ export async function swipeBack() {
     }),
   );
   await wait();
+  return Boolean(preventNativeDismiss);
 }
 
 export const WAYS_BACK = [

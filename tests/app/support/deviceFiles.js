@@ -7,9 +7,12 @@ export const device = {
     // What the user will pick: its bytes and, to pretend, its size. Null cancels.
     this.toPick = null;
     this.reads = 0;
+    this.bytesCopiedByPicker = 0;
   },
 };
 device.reset();
+
+const DOCUMENT = 'content://documents/picked';
 
 class Entry {
   constructor(...parts) {
@@ -40,7 +43,7 @@ class Entry {
 
 class File extends Entry {
   get size() {
-    return device.toPick.size ?? device.files.get(this.uri).length;
+    return device.toPick.size ?? device.toPick.bytes.length;
   }
 
   create() {
@@ -53,7 +56,7 @@ class File extends Entry {
 
   async bytes() {
     device.reads += 1;
-    return new Uint8Array(device.files.get(this.uri));
+    return new Uint8Array(this.uri === DOCUMENT ? device.toPick.bytes : device.files.get(this.uri));
   }
 }
 
@@ -67,8 +70,12 @@ export const sharing = {
 };
 
 export const picker = {
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory = true }) {
     if (!device.toPick) return { canceled: true, assets: null };
+    if (process.env.EXPO_OS === 'android') {
+      if (!copyToCacheDirectory) return { canceled: false, assets: [{ uri: DOCUMENT }] };
+      device.bytesCopiedByPicker += new File(DOCUMENT).size;
+    }
     const uri = `${CACHE}/DocumentPicker/picked`;
     device.files.set(uri, device.toPick.bytes);
     if (process.env.EXPO_OS === 'ios')

@@ -5,11 +5,7 @@ jest.mock(
 );
 jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(),
-  notificationAsync: jest.fn(),
-}));
+jest.mock('expo-haptics/src/ExpoHaptics', () => require('./deviceHaptics'));
 jest.mock('expo-file-system', () => require('./deviceFiles').fileSystem);
 jest.mock('expo-sharing', () => require('./deviceFiles').sharing);
 jest.mock('expo-document-picker', () => require('./deviceFiles').picker);

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import CopingDisc from '../../../components/CopingDisc';
@@ -6,13 +5,14 @@ import Heading from '../../../components/ui/Heading';
 import RoundButton from '../../../components/ui/RoundButton';
 import Row from '../../../components/ui/Row';
 import { ROUTES } from '../../../data/routes';
+import useGoTo from '../../../hooks/useGoTo';
 import useScreenFit from '../../../hooks/useScreenFit';
 import { moveCoping, restoreCoping } from '../../../stores/savedCopings';
 import { SPACE } from '../../../theme/measures';
 
 /** A row of the manager. `isFirst` and `isLast` are within its part, active or archived. */
 export default function ManagedCoping({ coping, isFirst, isLast, run }) {
-  const navigation = useNavigation();
+  const goTo = useGoTo();
   const { isNarrow } = useScreenFit();
   const { id, name, archived } = coping;
 
@@ -30,7 +30,7 @@ export default function ManagedCoping({ coping, isFirst, isLast, run }) {
           label={name}
           end={false}
           style={styles.row}
-          onPress={() => navigation.navigate(ROUTES.COPING_FORM, { coping })}
+          onPress={() => goTo(ROUTES.COPING_FORM, { coping })}
         />
         {archived ? (
           <RoundButton

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import Blob from '../../../components/blob/Blob';
@@ -6,12 +5,13 @@ import Stage from '../../../components/layout/Stage';
 import AppText from '../../../components/ui/AppText';
 import Squishy from '../../../components/ui/Squishy';
 import { TABS } from '../../../data/routes';
+import useGoTo from '../../../hooks/useGoTo';
 import usePhrase from '../../../hooks/usePhrase';
 import useSavedData from '../../../hooks/useSavedData';
 import { SPACE } from '../../../theme/measures';
 
 export default function NoRecords() {
-  const navigation = useNavigation();
+  const goTo = useGoTo();
   const phrase = usePhrase('empty');
   // There may be records that could not be read. StorageBanner says so.
   const isUnknown = useSavedData((saved) => saved.problem === 'unreadable');
@@ -19,7 +19,7 @@ export default function NoRecords() {
 
   return (
     <Stage style={styles.stage}>
-      <Squishy aria-label="Start a session" onPress={() => navigation.navigate(TABS.POFU)}>
+      <Squishy aria-label="Start a session" onPress={() => goTo(TABS.POFU)}>
         <Blob size={130} face="calm" />
       </Squishy>
       <AppText variant="heading" centered>

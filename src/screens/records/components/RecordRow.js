@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,12 +9,13 @@ import Row from '../../../components/ui/Row';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { ROUTES } from '../../../data/routes';
 import { TRIGGER_BY_ID } from '../../../data/triggers';
+import useGoTo from '../../../hooks/useGoTo';
 import { clockOf } from '../../../rules/time/stamps';
 import { copingNames } from '../../../rules/wording';
 import { SPACE } from '../../../theme/measures';
 
 function RecordRow({ session, heading, copingsById }) {
-  const navigation = useNavigation();
+  const goTo = useGoTo();
   const { label, icon, color } = EMOTION_BY_ID[session.emotionId];
   const detail = [copingNames(session, copingsById), TRIGGER_BY_ID[session.triggerId]?.label];
 
@@ -40,7 +40,7 @@ function RecordRow({ session, heading, copingsById }) {
             </AppText>
           </View>
         }
-        onPress={() => navigation.navigate(ROUTES.RECORD, { id: session.id })}
+        onPress={() => goTo(ROUTES.RECORD, { id: session.id })}
       />
     </>
   );

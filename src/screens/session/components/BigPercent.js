@@ -2,6 +2,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import useScreenFit from '../../../hooks/useScreenFit';
 import useTone from '../../../hooks/useTone';
+import { LIVE_TEXT } from '../../../services/accessibility';
 import useDraft from '../../../stores/draft';
 import { FIXED_TYPE } from '../../../theme/type';
 
@@ -14,7 +15,7 @@ export default function BigPercent({ field }) {
   return (
     <Text
       testID="percent"
-      aria-live="polite"
+      {...LIVE_TEXT}
       allowFontScaling={false}
       style={[isShort ? styles.short : styles.tall, styles.number, { color }]}
     >

@@ -31,8 +31,9 @@ export default function TouchArea({ field, hint, area, touches, onActivate, chil
       .onTouchesDown((event, manager) => {
         'worklet';
         if (event.pointerType === KEY_PRESS) return;
-        // An active gesture keeps the scroll view around it from taking the finger.
-        manager.activate();
+        // An active gesture keeps the scroll view around it from taking the finger. Only the
+        // first finger activates it: iOS would set a running gesture back to its beginning.
+        if (event.numberOfTouches === event.changedTouches.length) manager.activate();
         for (const touch of event.changedTouches) onDown(touch);
       })
       .onTouchesMove((event) => {

@@ -1,4 +1,5 @@
 import AppText from '../../../../components/ui/AppText';
+import { LIVE_TEXT } from '../../../../services/accessibility';
 import BlobStage from '../BlobStage';
 
 // The stage is this many blobs across, which leaves room for what moves around the blob.
@@ -11,7 +12,7 @@ export default function GuideStage({ cue, children }) {
       <BlobStage largest={190} scale={STAGE_SCALE}>
         {children}
       </BlobStage>
-      <AppText testID="cue" aria-live="polite" variant="heading" centered>
+      <AppText testID="cue" {...LIVE_TEXT} variant="heading" centered>
         {cue}
       </AppText>
     </>

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/ui/AppText';
 import { MAX_LEVEL } from '../../../../data/limits';
+import { roleProps } from '../../../../services/accessibility';
 import { preventFling } from '../../../../services/fling';
 import useDraft, { dispatch } from '../../../../stores/draft';
 import { NIGHT, WHITE } from '../../../../theme/colors';
@@ -46,7 +47,7 @@ export default function LevelSlider() {
         ref={preventFling}
         testID="slider"
         accessible
-        role="slider"
+        {...roleProps('slider')}
         tabIndex={0}
         aria-label="How strong it is now"
         aria-valuemin={0}

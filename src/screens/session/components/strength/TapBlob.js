@@ -28,11 +28,11 @@ function countTap(burst) {
   // A tap comes from the UI thread, so it can arrive just after the session was quit.
   const before = currentDraft()?.before;
   dispatch({ type: 'tap' });
-  feelTap();
   if (before < MAX_LEVEL && currentDraft().before === MAX_LEVEL) {
     replay(burst, BURST_MS);
     feelBurst();
   }
+  feelTap();
 }
 
 /** The blob of Strength. A touch starts its effects on the UI thread, and then tells the draft. */

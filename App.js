@@ -1,4 +1,8 @@
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
@@ -6,21 +10,35 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import DialogHost from './src/components/dialog/DialogHost';
 import ErrorBoundary from './src/components/layout/ErrorBoundary';
 import TapShield from './src/components/ui/TapShield';
+import OnlyInstance from './src/navigation/OnlyInstance';
 import RootStack from './src/navigation/RootStack';
-import useLaunch from './src/navigation/useLaunch';
 import { DAY } from './src/theme/colors';
+import { FONT } from './src/theme/type';
+
+const FONT_FILES = { [FONT.regular]: Nunito_600SemiBold, [FONT.bold]: Nunito_800ExtraBold };
 
 preventAutoHideAsync();
 
 export default function App() {
-  const isReady = useLaunch();
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const isReady = hasFonts || Boolean(fontError);
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ErrorBoundary>
-          <DialogHost>{isReady && <RootStack />}</DialogHost>
-        </ErrorBoundary>
+        {isReady && (
+          <ErrorBoundary>
+            <OnlyInstance>
+              <DialogHost>
+                <RootStack />
+              </DialogHost>
+            </OnlyInstance>
+          </ErrorBoundary>
+        )}
         <TapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>

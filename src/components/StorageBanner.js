@@ -1,8 +1,15 @@
-import { STORAGE_PROBLEMS } from '../data/messages';
 import useSavedData from '../hooks/useSavedData';
 import Banner from './ui/Banner';
+import { storageProblemText } from '../rules/backup/wording';
 
 export default function StorageBanner() {
   const problem = useSavedData((saved) => saved.problem);
-  return <Banner testID="storage-notice" title={STORAGE_PROBLEMS[problem]} />;
+  const hasSetAside = useSavedData((saved) => saved.hasSetAside);
+  const recordCount = useSavedData((saved) => saved.problem && saved.sessions.length);
+  return (
+    <Banner
+      testID="storage-notice"
+      {...storageProblemText({ problem, hasSetAside, recordCount })}
+    />
+  );
 }

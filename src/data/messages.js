@@ -6,9 +6,5 @@ export const MEDICAL_NOTICE =
   'If your symptoms are severe or lasting, please see a professional. ' +
   'If you are in danger now, call your local emergency number.';
 
-export const STORAGE_PROBLEMS = {
-  damaged:
-    "Some saved data couldn't be read. Everything that could be read is here, and nothing was thrown away.",
-  unreadable:
-    "Your saved data couldn't be read. Please restart the app. Until then nothing is saved, so that nothing is overwritten.",
-};
+export const UNREADABLE =
+  "Your saved data couldn't be read. Please restart the app. Until then nothing is saved, so that nothing is overwritten.";

@@ -10,13 +10,13 @@ export const messageOf = (error, fallback = SAVE_FAILED) =>
 export default function useTask() {
   const [error, setError] = useState(null);
 
-  async function run(task, fallback) {
+  async function run(task) {
     setError(null);
     try {
       await task();
       return true;
     } catch (cause) {
-      setError(messageOf(cause, fallback));
+      setError(messageOf(cause));
       return false;
     }
   }

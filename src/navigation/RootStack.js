@@ -11,6 +11,7 @@ import { STEP_LISTENERS, followDraft, initialStack } from './draftStack';
 import SessionGate from './SessionGate';
 import StepStatusBar from './StepStatusBar';
 import TabNavigator from './TabNavigator';
+import useLaunch from './useLaunch';
 import { ROUTES } from '../data/routes';
 import { STEP } from '../data/steps';
 import CopingFormScreen from '../screens/copings/CopingFormScreen';
@@ -43,6 +44,7 @@ export default function RootStack() {
   const navigation = useNavigationContainerRef();
   const reduceMotion = useReduceMotion();
   const [initialState] = useState(initialStack);
+  useLaunch();
   useEffect(() => followDraft(navigation), [navigation]);
 
   const optionsFor = ({ route }) => {

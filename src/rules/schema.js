@@ -41,6 +41,8 @@ import { readStamp } from './time/stamps';
 
 /** @typedef {{ copings: Coping[], sessions: Session[] }} Data All that a user keeps. */
 
+const STOP_AT_FIRST = { abortEarly: true };
+
 const string = v.string('must be text');
 const uuid = v.pipe(string, v.uuid('must be a UUID'));
 const stamp = v.pipe(string, v.transform(readStamp), v.string('must be a real date and time'));
@@ -99,28 +101,17 @@ export const SESSION = {
   }),
 };
 
-/** A function that tidies one row after another: it returns `{ row }`, or `{ problem }`. */
-export function createRowReader({ noun, schema }) {
-  const positions = new Map();
-  let position = 0;
-
-  return (input) => {
-    position += 1;
-    const { issues, output } = v.safeParse(schema, input, { abortEarly: true });
-    if (issues) {
-      const [{ path, message }] = issues;
-      return {
-        problem: `${noun} ${position}: ${path ? `${path[0].key} ${message}` : 'must be an object'}`,
-      };
-    }
-    if (positions.has(output.id)) {
-      return {
-        problem: `${noun} ${position}: id is the same as that of ${noun.toLowerCase()} ${positions.get(output.id)}`,
-      };
-    }
-    positions.set(output.id, position);
-    return { row: output };
-  };
+/** Tidies a COPING or a SESSION. Returns `{ row }`, or `{ problem }` in words for the user. */
+export function readRow({ schema }, input) {
+  const { issues, output } = v.safeParse(schema, input, STOP_AT_FIRST);
+  if (!issues) return { row: output };
+  const [{ path, message }] = issues;
+  return { problem: path ? `${path[0].key} ${message}` : 'must be an object' };
 }
 
-export const isTime = (input) => v.is(stamp, input);
+/** The tidied row. Throws if a launch would refuse it, so that it is never written. */
+export function checkedRow(kind, input) {
+  const { row, problem } = readRow(kind, input);
+  if (problem) throw new Error(`${kind.noun}: ${problem}`);
+  return row;
+}

@@ -1,6 +1,4 @@
-// How numbers and days are written on screen.
-import { MONTHS, WEEKDAYS } from '../data/calendar';
-import { dayOfMonth, monthOf, shiftDay, weekdayOf, yearOf } from './time/days';
+// How numbers are written on screen.
 
 export const NO_VALUE = '—';
 
@@ -30,24 +28,6 @@ export function averageChangeText(now, earlier) {
   if (now === null || earlier === null) return NO_VALUE;
   const difference = tenths(now) - tenths(earlier);
   return signed(difference, averageText(Math.abs(difference) / 10));
-}
-
-const monthName = (day) => MONTHS[monthOf(day) - 1];
-const shortDayText = (day) => `${dayOfMonth(day)} ${monthName(day).slice(0, 3)}`;
-const dayText = (day) => `${WEEKDAYS[weekdayOf(day)]} ${dayOfMonth(day)} ${monthName(day)}`;
-
-export const fullDayText = (day) => `${dayText(day)} ${yearOf(day)}`;
-
-export function dayHeading(day, today) {
-  if (day === today) return 'Today';
-  if (day === shiftDay(today, -1)) return 'Yesterday';
-  return yearOf(day) === yearOf(today) ? dayText(day) : fullDayText(day);
-}
-
-export function rangeText({ from, to }) {
-  if (from === to) return shortDayText(to);
-  const start = monthOf(from) === monthOf(to) ? `${dayOfMonth(from)}–` : `${shortDayText(from)} – `;
-  return start + shortDayText(to);
 }
 
 export const copingNames = ({ copingIds }, copingsById) =>

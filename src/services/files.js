@@ -42,7 +42,7 @@ export async function shareFile({ name, mimeType, text }) {
 /**
  * @typedef {object} PickedFile
  * @property {number} size In bytes.
- * @property {() => Promise<Uint8Array | ArrayBuffer>} readBytes
+ * @property {() => Promise<Uint8Array>} readBytes
  * @property {() => void} discard Removes any copy that picking it made.
  */
 

@@ -20,7 +20,7 @@ export async function pickFile() {
   const [{ file, uri }] = assets;
   return {
     size: file.size,
-    readBytes: () => file.arrayBuffer(),
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     discard: () => URL.revokeObjectURL(uri),
   };
 }

@@ -1,5 +1,6 @@
-const SLICE_MS = 8;
-const ITEMS_PER_CHECK = 25;
+// A tap waits for whatever holds the JS thread, so long work is done in slices.
+const SLICE_MS = 6;
+const ITEMS_PER_CHECK = 20;
 
 let yieldedAt = 0;
 
@@ -9,14 +10,10 @@ export async function yieldToUi() {
   yieldedAt = performance.now();
 }
 
-async function yieldIfDue() {
-  if (performance.now() - yieldedAt > SLICE_MS) await yieldToUi();
-}
-
-/** Walks a long list in slices, so that no tap waits for it. */
-export async function forEachPaced(items, visit) {
-  for (let start = 0; start < items.length; start += ITEMS_PER_CHECK) {
-    if (start > 0) await yieldIfDue();
-    items.slice(start, start + ITEMS_PER_CHECK).forEach((item) => visit(item));
+/** Calls `visit(item, index)` for each, and yields whenever a slice of time is used up. */
+export async function forEachPaced(items, visit, itemsPerCheck = ITEMS_PER_CHECK) {
+  for (let start = 0; start < items.length; start += itemsPerCheck) {
+    if (start > 0 && performance.now() - yieldedAt > SLICE_MS) await yieldToUi();
+    items.slice(start, start + itemsPerCheck).forEach((item, index) => visit(item, start + index));
   }
 }

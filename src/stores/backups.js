@@ -7,10 +7,12 @@ import {
 } from './savedData';
 import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
 import { planMerge, planReplace, requireWithinLimits } from '../rules/backup/plans';
+import { previewImport } from '../rules/backup/preview';
 import { UnreadableFile } from '../rules/errors';
 import { currentStamp, refreshZone } from '../services/clock';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
 import { forEachPaced } from '../services/pacing';
+import { joinPages } from '../services/storage/pages';
 
 const fileName = (subject, extension) =>
   `${subject}-${currentStamp().slice(0, 19).replace('T', '-').replaceAll(':', '')}.${extension}`;
@@ -24,7 +26,8 @@ function tryToTidy(removeFiles) {
 }
 
 export async function exportBackup() {
-  const text = writeBackup(await readSavedData(), currentStamp());
+  const { copings, pages } = await readSavedData();
+  const text = writeBackup(copings, joinPages(pages), currentStamp());
   await shareFile({ name: fileName('coping-skills', 'json'), mimeType: 'application/json', text });
 }
 
@@ -38,7 +41,12 @@ const cannotOpen = () => Promise.reject(new UnreadableFile('It could not be open
 /** The file that the user picks, or null if they cancel. */
 export const chooseBackup = () => pickFile().catch(cannotOpen);
 
-/** Reads a chosen file, and removes the picker's copy of it. */
+export const discardBackup = (file) => tryToTidy(file.discard);
+
+/**
+ * Reads a chosen file, and removes the picker's copy of it.
+ * @param {import('../services/files').PickedFile} file
+ */
 export async function openBackup(file) {
   try {
     requireFileSize(file.size);
@@ -48,8 +56,14 @@ export async function openBackup(file) {
     refreshZone();
     return await readBackup(bytes, forEachPaced);
   } finally {
-    tryToTidy(file.discard);
+    discardBackup(file);
   }
+}
+
+/** What each way of importing would do, or null if the saved data can't be read. */
+export async function previewBackup(backup) {
+  const local = await readSavedData().catch(() => null);
+  return local && previewImport(local, backup, forEachPaced);
 }
 
 // Both imports resolve to the plan that they stored.
@@ -57,17 +71,12 @@ export async function openBackup(file) {
 export async function mergeBackup(backup) {
   // After a failed read this refuses with the cause, where a write would only fail.
   await readSavedData();
-  return changeSavedData((local) => {
-    const plan = planMerge(local, backup);
-    requireWithinLimits(plan);
-    return plan;
-  });
+  return changeSavedData((local) => planMerge(local, backup, forEachPaced), requireWithinLimits);
 }
 
 export async function replaceWithBackup(backup) {
-  const plan = planReplace(backup);
-  requireWithinLimits(plan);
-  await replaceSavedData(plan);
+  const plan = await planReplace(backup, forEachPaced);
+  await replaceSavedData(plan, requireWithinLimits);
   return plan;
 }
 

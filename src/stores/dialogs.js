@@ -1,25 +1,38 @@
 import { create } from 'zustand';
 
-/** Dialogs that wait to be answered. DialogHost shows the first. */
-const useDialogs = create(() => []);
+import { yieldToUi } from '../services/pacing';
+
+/**
+ * @typedef {object} Question
+ * @property {string} title
+ * @property {string} [message]
+ * @property {{ id: string, label: string, kind: string }[]} [choices] Buttons; `id` is the answer.
+ */
+
+/** The questions that wait to be answered, and the label of any work that blocks the app. */
+const useDialogs = create(() => ({ waiting: [], busyWith: null }));
 
 let lastKey = 0;
 
+const changeWaiting = (change) =>
+  useDialogs.setState(({ waiting }) => ({ waiting: change(waiting) }));
+
 /**
- * Shows `{ title, message, choices }` and resolves to the id of the choice made. A choice is
- * `{ id, label, kind }`. Backing out answers 'cancel'. A question is never asked twice at once.
+ * A question is never asked twice at once.
+ * @param {Question} question
+ * @returns {Promise<string | null>} The id of the choice made. Backing out answers 'cancel'.
  */
 export function ask(question) {
-  if (useDialogs.getState().some((dialog) => dialog.question.title === question.title))
+  if (useDialogs.getState().waiting.some((dialog) => dialog.question.title === question.title))
     return Promise.resolve(null);
 
   return new Promise((resolve) => {
     const key = (lastKey += 1);
     const answer = (id) => {
-      useDialogs.setState((dialogs) => dialogs.filter((dialog) => dialog.key !== key), true);
+      changeWaiting((waiting) => waiting.filter((dialog) => dialog.key !== key));
       resolve(id);
     };
-    useDialogs.setState((dialogs) => [...dialogs, { key, question, answer }], true);
+    changeWaiting((waiting) => [...waiting, { key, question, answer }]);
   });
 }
 
@@ -32,8 +45,28 @@ export async function confirmLoss({ title, message, confirm, cancel }) {
   return (await ask({ title, message, choices })) === 'confirm';
 }
 
-export const dropDialogs = () => useDialogs.setState([], true);
-
-export default function useFirstDialog() {
-  return useDialogs((dialogs) => dialogs[0]);
+/** Covers the app while `work` runs, so that nothing else can start. */
+export async function whileBusy(label, work) {
+  useDialogs.setState({ busyWith: label });
+  try {
+    await yieldToUi();
+    return await work();
+  } finally {
+    useDialogs.setState({ busyWith: null });
+  }
 }
+
+const isCovered = ({ waiting, busyWith }) => waiting.length > 0 || busyWith !== null;
+
+/** What going back does while the app is covered. Returns whether it was. */
+export function backOutOfDialog() {
+  const state = useDialogs.getState();
+  if (!state.busyWith) state.waiting[0]?.answer('cancel');
+  return isCovered(state);
+}
+
+export const dropDialogs = () => changeWaiting(() => []);
+
+export const useIsCovered = () => useDialogs(isCovered);
+
+export default useDialogs;

@@ -1,10 +1,13 @@
 import { changeSavedData } from './savedData';
 import * as rules from '../rules/copings/list';
+import { COPING, checkedRow } from '../rules/schema';
 import { currentStamp } from '../services/clock';
 import { newId } from '../services/ids';
 
 const changeCopings = (change) =>
-  changeSavedData(({ copings, sessions }) => ({ copings: change(copings, sessions) }));
+  changeSavedData(({ copings, sessions }) => ({
+    copings: change(copings, sessions).map((coping) => checkedRow(COPING, coping)),
+  }));
 
 const dated = (coping) => ({ ...coping, createdAt: currentStamp() });
 

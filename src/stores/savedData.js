@@ -1,15 +1,29 @@
 // The copings and sessions in memory. They change only after storage has taken the change.
 import { createStore } from 'zustand/vanilla';
 
-import { STORAGE_PROBLEMS } from '../data/messages';
+import { UNREADABLE } from '../data/messages';
 import { Refusal } from '../rules/errors';
 import { NOTHING_STORED, UNKNOWN_CONTENTS, load } from '../services/storage/load';
 import { readNoticeSeen, writeNoticeSeen } from '../services/storage/medicalNotice';
-import { readSetAside } from '../services/storage/setAside';
+import { setAsideAsText } from '../services/storage/setAside';
 import { wipe } from '../services/storage/wipe';
 import { createWriter } from '../services/storage/writer';
 
+/** @typedef {import('../rules/schema').Data} Data */
+
+/**
+ * @typedef {object} SavedState
+ * @property {Data['copings']} copings
+ * @property {Data['sessions']} sessions In the order saved. Rows are never changed in place.
+ * @property {boolean} isOpen Whether the launch read has begun.
+ * @property {boolean} isLoaded Whether it has ended.
+ * @property {null | 'damaged' | 'unreadable'} problem Part of the data was corrupt, or a read threw.
+ * @property {boolean} hasSetAside Whether there is damaged text to export.
+ * @property {boolean} isMedicalNoticeDue
+ */
+
 const EMPTY = { copings: [], sessions: [], problem: null, hasSetAside: false };
+/** @type {SavedState} */
 const UNREAD = { ...EMPTY, isOpen: false, isLoaded: false, isMedicalNoticeDue: false };
 
 export const savedData = createStore(() => UNREAD);
@@ -18,6 +32,7 @@ export const savedData = createStore(() => UNREAD);
 let writer = null;
 let queue = Promise.resolve();
 
+/** Runs the task once every earlier one has ended. */
 function enqueue(task) {
   const result = queue.then(task);
   queue = result.catch(() => {});
@@ -64,29 +79,37 @@ function currentData() {
   return { copings, sessions };
 }
 
-/** The data once earlier changes are in. Refuses if it may be only part of what is stored. */
+/**
+ * Refuses if it may be only part of what is stored.
+ * @returns {Promise<Data & { pages: import('../services/storage/pages').Page[] }>} The data once
+ *   earlier changes are in. `pages` has the sessions as text.
+ */
 export const readSavedData = () =>
   enqueue(() => {
-    if (!writer) throw new Refusal(STORAGE_PROBLEMS.unreadable);
-    return currentData();
+    if (!writer) throw new Refusal(UNREADABLE);
+    return { ...currentData(), pages: writer.currentPages() };
   });
 
-/** Stores what `change(data)` returns: new `copings`, new `sessions` or both. Resolves to it. */
-export const changeSavedData = (change) =>
+/**
+ * Stores what `change` gives, and resolves to it.
+ * @param {(data: Data) => Partial<Data> | Promise<Partial<Data>>} change
+ * @param {Function} [check] As in the writer's write().
+ */
+export const changeSavedData = (change, check) =>
   enqueue(async () => {
     if (!writer) throw new Error('Storage could not be read.');
     const data = currentData();
-    const changed = change(data);
+    const changed = await change(data);
     const { copings = data.copings, sessions = data.sessions } = changed;
-    await writer.write({ copings, sessions });
+    await writer.write({ copings, sessions }, check);
     savedData.setState({ copings, sessions });
     return changed;
   });
 
-export const replaceSavedData = ({ copings, sessions }) =>
+export const replaceSavedData = ({ copings, sessions }, check) =>
   enqueue(async () => {
     const replacing = writer ?? createWriter(UNKNOWN_CONTENTS);
-    await replacing.write({ copings, sessions });
+    await replacing.write({ copings, sessions }, check);
     writer = replacing;
     savedData.setState({ copings, sessions, problem: null });
   });
@@ -103,8 +126,7 @@ export const wipeSavedData = () =>
     adopt(NOTHING_STORED);
   });
 
-export const readSetAsideText = () =>
-  enqueue(() => readSetAside(writer?.unwrittenSetAside() ?? []));
+export const readSetAsideText = () => enqueue(() => setAsideAsText(writer?.toSetAside ?? []));
 
 export async function dismissMedicalNotice() {
   savedData.setState({ isMedicalNoticeDue: false });

@@ -1,24 +1,34 @@
 import { changeSavedData, savedData } from './savedData';
-import { tidyNote } from '../rules/text';
+import { SESSION, checkedRow } from '../rules/schema';
 
-const changeSessions = (change) =>
-  changeSavedData(({ sessions }) => ({ sessions: change(sessions) }));
+// From the newest, which is the likeliest.
+const indexOf = (sessions, id) => sessions.findLastIndex((session) => session.id === id);
 
-/** The search starts from the newest, which is the likeliest. */
-export const findSession = (id) =>
-  savedData.getState().sessions.findLast((session) => session.id === id);
+/** @returns {import('../rules/schema').Session | undefined} */
+export function findSession(id) {
+  const { sessions } = savedData.getState();
+  return sessions[indexOf(sessions, id)];
+}
 
+/** Replaces the session that has this id with the rows that `change` makes of it. */
+const changeSession = (id, change) =>
+  changeSavedData(({ sessions }) => {
+    const index = indexOf(sessions, id);
+    if (index < 0) return {};
+    return {
+      sessions: sessions.slice(0, index).concat(change(sessions[index]), sessions.slice(index + 1)),
+    };
+  });
+
+/** @param {import('../rules/schema').Session} session Saving it again makes no second record. */
 export const saveSession = (session) =>
-  changeSessions((sessions) =>
-    sessions.some(({ id }) => id === session.id) ? sessions : [...sessions, session],
+  changeSavedData(({ sessions }) =>
+    indexOf(sessions, session.id) >= 0
+      ? {}
+      : { sessions: sessions.concat(checkedRow(SESSION, session)) },
   );
 
 export const annotateSession = (id, { triggerId, note }) =>
-  changeSessions((sessions) =>
-    sessions.map((session) =>
-      session.id === id ? { ...session, triggerId, note: tidyNote(note) } : session,
-    ),
-  );
+  changeSession(id, (session) => [checkedRow(SESSION, { ...session, triggerId, note })]);
 
-export const removeSession = (id) =>
-  changeSessions((sessions) => sessions.filter((session) => session.id !== id));
+export const removeSession = (id) => changeSession(id, () => []);

@@ -3,7 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { REJECTION_CAUSES, fixtureBytes, fixtureNames } from '../support/fixtures';
 import { COPINGS, aBackup, aHistory } from '../support/histories';
 import { disk } from '../support/memoryStorage';
-import { launch, press, reach, restart, shownScreen, textOf, wait } from './support/app';
+import {
+  hardwareBack,
+  launch,
+  press,
+  reach,
+  restart,
+  shownScreen,
+  textOf,
+  wait,
+} from './support/app';
 import { device } from './support/deviceFiles';
 
 const DATA = { copings: COPINGS, sessions: aHistory(5) };
@@ -13,6 +22,9 @@ async function openAbout(stored = DATA, prepare) {
   await launch(stored, prepare);
   await press('tab-about');
 }
+
+const after = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+const slowDown = () => (disk.gate = after(500));
 
 function pick(bytes, size) {
   device.toPick = { bytes, size };
@@ -70,13 +82,63 @@ test('a cancelled pick and a cancelled preview change nothing', async () => {
 test('an import shows that it is busy, and is done only once it is stored', async () => {
   await openAbout();
   await pick(OTHER);
-  disk.gate = new Promise((resolve) => setTimeout(resolve, 500));
+  slowDown();
   await press('import-merge');
   expect(screen.getByText('Importing…')).toBeOnTheScreen();
   disk.failOn('setItem');
   await wait(500);
-  expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save, try again");
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    "Couldn't save, try againThis device may be short of space.",
+  );
   expect(disk.read('sessions')).toEqual(DATA.sessions);
+});
+
+test.each([
+  [
+    'a file is read',
+    async () => {
+      device.gate = disk.gate;
+      await pick(OTHER);
+    },
+  ],
+  [
+    'an import is stored',
+    async () => {
+      await pick(OTHER);
+      await wait(500);
+      slowDown();
+      await press('import-replace');
+    },
+  ],
+  ['a wipe runs', () => press('tab-records', 'wipe', 'confirm', 'confirm')],
+])('nothing else can start while %s', async (name, begin) => {
+  await openAbout();
+  slowDown();
+  await begin();
+  await hardwareBack();
+  expect([screen.queryAllByRole('button'), screen.queryByTestId('tab-pofu')]).toEqual([[], null]);
+  await wait(600);
+  expect(screen.queryAllByRole('button')).not.toEqual([]);
+});
+
+test('a file that arrives after a session has begun opens no dialog over it', async () => {
+  await openAbout();
+  device.pickerGate = after(500);
+  await pick(OTHER);
+  await press('tab-pofu', 'emotion-anger');
+  await wait(500);
+  expect([shownScreen(), device.files.size]).toEqual(['strength', 0]);
+  await press('back', 'tab-about');
+  expect(screen.getByText('Nothing was imported')).toBeOnTheScreen();
+});
+
+test("the wipe page exports, and About's last message is gone afterwards", async () => {
+  await openAbout();
+  await pick(OTHER);
+  await press('import-merge', 'tab-records', 'wipe', 'export-first');
+  expect(JSON.parse(device.shared[0]).sessions).toHaveLength(7);
+  await press('confirm', 'confirm', 'tab-about');
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('every acceptable file imports', async () => {
@@ -108,6 +170,13 @@ test('corrupt data gets a notice, and About exports its text', async () => {
   expect(textOf('storage-notice')).toContain("Some saved data couldn't be read");
   await press('export-set-aside');
   expect(device.shared[0]).toContain('[{"cut');
+
+  await press('edit-copings');
+  expect(textOf('storage-notice')).toContain(
+    'No records are showing. If anything is missing, go to About',
+  );
+  await press('back', 'tab-records');
+  expect(screen.queryByText(/No records yet/)).toBeNull();
 });
 
 test('after a failed read, Export, Merge and saving refuse, and Replace works', async () => {

@@ -1,5 +1,6 @@
 import { COPINGS, aBackup, aCoping, aHistory, aSession } from '../support/histories';
 import { expect, test } from './support/journey';
+import Phone from './support/Phone';
 
 const rowsOf = (page) => page.getByRole('button', { name: /^Edit (?!copings)/ });
 
@@ -111,4 +112,30 @@ test('ten years merge in and open after a restart, with few rows mounted', async
     .poll(() => list.evaluate((element) => (element.scrollTop += 2000)))
     .toBeGreaterThan(10_000);
   expect(await phone.find(/^record-/).count()).toBeLessThan(100);
+});
+
+test('a second tab waits, and starts with the records of the first once that closes', async ({
+  phone,
+  context,
+}) => {
+  await phone.open({ copings: COPINGS });
+  const second = new Phone(await context.newPage());
+  await second.page.goto('/');
+  await expect(second.text('Coping Skills is open elsewhere')).toBeVisible();
+  await expect(second.find('tab-pofu')).toHaveCount(0);
+
+  await phone.page.bringToFront();
+  await phone.doSession();
+  await phone.page.close();
+  await second.press('tab-stats');
+  await expect(second.find('stat-sessions')).toHaveText('1');
+});
+
+test("at large text, a refused import's message is in view", async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.setTextSize(200);
+  await phone.open();
+  await phone.press('tab-about');
+  await phone.pick({ groceries: ['tea'] });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });

@@ -98,3 +98,12 @@ test('back unwinds three stacked copings, one screen at a time', async ({ phone,
     ).toHaveText(shown);
   }
 });
+
+test('a drag off the left edge of the slider leaves a number', async ({ phone }) => {
+  await phone.reachRecheck();
+  const { x, y } = await phone.centreOf('slider');
+  await phone.drag({ x, y }, { x: 5, y }, { x: 0, y });
+  await expect(phone.find('percent')).toHaveText('0%');
+  await phone.press('next');
+  expect(await phone.stored('sessions')).toMatchObject([{ after: 0 }]);
+});

@@ -8,8 +8,8 @@ import {
   replaceSavedData,
   wipeSavedData,
 } from '../../src/stores/savedData';
-import { saveSession } from '../../src/stores/savedSessions';
-import { COPINGS, aSession } from '../support/histories';
+import { annotateSession, removeSession, saveSession } from '../../src/stores/savedSessions';
+import { COPINGS, aCoping, aHistory, aSession } from '../support/histories';
 import { aLongHistory, launchWith, relaunch, shownData } from '../support/launch';
 import { disk } from '../support/memoryStorage';
 
@@ -21,7 +21,7 @@ const setAside = () =>
     .map((key) => disk.values.get(key));
 
 describe('corrupt data', () => {
-  test.each(['[{"id":', '{"a":1}', 'null', ''])(
+  test.each(['[{"id":', '{"a":1}', 'null'])(
     '%j opens as empty, and is copied before the first write',
     async (text) => {
       disk.reset({ copings: COPINGS, sessions: text });
@@ -76,19 +76,82 @@ describe('corrupt data', () => {
     expect(setAside()).toEqual(['[{"cut']);
   });
 
-  test.each(['{"pages":["sess', null])(
-    'the pages of the index %j are set aside before any sweep',
-    async (index) => {
-      const sessions = aLongHistory();
-      await launchWith({ copings: COPINGS, sessions });
-      disk.values.set('sessions', index);
-      await relaunch();
-      await saveSession(aSession(1));
-      await relaunch();
-      const text = await readSetAsideText();
-      expect(sessions.filter(({ id }) => !text.includes(id))).toEqual([]);
-    },
-  );
+  test('only a bad row is set aside, so a note that is deleted later leaves the device', async () => {
+    const secret = aSession(1, { note: 'My secret' });
+    disk.reset({ copings: COPINGS, sessions: [secret, aSession(2, { before: 500 }), secret] });
+    await relaunch();
+    await removeSession(secret.id);
+    expect(setAside().map(JSON.parse)).toEqual([[aSession(2, { before: 500 })]]);
+    expect(JSON.stringify(disk.snapshot())).not.toContain('secret');
+  });
+
+  test('text that is already set aside is not copied again', async () => {
+    disk.reset({ copings: COPINGS, sessions: '[oops', 'setAside.sessions.a.001': '[oops' });
+    await relaunch();
+    await saveSession(aSession(1));
+    expect(setAside()).toEqual(['[oops']);
+  });
+});
+
+describe('a damaged pointer hides nothing', () => {
+  test.each(
+    Object.entries({
+      'cut short': (text) => disk.values.set('sessions', text.slice(0, -1)),
+      emptied: () => disk.values.set('sessions', ''),
+      'with no value': () => disk.values.set('sessions', null),
+      removed: () => disk.values.delete('sessions'),
+      'that lists nothing': () => disk.values.set('sessions', '{"pages":[]}'),
+      'with a wrong letter': (text) =>
+        disk.values.set('sessions', text.replace('-4000-', '-4001-')),
+    }),
+  )('an index %s is rebuilt from its pages', async (name, damage) => {
+    const sessions = aLongHistory();
+    const idsOf = (rows) => rows.map(({ id }) => id).sort();
+    await launchWith({ copings: COPINGS, sessions });
+    damage(disk.values.get('sessions'));
+    expect(idsOf((await relaunch()).sessions)).toEqual(idsOf(sessions));
+    expect([state().problem, disk.writes]).toEqual(['damaged', []]);
+
+    await saveSession(aSession(1));
+    expect(idsOf((await relaunch()).sessions)).toEqual(idsOf([...sessions, aSession(1)]));
+    expect(state().problem).toBeNull();
+    expect(setAside().join()).not.toContain(sessions[0].id);
+  });
+
+  test('a damaged page of an unfinished Merge hides none of the old records', async () => {
+    const sessions = aHistory(3);
+    await launchWith({ copings: COPINGS, sessions });
+    disk.failOn('setItem', 'copings');
+    await mergeBackup({ copings: [aCoping(50)], sessions: aLongHistory(2) });
+    disk.values.set(disk.read('next.sessions').pages[0], '');
+    expect((await relaunch()).sessions).toEqual(sessions);
+  });
+
+  test('of two copies of a page, the one that the cut index names is shown', async () => {
+    const sessions = aLongHistory();
+    await launchWith({ copings: COPINGS, sessions });
+    disk.failOn('removeItem');
+    await annotateSession(sessions[0].id, { triggerId: null, note: 'Edited' });
+    disk.values.set('sessions', disk.values.get('sessions').slice(0, -1));
+    const shown = (await relaunch()).sessions;
+    expect([shown.length, shown[0].note]).toEqual([2700, 'Edited']);
+  });
+
+  test.each([
+    [{ 'next.copings': COPINGS, 'next.sessions': '' }, null],
+    [{ 'next.copings': COPINGS, 'next.sessions': null }, null],
+    [{ 'next.sessions': null }, null],
+    [{ 'next.copings': COPINGS, 'next.sessions': '[{"cut' }, '[{"cut'],
+    [{ 'next.copings': null, 'next.sessions': [aSession(9)] }, JSON.stringify([aSession(9)])],
+  ])('next keys that do not both read whole do not count (%#)', async (next, kept) => {
+    const sessions = aHistory(1000);
+    disk.reset({ copings: COPINGS, sessions, ...next });
+    await relaunch();
+    expect(state().problem).toBe(kept && 'damaged');
+    await saveSession(aSession(1));
+    expect(await relaunch()).toEqual({ copings: COPINGS, sessions: [...sessions, aSession(1)] });
+    expect(setAside()).toEqual(kept ? [kept] : []);
+  });
 });
 
 describe.each([

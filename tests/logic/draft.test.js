@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { SESSION, createRowReader } from '../../src/rules/schema';
+import { SESSION, readRow } from '../../src/rules/schema';
 import { reduceDraft, toSession } from '../../src/rules/session/draft';
 import { screensOf } from '../../src/rules/session/screens';
 import { SEEDED } from '../support/arbitraries';
@@ -63,7 +63,7 @@ test('1,000 random walks agree with a separate model', () => {
         if (draft?.step === 'result') {
           const session = toSession(draft);
           expect(session).toMatchObject(model.saved.at(-1));
-          expect(createRowReader(SESSION)(session)).toEqual({ row: session });
+          expect(readRow(SESSION, session)).toEqual({ row: session });
           savedCount += 1;
           draft = act(draft, 'close');
         }
@@ -109,4 +109,8 @@ test('a session stops taking copings at the 100 that a backup may hold', () => {
   const draft = play([...TO_RECHECK, ...rounds]);
   expect(draft.copingIds).toHaveLength(100);
   expect(draft.step).toBe('recheck');
+});
+
+test.each([NaN, Infinity, undefined])('a slide to %s changes nothing', (level) => {
+  expect(act(play(TO_RECHECK), 'slide', { level }).after).toBe(5);
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { saveCoping } from '../../src/stores/savedCopings';
 import {
   changeSavedData,
   openSavedData,
@@ -9,7 +10,7 @@ import {
 import { annotateSession, removeSession, saveSession } from '../../src/stores/savedSessions';
 import { SEEDED } from '../support/arbitraries';
 import { fixtureJson } from '../support/fixtures';
-import { COPINGS, aSession } from '../support/histories';
+import { COPINGS, aHistory, aSession } from '../support/histories';
 import { aLongHistory, launchWith, relaunch, shownData } from '../support/launch';
 import { disk } from '../support/memoryStorage';
 
@@ -119,6 +120,62 @@ test('an import that fills the disk leaves room for the next save', async () => 
   expect(disk.keys()).toEqual(['copings', 'sessions']);
   await saveSession(aSession(2));
   expect((await relaunch()).sessions).toEqual([aSession(1), aSession(2)]);
+});
+
+describe('a disk that is nearly full', () => {
+  const imported = {
+    copings: COPINGS.slice(1),
+    sessions: aHistory(1000, { fields: { copingIds: [COPINGS[1].id] } }),
+  };
+
+  test('an import with room for one copy and not two is undone', async () => {
+    await launchWith({ copings: COPINGS, sessions: [aSession(1)] });
+    disk.capacity = disk.used + 400_000;
+    await expect(replaceSavedData(imported)).rejects.toThrow('full');
+    expect(disk.keys()).toEqual(['copings', 'sessions']);
+    await saveSession(aSession(2));
+    expect(await relaunch()).toEqual({ copings: COPINGS, sessions: [aSession(1), aSession(2)] });
+  });
+
+  test('data that is stuck in the next keys can be changed, and moves once there is room', async () => {
+    disk.reset({
+      copings: COPINGS,
+      sessions: [],
+      'next.copings': imported.copings,
+      'next.sessions': imported.sessions,
+    });
+    disk.capacity = 400_000;
+    await relaunch();
+    await removeSession(imported.sessions[0].id);
+    await saveSession({ ...imported.sessions[0], note: 'Again' });
+    const shown = shownData();
+    expect(await relaunch()).toEqual(shown);
+
+    disk.capacity = Infinity;
+    expect([await relaunch(), disk.keys()]).toEqual([shown, ['copings', 'sessions']]);
+    expect([shown.sessions.length, shown.sessions.at(-1).note]).toEqual([1000, 'Again']);
+  });
+
+  test.each([20, 2700])(
+    'with no room at all, deleting from %i records goes through',
+    async (count) => {
+      const sessions = aLongHistory(1, count);
+      await launchWith({ copings: COPINGS, sessions });
+      disk.capacity = disk.used;
+      await expect(saveSession(aSession(1))).rejects.toThrow('full');
+      await removeSession(sessions[5].id);
+      await removeSession(sessions[6].id);
+      expect((await relaunch()).sessions).toEqual(sessions.toSpliced(5, 2));
+    },
+  );
+});
+
+test('a row that a launch would refuse is never written', async () => {
+  await launchWith({ copings: COPINGS, sessions: [aSession(1)] });
+  await expect(saveSession(aSession(2, { after: NaN }))).rejects.toThrow('after must be a number');
+  await expect(annotateSession(aSession(1).id, { note: 'x'.repeat(101) })).rejects.toThrow('note');
+  await expect(saveCoping({ ...COPINGS[0], guideType: 'juggle' })).rejects.toThrow('guideType');
+  expect(disk.writes).toEqual([]);
 });
 
 test('a wipe leaves only the notice flag', async () => {

@@ -1,10 +1,9 @@
+import { dayHeading, rangeText } from '../../src/rules/time/wording';
 import {
   averageChangeText,
   averageText,
   countChangeText,
-  dayHeading,
   percentText,
-  rangeText,
 } from '../../src/rules/wording';
 
 test.each([

@@ -1,5 +1,6 @@
-// AsyncStorage in memory, with Android's limits, a multiSet that is not atomic, and faults to order.
+// AsyncStorage in memory, with Android's limits, and faults to order.
 const READABLE_BYTES = 2 * 1024 * 1024;
+const IOS_INLINE_LENGTH = 1024;
 
 const bytesOf = (text) => new TextEncoder().encode(text).length;
 
@@ -8,7 +9,7 @@ export const disk = {
     this.values = new Map(
       Object.entries(entries).map(([key, value]) => [
         key,
-        typeof value === 'string' ? value : JSON.stringify(value),
+        typeof value === 'string' || value === null ? value : JSON.stringify(value),
       ]),
     );
     // The size that plugins/withRoomForHistory.js asks for.
@@ -19,6 +20,7 @@ export const disk = {
   heal() {
     this.calls = [];
     // Given each call and its number: 'before' fails it, 'after' fails it once it has taken effect.
+    // 'inside' is a kill on iOS, between deleting a large value's file and rewriting the manifest.
     this.fault = () => null;
     // Awaited before each call.
     this.gate = null;
@@ -31,6 +33,10 @@ export const disk = {
 
   read(key) {
     return JSON.parse(this.values.get(key) ?? 'null');
+  },
+
+  get used() {
+    return [...this.values.values()].reduce((sum, text) => sum + (text?.length ?? 0), 0);
   },
 
   keys() {
@@ -51,6 +57,12 @@ async function perform(call, effect) {
   if (disk.gate) await disk.gate;
   const fault = disk.fault(call, disk.calls.push(call) - 1);
   if (fault === 'before') throw new Error(`${call.method} failed`);
+  if (fault === 'inside') {
+    const deletesFile = call.method === 'removeItem' || call.length <= IOS_INLINE_LENGTH;
+    if (deletesFile && disk.values.get(call.key)?.length > IOS_INLINE_LENGTH)
+      disk.values.set(call.key, null);
+    throw new Error(`killed inside ${call.method}`);
+  }
   const result = effect();
   if (fault === 'after') throw new Error(`${call.method} failed`);
   return result;
@@ -68,20 +80,13 @@ const storage = {
     }),
 
   setItem: (key, value) =>
-    perform({ method: 'setItem', key, bytes: bytesOf(value) }, () => {
-      const others = [...disk.values].reduce(
-        (sum, [name, text]) => sum + (name === key ? 0 : (text?.length ?? 0)),
-        0,
-      );
+    perform({ method: 'setItem', key, length: value.length, bytes: bytesOf(value) }, () => {
+      const others = disk.used - (disk.values.get(key)?.length ?? 0);
       if (others + value.length > disk.capacity) throw new Error('database or disk is full');
       disk.values.set(key, value);
     }),
 
   removeItem: (key) => perform({ method: 'removeItem', key }, () => void disk.values.delete(key)),
-
-  async multiSet(entries) {
-    for (const [key, value] of entries) await storage.setItem(key, value);
-  },
 };
 
 export default storage;

@@ -1,22 +1,23 @@
 import { useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { takeFocus } from '../../services/focus';
-import { SCRIM, WHITE } from '../../theme/colors';
+import { backOutOfDialog } from '../../stores/dialogs';
+import { DAY, SCRIM, WHITE } from '../../theme/colors';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { FADE_MS, glide } from '../../theme/motion';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Heading from '../ui/Heading';
 
+/** A question or, with no `choices`, a sign that the app is busy. */
 export default function Dialog({ title, message, choices, answer }) {
   const insets = useSafeAreaInsets();
   const words = useRef(null);
   const opacity = useSharedValue(0);
   const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const backOut = () => answer('cancel');
 
   useEffect(() => {
     const returnFocus = takeFocus(words.current);
@@ -24,15 +25,6 @@ export default function Dialog({ title, message, choices, answer }) {
     opacity.set(glide(1, FADE_MS));
     return returnFocus;
   }, [opacity]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      answer('cancel');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [answer]);
 
   return (
     <Animated.View
@@ -47,8 +39,8 @@ export default function Dialog({ title, message, choices, answer }) {
         role="dialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={backOut}
-        onKeyDown={(event) => event.key === 'Escape' && backOut()}
+        onAccessibilityEscape={backOutOfDialog}
+        onKeyDown={(event) => event.key === 'Escape' && backOutOfDialog()}
         style={styles.card}
       >
         <ScrollView alwaysBounceVertical={false} style={styles.scroller}>
@@ -56,12 +48,16 @@ export default function Dialog({ title, message, choices, answer }) {
             <Heading level={2} variant="heading" centered>
               {title}{' '}
             </Heading>
-            <AppText shade="muted" centered>
-              {message}
-            </AppText>
+            {choices ? (
+              <AppText shade="muted" centered>
+                {message}
+              </AppText>
+            ) : (
+              <ActivityIndicator aria-label={title} color={DAY.accent} />
+            )}
           </View>
         </ScrollView>
-        {choices.map(({ id, label, kind }) => (
+        {choices?.map(({ id, label, kind }) => (
           <Button key={id} testID={id} label={label} kind={kind} onPress={() => answer(id)} />
         ))}
       </View>

@@ -1,9 +1,6 @@
 import { Component } from 'react';
 
-import Prompt from './Prompt';
-import Screen from './Screen';
-import ScrollBody from './ScrollBody';
-import Stage from './Stage';
+import MessageScreen from './MessageScreen';
 import { dropDialogs } from '../../stores/dialogs';
 import { closeSession } from '../../stores/sessionFlow';
 import Button from '../ui/Button';
@@ -25,19 +22,12 @@ export default class ErrorBoundary extends Component {
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return (
-      <Screen
+      <MessageScreen
         testID="screen-error"
+        title="Pofu tripped"
+        line="That was the app, not you. Your saved records are safe."
         footer={<Button label="Back to the start" onPress={this.handleCarryOn} />}
-      >
-        <ScrollBody>
-          <Stage>
-            <Prompt
-              title="Pofu tripped"
-              line="That was the app, not you. Your saved records are safe."
-            />
-          </Stage>
-        </ScrollBody>
-      </Screen>
+      />
     );
   }
 }

@@ -6,7 +6,7 @@ import useScreenFit from '../../hooks/useScreenFit';
 import { ToneContext } from '../../hooks/useTone';
 import { DAY } from '../../theme/colors';
 import { COLUMN_WIDTH, SPACE } from '../../theme/measures';
-import Banner from '../ui/Banner';
+import ErrorBanner from '../ErrorBanner';
 
 /** The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard. */
 export default function Screen({ testID, tone = DAY, error, footer, children }) {
@@ -24,7 +24,7 @@ export default function Screen({ testID, tone = DAY, error, footer, children }) 
           {children}
           {footer && (
             <View style={[styles.footer, { paddingBottom }]}>
-              <Banner title={error} />
+              <ErrorBanner title={error} />
               {footer}
             </View>
           )}

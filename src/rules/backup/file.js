@@ -1,25 +1,38 @@
 import { MAX_FILE_BYTES, MB } from '../../data/limits';
 import { UnreadableFile } from '../errors';
-import { COPING, SESSION, createRowReader, isTime } from '../schema';
+import { COPING, SESSION, readRow } from '../schema';
+import { readStamp } from '../time/stamps';
 
 const FORMAT = 'pofu-backup';
 const VERSION = 1;
 const NOT_A_BACKUP = 'It is not a backup from this app';
+// A phone decodes text in JavaScript, so a large file is done in pieces.
+const PIECE_BYTES = 8192;
 
-export const writeBackup = ({ copings, sessions }, exportedAt) =>
-  JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, copings, sessions });
+/** @typedef {import('../schema').Data & { exportedAt: string }} Backup */
+
+/** The file's text. `sessionsJson` is the array of sessions, already as text. */
+export const writeBackup = (copings, sessionsJson, exportedAt) =>
+  `${JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, copings }).slice(0, -1)},"sessions":${sessionsJson}}`;
 
 export function requireFileSize(bytes) {
   if (bytes > MAX_FILE_BYTES)
     throw new UnreadableFile(`It is larger than ${MAX_FILE_BYTES / MB} MB`);
 }
 
-function decode(bytes) {
+async function decode(bytes, forEach) {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pieces = new Array(Math.ceil(bytes.length / PIECE_BYTES)).fill('');
+  const decodePiece = (_, index) => {
+    const piece = bytes.subarray(index * PIECE_BYTES, (index + 1) * PIECE_BYTES);
+    pieces[index] = decoder.decode(piece, { stream: index < pieces.length - 1 });
+  };
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    await forEach(pieces, decodePiece, 1);
   } catch {
     throw new UnreadableFile(`${NOT_A_BACKUP}, or it is no longer saved as UTF-8 text`);
   }
+  return pieces.join('');
 }
 
 function parse(text) {
@@ -36,25 +49,33 @@ function parse(text) {
 }
 
 async function readRows(kind, inputs, forEach) {
-  if (!Array.isArray(inputs))
-    throw new UnreadableFile(`Its list of ${kind.noun.toLowerCase()}s is missing`);
+  const noun = kind.noun.toLowerCase();
+  if (!Array.isArray(inputs)) throw new UnreadableFile(`Its list of ${noun}s is missing`);
 
-  const read = createRowReader(kind);
+  const numberOfId = new Map();
   const rows = [];
-  await forEach(inputs, (input) => {
-    const { row, problem } = read(input);
-    if (problem) throw new UnreadableFile(problem);
+  await forEach(inputs, (input, index) => {
+    const { row, problem } = readRow(kind, input);
+    const first = numberOfId.get(row?.id);
+    if (problem || first) {
+      throw new UnreadableFile(
+        `${kind.noun} ${index + 1}: ${problem ?? `id is the same as that of ${noun} ${first}`}`,
+      );
+    }
+    numberOfId.set(row.id, index + 1);
     rows.push(row);
   });
   return rows;
 }
 
 /**
- * A file's copings and sessions, tidied. Throws an UnreadableFile that names the first fault.
- * `forEach(items, visit)` walks the rows, and may rest between them.
+ * Throws an UnreadableFile that names the first fault.
+ * @param {Uint8Array} bytes
+ * @param {Function} forEach Walks a list as forEachPaced does, and may pause between items.
+ * @returns {Promise<Backup>} With its rows tidied.
  */
 export async function readBackup(bytes, forEach) {
-  const file = parse(decode(bytes));
+  const file = parse(await decode(bytes, forEach));
   if (file?.format !== FORMAT) throw new UnreadableFile(NOT_A_BACKUP);
   if (file.version !== VERSION) {
     const isNewer = typeof file.version === 'number' && file.version > VERSION;
@@ -62,10 +83,11 @@ export async function readBackup(bytes, forEach) {
       isNewer ? 'It was made by a newer version' : `Its version must be the number ${VERSION}`,
     );
   }
-  if (!isTime(file.exportedAt))
-    throw new UnreadableFile('Its exportedAt must be a real date and time');
+  const exportedAt = typeof file.exportedAt === 'string' && readStamp(file.exportedAt);
+  if (!exportedAt) throw new UnreadableFile('Its exportedAt must be a real date and time');
 
   return {
+    exportedAt,
     copings: await readRows(COPING, file.copings, forEach),
     sessions: await readRows(SESSION, file.sessions, forEach),
   };

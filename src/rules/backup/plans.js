@@ -1,18 +1,19 @@
-// What an import would do. A plan is `{ copings, sessions, archivedOverLimit }`.
+// What an import would store. `forEach` walks a list as forEachPaced does, and may pause.
 import { MAX_ACTIVE_COPINGS, MAX_EXPORT_BYTES, MAX_VALUE_BYTES, MB } from '../../data/limits';
-import { activeCopings, appendCopings, inOrder, withPlaceholders } from '../copings/list';
+import { activeCopings, appendCopings, inOrder } from '../copings/list';
+import { nameKey } from '../copings/names';
+import { isPlaceholder, withPlaceholders } from '../copings/placeholders';
+import { UnreadableFile } from '../errors';
 import { utf8Size } from '../text';
 import { writeBackup } from './file';
-import { UnreadableFile } from '../errors';
+import { indexById } from './ids';
+
+/** @typedef {import('../schema').Data & { archivedOverLimit: number }} Plan */
 
 // Every stamp is as long as this one.
 const ANY_STAMP = '2027-01-01T00:00:00.000+00:00';
 
-function missingFrom(rows, candidates) {
-  const ids = new Set(rows.map(({ id }) => id));
-  return candidates.filter(({ id }) => !ids.has(id));
-}
-
+/** @returns {Plan} */
 function toPlan(copings, sessions) {
   const overLimit = new Set(activeCopings(copings).slice(MAX_ACTIVE_COPINGS));
   const capped = copings.map((coping) =>
@@ -25,29 +26,82 @@ function toPlan(copings, sessions) {
   };
 }
 
-export const planMerge = (local, backup) =>
-  toPlan(appendCopings(local.copings, inOrder(missingFrom(local.copings, backup.copings))), [
-    ...local.sessions,
-    ...missingFrom(local.sessions, backup.sessions),
-  ]);
+/** The session, with each coping under the id that `idOf` gives for it. */
+function repointed(session, idOf) {
+  const { copingIds } = session;
+  return copingIds.every((id) => idOf(id) === id)
+    ? session
+    : { ...session, copingIds: copingIds.map(idOf) };
+}
 
-export const planReplace = (backup) => toPlan(backup.copings, backup.sessions);
+const likenessOf = ({ name, guideType }) => `${guideType} ${nameKey(name)}`;
 
-const notIn = (from, to) => ({
-  copings: missingFrom(from.copings, to.copings),
-  sessions: missingFrom(from.sessions, to.sessions),
-});
+/** The local copings and the file's as one list, and the id there of each id in the file. */
+async function mergeCopings(local, incoming, forEach) {
+  const known = await indexById(local, forEach);
+  const real = local.filter((coping) => !isPlaceholder(coping));
+  // The last entry wins, so an active coping wins over an archived one.
+  const byLikeness = new Map(
+    [...real, ...activeCopings(real).reverse()].map((coping) => [likenessOf(coping), coping]),
+  );
+  const placeholders = new Set(local.filter(isPlaceholder));
+  const replaced = new Set();
+  const added = [];
 
-export const previewImport = (local, backup) => ({
-  mergeAdds: notIn(local, planMerge(local, backup)),
-  replaceRemoves: notIn(planReplace(backup), local),
-});
+  await forEach(inOrder(incoming), (coping) => {
+    const same = known.find(coping.id);
+    const alike = !isPlaceholder(coping) && byLikeness.get(likenessOf(coping));
+    if (same) {
+      if (isPlaceholder(coping) || !placeholders.delete(same)) return;
+      replaced.add(same);
+      added.push({ ...coping, id: same.id });
+    } else if (alike) {
+      known.add({ id: coping.id, joinedTo: alike.id });
+    } else {
+      known.add(coping);
+      added.push(coping);
+    }
+  });
 
-export function requireWithinLimits(plan) {
-  if (utf8Size(JSON.stringify(plan.copings)) > MAX_VALUE_BYTES) {
+  const idOf = (id) => {
+    const coping = known.find(id);
+    return coping?.joinedTo ?? coping?.id ?? id;
+  };
+  return {
+    copings: appendCopings(
+      replaced.size > 0 ? local.filter((coping) => !replaced.has(coping)) : local,
+      added,
+    ),
+    idOf,
+  };
+}
+
+export async function planMerge(local, backup, forEach) {
+  const { copings, idOf } = await mergeCopings(local.copings, backup.copings, forEach);
+  const known = await indexById(local.sessions, forEach);
+  const sessions = local.sessions.slice();
+  await forEach(backup.sessions, (session) => {
+    if (known.find(session.id)) return;
+    known.add(session);
+    sessions.push(repointed(session, idOf));
+  });
+  return toPlan(copings, sessions);
+}
+
+export async function planReplace(backup, forEach) {
+  const known = await indexById(backup.copings, forEach);
+  const idOf = (id) => known.find(id)?.id ?? id;
+  const sessions = [];
+  await forEach(backup.sessions, (session) => sessions.push(repointed(session, idOf)));
+  return toPlan(backup.copings, sessions);
+}
+
+/** `sessionBytes` is the size of the plan's sessions as a JSON array. */
+export function requireWithinLimits(copings, sessionBytes) {
+  if (utf8Size(JSON.stringify(copings)) > MAX_VALUE_BYTES) {
     throw new UnreadableFile(`It would bring your copings past ${MAX_VALUE_BYTES / MB} MB`);
   }
-  if (utf8Size(writeBackup(plan, ANY_STAMP)) > MAX_EXPORT_BYTES) {
+  if (utf8Size(writeBackup(copings, '', ANY_STAMP)) + sessionBytes > MAX_EXPORT_BYTES) {
     throw new UnreadableFile(`It would bring your data past ${MAX_EXPORT_BYTES / MB} MB`);
   }
 }

@@ -1,4 +1,3 @@
-import { DEFAULT_ICON } from '../../data/copingIcons';
 import { MAX_ACTIVE_COPINGS, MAX_NAME_LENGTH } from '../../data/limits';
 import { SUGGESTIONS } from '../../data/suggestions';
 import { Refusal } from '../errors';
@@ -86,26 +85,4 @@ export function takeSuggestion(copings, suggestion) {
     ({ name, guideType }) => name === suggestion.name && guideType === suggestion.guideType,
   );
   return twin ? restoreCoping(copings, twin.id) : putCoping(copings, suggestion);
-}
-
-/** Adds an archived stand-in for each coping that a session names and the list lacks. */
-export function withPlaceholders(copings, sessions) {
-  const known = new Set(copings.map(({ id }) => id));
-  const placeholders = [];
-  for (const { copingIds, startedAt } of sessions) {
-    for (const id of copingIds) {
-      if (known.has(id)) continue;
-      known.add(id);
-      placeholders.push({
-        id,
-        name: 'Unknown coping',
-        icon: DEFAULT_ICON,
-        guideType: 'generic',
-        order: 0,
-        archived: true,
-        createdAt: startedAt,
-      });
-    }
-  }
-  return appendCopings(copings, placeholders);
 }

@@ -73,7 +73,8 @@ const ACTIONS = {
   },
   [STEP.RECHECK]: {
     stroke: ({ after }) => ({ after: clamp(after - STROKE_POINTS) }),
-    slide: (draft, { level }) => ({ after: clamp(level) }),
+    // In a browser, the slider reports NaN for a touch at the very edge of the window.
+    slide: (draft, { level }) => (Number.isFinite(level) ? { after: clamp(level) } : {}),
     tryAnother: (draft) => (canTryAnother(draft) ? { step: STEP.COPING } : {}),
     seeResult: (draft, { at }) => ({ step: STEP.RESULT, endedAt: at }),
     back: () => ({ step: STEP.GUIDE }),

@@ -1,32 +1,82 @@
 import Constants from 'expo-constants';
+import { useEffect, useRef, useState } from 'react';
 
-import BackupRows from './components/BackupRows';
+import importBackup from './importBackup';
+import ErrorBanner from '../../components/ErrorBanner';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TabTitle from '../../components/layout/TabTitle';
 import StorageBanner from '../../components/StorageBanner';
 import AppText from '../../components/ui/AppText';
+import Busy from '../../components/ui/Busy';
 import Card from '../../components/ui/Card';
 import Heading from '../../components/ui/Heading';
 import IconDisc from '../../components/ui/IconDisc';
 import Row from '../../components/ui/Row';
 import { MEDICAL_NOTICE } from '../../data/messages';
 import { ROUTES } from '../../data/routes';
+import useExport from '../../hooks/useExport';
 import useGoTo from '../../hooks/useGoTo';
+import useSavedData from '../../hooks/useSavedData';
+import { exportBackup, exportSetAside } from '../../stores/backups';
 import { PASTELS } from '../../theme/colors';
 
-export default function AboutScreen() {
+export default function AboutScreen({ navigation }) {
   const goTo = useGoTo();
+  const body = useRef(null);
+  // The props of a Banner about the last import or export.
+  const [outcome, setOutcome] = useState(null);
+  const { runExport, isExporting } = useExport(setOutcome);
+  const hasSetAside = useSavedData((saved) => saved.hasSetAside);
+
+  // On another screen, what it says could stop being true.
+  useEffect(() => navigation.addListener('blur', () => setOutcome(null)), [navigation]);
+  useEffect(() => {
+    if (outcome) body.current.scrollTo({ y: 0, animated: false });
+  }, [outcome]);
+
+  async function handleImport() {
+    setOutcome(null);
+    setOutcome(await importBackup(navigation.isFocused));
+  }
+
   return (
     <Screen testID="screen-about">
-      <ScrollBody>
+      <ScrollBody ref={body}>
         <TabTitle title="About" />
+        <ErrorBanner {...outcome} />
         <StorageBanner />
         <AppText variant="small" shade="muted">
           Your data stays on this device, so Export is the way to keep your records or move them to
           a new phone.
         </AppText>
-        <BackupRows />
+        <Row
+          testID="export"
+          disc={<IconDisc icon="upload" color={PASTELS.mint} />}
+          label="Export"
+          detail="Save everything to a backup file"
+          disabled={isExporting}
+          onPress={() => runExport(exportBackup)}
+        />
+        <Row
+          testID="import"
+          disc={<IconDisc icon="download" color={PASTELS.sky} />}
+          label="Import"
+          detail="Restore from a backup file"
+          disabled={isExporting}
+          onPress={handleImport}
+        />
+        {hasSetAside && (
+          <Row
+            testID="export-set-aside"
+            disc={<IconDisc icon="archive" color={PASTELS.apricot} />}
+            label="Export damaged data"
+            detail="The text that couldn't be read"
+            disabled={isExporting}
+            onPress={() => runExport(exportSetAside)}
+          />
+        )}
+        {isExporting && <Busy label="Exporting…" />}
         <Row
           testID="edit-copings"
           disc={<IconDisc icon="heart" color={PASTELS.coral} />}

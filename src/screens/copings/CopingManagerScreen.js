@@ -6,6 +6,7 @@ import AddCopingButton from '../../components/AddCopingButton';
 import OnceLoaded from '../../components/layout/OnceLoaded';
 import Screen from '../../components/layout/Screen';
 import { LIST_STYLE } from '../../components/layout/ScrollBody';
+import StorageBanner from '../../components/StorageBanner';
 import SuggestionChips from '../../components/SuggestionChips';
 import AppText from '../../components/ui/AppText';
 import { MAX_ACTIVE_COPINGS } from '../../data/limits';
@@ -29,9 +30,12 @@ export default function CopingManagerScreen() {
           initialNumToRender={MAX_ACTIVE_COPINGS}
           contentContainerStyle={LIST_STYLE}
           ListHeaderComponent={
-            <AppText variant="small" shade="muted" centered>
-              {active.length} of {MAX_ACTIVE_COPINGS} in use. Tap one to edit it.
-            </AppText>
+            <>
+              <StorageBanner />
+              <AppText variant="small" shade="muted" centered>
+                {active.length} of {MAX_ACTIVE_COPINGS} in use. Tap one to edit it.
+              </AppText>
+            </>
           }
           ListHeaderComponentStyle={styles.margin}
           ListFooterComponentStyle={styles.margin}
@@ -51,5 +55,5 @@ export default function CopingManagerScreen() {
 }
 
 const styles = StyleSheet.create({
-  margin: { marginVertical: SPACE.sm },
+  margin: { gap: SPACE.md, marginVertical: SPACE.sm },
 });

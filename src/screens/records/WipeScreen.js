@@ -5,16 +5,15 @@ import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TopBar from '../../components/layout/TopBar';
 import AppText from '../../components/ui/AppText';
-import Busy from '../../components/ui/Busy';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Heading from '../../components/ui/Heading';
+import useExport from '../../hooks/useExport';
 import useGoBack from '../../hooks/useGoBack';
 import useSavedData from '../../hooks/useSavedData';
-import useTask from '../../hooks/useTask';
 import { countOf } from '../../rules/wording';
-import { deleteAllData } from '../../stores/backups';
-import { confirmLoss } from '../../stores/dialogs';
+import { deleteAllData, exportBackup } from '../../stores/backups';
+import { confirmLoss, useIsCovered, whileBusy } from '../../stores/dialogs';
 
 const LAST_CHECK = {
   title: 'Really delete everything?',
@@ -40,33 +39,34 @@ function lossesOf({ sessions, copings, problem, hasSetAside }) {
 export default function WipeScreen() {
   const losses = lossesOf(useSavedData((saved) => saved));
   const goBack = useGoBack();
-  const { run, error } = useTask();
-  const [stage, setStage] = useState('listing');
+  const [failure, setFailure] = useState(null);
+  const { runExport, isExporting } = useExport(setFailure);
+  const isCovered = useIsCovered();
 
   async function handleContinue() {
-    setStage('asking');
-    if (await confirmLoss(LAST_CHECK)) {
-      setStage('deleting');
-      const isDone = await run(deleteAllData, "Couldn't delete everything, try again");
-      if (isDone) goBack();
-    }
-    setStage('listing');
+    setFailure(null);
+    if (!(await confirmLoss(LAST_CHECK))) return;
+    await whileBusy('Deleting…', deleteAllData).then(goBack, () =>
+      setFailure({ title: "Couldn't delete everything, try again" }),
+    );
   }
 
-  const footer = (
+  // Behind the last question, these two would read as a second pair of answers.
+  const footer = !isCovered && (
     <>
-      {stage === 'deleting' && <Busy label="Deleting…" />}
-      {stage === 'listing' && (
-        <>
-          <Button testID="confirm" kind="danger" label="Continue" onPress={handleContinue} />
-          <Button testID="cancel" label="Keep my data" onPress={goBack} />
-        </>
-      )}
+      <Button
+        testID="confirm"
+        kind="danger"
+        label="Continue"
+        disabled={isExporting}
+        onPress={handleContinue}
+      />
+      <Button testID="cancel" label="Keep my data" onPress={goBack} />
     </>
   );
 
   return (
-    <Screen testID="screen-wipe" error={error} footer={footer}>
+    <Screen testID="screen-wipe" error={failure?.title} footer={footer}>
       <TopBar title="Delete all data" />
       <ScrollBody>
         <OnceLoaded>
@@ -78,8 +78,16 @@ export default function WipeScreen() {
           </Card>
         </OnceLoaded>
         <AppText shade="muted" centered>
-          The app keeps no other copy. To keep one, first use Export on the About tab.
+          The app keeps no other copy. To keep one, export it first.
         </AppText>
+        <Button
+          testID="export-first"
+          kind="second"
+          icon="upload"
+          label={isExporting ? 'Exporting…' : 'Export a backup'}
+          disabled={isExporting}
+          onPress={() => runExport(exportBackup)}
+        />
       </ScrollBody>
     </Screen>
   );

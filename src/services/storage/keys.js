@@ -2,7 +2,7 @@ export const COPINGS = 'copings';
 export const SESSIONS = 'sessions';
 export const NOTICE_SEEN = 'noticeSeen';
 
-// A change to both lists is written here first. It has happened once NEXT_SESSIONS exists.
+// A change to both lists is written here first. These two count only if both read whole.
 export const NEXT_COPINGS = 'next.copings';
 export const NEXT_SESSIONS = 'next.sessions';
 

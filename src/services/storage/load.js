@@ -1,117 +1,121 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { withPlaceholders } from '../../rules/copings/list';
-import { COPING, SESSION, createRowReader } from '../../rules/schema';
-import { forEachPaced } from '../pacing';
+import { withPlaceholders } from '../../rules/copings/placeholders';
+import { byId } from '../../rules/records';
+import { COPING, SESSION } from '../../rules/schema';
+import { yieldToUi } from '../pacing';
+import { readHistory } from './history';
 import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS, isPageKey, isSetAsideKey } from './keys';
-import { listedPages, toPage } from './pages';
-import { setAsideEntries } from './setAside';
+import { UNKNOWN } from './ledger';
+import { emptyList, readList } from './lists';
+import { layOut, paginate } from './pages';
+import { entriesToSetAside, readSetAside } from './setAside';
 
-/** What load() finds in empty storage. */
+/**
+ * @typedef {object} Found What a launch found in storage.
+ * @property {import('../../rules/schema').Data} data All that could be read.
+ * @property {boolean} isDamaged
+ * @property {import('./pages').Layout | null} layout How `data` is stored or, after damage, should be.
+ * @property {boolean} isInNext Whether the data came from the two `next` keys.
+ * @property {[string, string | symbol][]} contents Each data key that exists, with its text or UNKNOWN.
+ * @property {[string, string][]} toSetAside Keys and texts to write before any other.
+ * @property {boolean} hasSetAside Whether there is such text, written or not.
+ */
+
+/** @type {Found} */
 export const NOTHING_STORED = {
   data: { copings: [], sessions: [] },
   isDamaged: false,
+  layout: layOut([], []),
+  isInNext: false,
+  contents: [],
+  toSetAside: [],
   hasSetAside: false,
-  unwrittenSetAside: [],
-  values: { [COPINGS]: '[]', [SESSIONS]: '[]' },
-  pages: [],
-  isUnfinished: false,
-  leftovers: [],
 };
 
-/** For writing over storage that could not be read: no value is known, so each is replaced. */
-export const UNKNOWN_CONTENTS = { ...NOTHING_STORED, values: {} };
+/** @type {Found} For writing over storage that could not be read. */
+export const UNKNOWN_CONTENTS = {
+  ...NOTHING_STORED,
+  layout: null,
+  contents: [COPINGS, SESSIONS].map((key) => [key, UNKNOWN]),
+};
 
-function parse(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
+/** Reads one pair of lists: `copings` and `sessions`, or the two `next` keys. */
+async function readPair(copingsKey, sessionsKey, keys) {
+  const pageKeys = keys.filter(isPageKey);
+  const copings = keys.includes(copingsKey)
+    ? await readList(copingsKey, COPING)
+    : emptyList(copingsKey);
+  // Pages with no `sessions` key have lost their index.
+  const head =
+    keys.includes(sessionsKey) || pageKeys.length > 0
+      ? await readList(sessionsKey, SESSION)
+      : emptyList(sessionsKey);
+  const history = await readHistory(head, pageKeys);
+  const damaged = copings.isWhole ? history.damaged : [copings, ...history.damaged];
+  return { ...history, copings, head, damaged };
 }
 
-async function readValue(key) {
-  const text = await AsyncStorage.getItem(key);
-  return { key, text, parsed: parse(text) };
+/** The pair that is the data. What a damaged `next` pair holds beyond that joins its `damaged`. */
+async function choosePair(keys) {
+  // A kill can leave `next.copings` alone, or `next.sessions` with no value. Neither is damage.
+  const hasNext = keys.includes(NEXT_SESSIONS) && (await AsyncStorage.getItem(NEXT_SESSIONS));
+  const next = hasNext && (await readPair(NEXT_COPINGS, NEXT_SESSIONS, keys));
+  if (next && next.damaged.length === 0 && keys.includes(NEXT_COPINGS)) return next;
+
+  const main = await readPair(COPINGS, SESSIONS, keys);
+  if (!next) return main;
+  const shown = byId(main.rows);
+  const others = next.rows.filter(({ id }) => !shown.has(id));
+  const left = others.length > 0 ? [{ key: NEXT_SESSIONS, unread: JSON.stringify(others) }] : [];
+  return { ...main, damaged: [...main.damaged, ...next.damaged, ...left] };
 }
 
-/** The valid rows of a value, and whether that is all of it. */
-async function salvage({ parsed }, readRow) {
-  if (!Array.isArray(parsed)) return { rows: [], isWhole: false };
-  const rows = [];
-  await forEachPaced(parsed, (input) => {
-    const { row } = readRow(input);
-    if (row) rows.push(row);
-  });
-  return { rows, isWhole: rows.length === parsed.length };
+function contentsOf({ copings, head, wholePages, readKeys }, keys, isDamaged) {
+  const listKeys = [COPINGS, SESSIONS, NEXT_COPINGS, NEXT_SESSIONS].filter((key) =>
+    keys.includes(key),
+  );
+  // After damage, a page that was not read is left alone. A launch that reads cleanly sweeps it.
+  const pageKeys = isDamaged ? readKeys : keys.filter(isPageKey);
+  const known = [copings, head, ...wholePages].filter(
+    ({ key, text }) => keys.includes(key) && text !== null,
+  );
+  return [
+    ...[...listKeys, ...pageKeys].map((key) => [key, UNKNOWN]),
+    ...known.map(({ key, text }) => [key, text]),
+  ];
 }
 
-// A key that exists and has no value is damage, not an empty list: iOS has lost its file.
-async function readList(key, keys) {
-  const value = await readValue(key);
-  return value.text === null && !keys.includes(key) ? { key, text: '[]', parsed: [] } : value;
-}
-
-async function loadCopings(key, keys) {
-  const value = await readList(key, keys);
-  const { rows, isWhole } = await salvage(value, createRowReader(COPING));
-  return { rows, text: value.text, damaged: isWhole ? [] : [value] };
-}
-
-async function loadSessions(key, keys) {
-  const value = await readList(key, keys);
-  const readRow = createRowReader(SESSION);
-  const pageKeys = listedPages(value.parsed);
-  if (!pageKeys) {
-    const { rows, isWhole } = await salvage(value, readRow);
-    return { rows, text: value.text, pages: [], damaged: isWhole ? [] : [value] };
-  }
-
-  const rowLists = [];
-  const pages = [];
-  const damaged = [];
-  for (const pageKey of pageKeys) {
-    const page = await readValue(pageKey);
-    const { rows, isWhole } = await salvage(page, readRow);
-    rowLists.push(rows);
-    if (isWhole) pages.push(toPage(pageKey, rows, page.text));
-    else damaged.push(page);
-  }
-  return { rows: rowLists.flat(), text: value.text, pages, damaged };
-}
-
-/** Reads everything and writes nothing. Throws if any read throws. */
+/**
+ * Reads everything and writes nothing. Throws if any read throws.
+ * @returns {Promise<Found>}
+ */
 export async function load() {
   const keys = await AsyncStorage.getAllKeys();
-  const isUnfinished = keys.includes(NEXT_SESSIONS);
-  const copings = await loadCopings(isUnfinished ? NEXT_COPINGS : COPINGS, keys);
-  const sessions = await loadSessions(isUnfinished ? NEXT_SESSIONS : SESSIONS, keys);
+  const pair = await choosePair(keys);
+  const { copings, head, rows: sessions, wholePages, damaged } = pair;
 
-  const wholePages = new Set(sessions.pages.map(({ key }) => key));
-  const otherPages = keys.filter((key) => isPageKey(key) && !wholePages.has(key));
+  const pages = await paginate(sessions, wholePages);
+  await yieldToUi();
+  const data = { copings: withPlaceholders(copings.rows, sessions), sessions };
+  const isDamaged = damaged.length > 0 || data.copings !== copings.rows;
+  const isPaged = !Array.isArray(head.parsed);
+  const asStored = {
+    copings: copings.text,
+    sessions: head.text,
+    pages: isPaged ? wholePages : pages,
+    isPaged,
+  };
 
-  // A damaged index may no longer list pages that hold records, so those are set aside too.
-  const damaged = new Map(
-    [...copings.damaged, ...sessions.damaged].map(({ key, text }) => [key, text]),
-  );
-  for (const key of sessions.damaged.length > 0 ? otherPages : []) {
-    if (!damaged.has(key)) damaged.set(key, await AsyncStorage.getItem(key));
-  }
-  const unwrittenSetAside = [...damaged].flatMap(([key, text]) =>
-    text === null ? [] : setAsideEntries(key, text),
-  );
-
-  const namedCopings = withPlaceholders(copings.rows, sessions.rows);
-  const isDamaged = damaged.size > 0 || namedCopings !== copings.rows;
-  const journalKeys = [NEXT_SESSIONS, NEXT_COPINGS].filter((key) => keys.includes(key));
+  const setAside = await readSetAside(keys.filter(isSetAsideKey));
+  const toSetAside = entriesToSetAside(damaged, setAside);
   return {
-    data: { copings: namedCopings, sessions: sessions.rows },
+    data,
     isDamaged,
-    hasSetAside: unwrittenSetAside.length > 0 || keys.some(isSetAsideKey),
-    unwrittenSetAside,
-    values: { [COPINGS]: copings.text ?? '[]', [SESSIONS]: sessions.text ?? '[]' },
-    pages: sessions.pages,
-    isUnfinished,
-    leftovers: isDamaged ? journalKeys : [...journalKeys, ...otherPages],
+    layout: isDamaged ? layOut(data.copings, pages) : asStored,
+    isInNext: head.key === NEXT_SESSIONS,
+    contents: contentsOf(pair, keys, isDamaged),
+    toSetAside,
+    hasSetAside: setAside.length + toSetAside.length > 0,
   };
 }

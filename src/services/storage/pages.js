@@ -1,18 +1,34 @@
-// Lays a history out as values that Android can read back. A page is `{ key, rows, bytes }`.
+// Lays a history out as values that Android can read back.
 import { MAX_VALUE_BYTES } from '../../data/limits';
 import { utf8Size } from '../../rules/text';
 import { newId } from '../ids';
+import { forEachPaced } from '../pacing';
 import { PAGE_PREFIX, isPageKey } from './keys';
 
 const PAGE_ROWS = 250;
 
-export const toPage = (key, rows, text) => ({ key, rows, bytes: utf8Size(text) });
+/**
+ * @typedef {object} Page A run of sessions. A short history has pages too, in memory only, so that
+ *   a change turns just one of them into text.
+ * @property {string} key
+ * @property {import('../../rules/schema').Session[]} rows
+ * @property {string} text The rows as a JSON array.
+ * @property {number} bytes
+ */
+
+/** @returns {Page} */
+export function toPage(rows, key = PAGE_PREFIX + newId()) {
+  const text = JSON.stringify(rows);
+  return { key, rows, text, bytes: utf8Size(text) };
+}
 
 /** The page keys that a parsed `sessions` value lists, or null if it is no index. */
 export const listedPages = (value) =>
-  Array.isArray(value?.pages) && value.pages.every(isPageKey) ? value.pages : null;
+  Array.isArray(value?.pages) && value.pages.length > 0 && value.pages.every(isPageKey)
+    ? value.pages
+    : null;
 
-// Rows never change in place, so a page whose rows are the same objects need not be written.
+// Rows never change in place, so a page whose rows are the same objects can stay as it is.
 function split(sessions, oldPages) {
   const pageStartingWith = new Map(oldPages.map((page) => [page.rows[0], page]));
 
@@ -38,25 +54,38 @@ function split(sessions, oldPages) {
   return pages;
 }
 
-const asOneArray = (sessions) => ({ value: JSON.stringify(sessions), pages: [], writes: [] });
+/** @returns {Promise<Page[]>} The sessions as pages, with every old page that still fits. */
+export async function paginate(sessions, oldPages) {
+  const pages = split(sessions, oldPages);
+  await forEachPaced(
+    pages,
+    (page, index) => (pages[index] = page.key ? page : toPage(page.rows)),
+    1,
+  );
+  return pages;
+}
 
-/** The value for the `sessions` key, its pages, and the `[key, text]` of each page to write. */
-export function layOut(sessions, oldPages) {
-  if (oldPages.length === 0) {
-    const whole = asOneArray(sessions);
-    if (utf8Size(whole.value) <= MAX_VALUE_BYTES) return whole;
-  }
+// Joined into one array, each page gives up its two brackets for one comma.
+export const joinedSize = (pages) => pages.reduce((sum, { bytes }) => sum + bytes - 1, 1);
+export const joinPages = (pages) =>
+  `[${pages
+    .map(({ text }) => text.slice(1, -1))
+    .filter(Boolean)
+    .join(',')}]`;
 
-  const writes = [];
-  const pages = split(sessions, oldPages).map((page) => {
-    if (page.key) return page;
-    const entry = [PAGE_PREFIX + newId(), JSON.stringify(page.rows)];
-    writes.push(entry);
-    return toPage(entry[0], page.rows, entry[1]);
-  });
+/**
+ * @typedef {object} Layout One whole state of storage.
+ * @property {string} copings The value of that key.
+ * @property {string} sessions The value of that key: an array, or an index of `pages`.
+ * @property {Page[]} pages
+ * @property {boolean} isPaged Whether the pages have keys of their own in storage.
+ */
 
-  // Joined into one array, each page gives up its two brackets for one comma.
-  const wholeBytes = pages.reduce((sum, { bytes }) => sum + bytes - 1, 1);
-  if (wholeBytes <= MAX_VALUE_BYTES) return asOneArray(sessions);
-  return { value: JSON.stringify({ pages: pages.map(({ key }) => key) }), pages, writes };
+/** @returns {Layout} */
+export function layOut(copings, pages) {
+  const isPaged = joinedSize(pages) > MAX_VALUE_BYTES;
+  const sessions = isPaged
+    ? JSON.stringify({ pages: pages.map(({ key }) => key) })
+    : joinPages(pages);
+  return { copings: JSON.stringify(copings), sessions, pages, isPaged };
 }

@@ -13,21 +13,32 @@ function splitToFit(text) {
   return [...splitToFit(text.slice(0, cut)), ...splitToFit(text.slice(cut))];
 }
 
-/** The `[key, text]` entries that keep the text of the key `source`. */
-export function setAsideEntries(source, text) {
-  const name = `${SET_ASIDE_PREFIX}${source}.${newId()}`;
-  return splitToFit(text).map((part, index) => [
-    `${name}.${String(index + 1).padStart(3, '0')}`,
-    part,
-  ]);
+/** The `[key, text]` of each of these keys that has any text. */
+export async function readSetAside(keys) {
+  const entries = [];
+  for (const key of keys) entries.push([key, await AsyncStorage.getItem(key)]);
+  return entries.filter(([, text]) => text);
 }
 
-/** All such text, each piece under its key's name. `unwritten` are entries still waiting. */
-export async function readSetAside(unwritten) {
-  const texts = new Map(unwritten);
-  for (const key of (await AsyncStorage.getAllKeys()).filter(isSetAsideKey)) {
-    texts.set(key, await AsyncStorage.getItem(key));
-  }
+/** New `[key, text]` entries for what `damaged` lists left unread, unless it is among `existing`. */
+export function entriesToSetAside(damaged, existing) {
+  const kept = new Set(existing.map(([, text]) => text));
+  const sourceOfText = new Map(
+    damaged.filter(({ unread }) => unread).map(({ key, unread }) => [unread, key]),
+  );
+
+  return [...sourceOfText].flatMap(([unread, source]) => {
+    const parts = splitToFit(unread);
+    if (parts.every((part) => kept.has(part))) return [];
+    const name = `${SET_ASIDE_PREFIX}${source}.${newId()}`;
+    return parts.map((part, index) => [`${name}.${String(index + 1).padStart(3, '0')}`, part]);
+  });
+}
+
+/** All such text, each piece under its key's name. `pending` entries may not be written yet. */
+export async function setAsideAsText(pending) {
+  const stored = await readSetAside((await AsyncStorage.getAllKeys()).filter(isSetAsideKey));
+  const texts = new Map([...stored, ...pending]);
   return [...texts.keys()]
     .sort()
     .map((key) => `# ${key}\n${texts.get(key)}\n`)

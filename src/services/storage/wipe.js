@@ -1,12 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { NEXT_SESSIONS, NOTICE_SEEN, SESSIONS, isSetAsideKey } from './keys';
+import { NEXT_SESSIONS, NOTICE_SEEN, SESSIONS, isPageKey, isSetAsideKey } from './keys';
 
-/** Removes every key but the notice flag. Cut short, it leaves the whole history or none of it. */
+async function remove(keys) {
+  for (const key of new Set(keys)) await AsyncStorage.removeItem(key);
+}
+
+/** Removes every key but the medical notice's. Cut short, it leaves the whole history or none. */
 export async function wipe() {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key !== NOTICE_SEEN);
+  const pages = keys.filter(isPageKey);
+  await remove(keys.filter(isSetAsideKey));
 
-  // NEXT_SESSIONS hides an older SESSIONS, so that one goes first. Pages go once nothing lists them.
-  const first = [...keys.filter(isSetAsideKey), SESSIONS, NEXT_SESSIONS];
-  for (const key of new Set([...first, ...keys])) await AsyncStorage.removeItem(key);
+  // A launch would rebuild a history from pages with no `sessions` key, so that key outlasts them.
+  // And `next.sessions` hides an older `sessions`, so the older one is emptied first.
+  if (pages.length > 0) await AsyncStorage.setItem(SESSIONS, '[]');
+  else await remove([SESSIONS]);
+  await remove([NEXT_SESSIONS, ...pages, SESSIONS, ...keys]);
 }

@@ -1,83 +1,161 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS } from './keys';
-import { layOut } from './pages';
+// Moves storage from one whole state to the next:
+//
+// 1. Set damaged text aside, and bring storage to the state that the app is showing.
+// 2. Write the new pages. Nothing lists them yet, so a launch would not see them.
+// 3. If both lists change, write the two `next` keys. Once both are there, they are the data.
+// 4. Write `copings` and `sessions`. If step 2, 3 or 4 fails, go back to the state of step 1.
+// 5. Remove the `next` keys, and then the pages that nothing lists.
+//
+// A kill at any point leaves the whole old state or the whole new one.
+import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS, isPageKey } from './keys';
+import { createLedger } from './ledger';
+import { joinedSize, layOut, paginate } from './pages';
 import { MAX_VALUE_BYTES } from '../../data/limits';
 import { utf8Size } from '../../rules/text';
 
-const JOURNAL = { [COPINGS]: NEXT_COPINGS, [SESSIONS]: NEXT_SESSIONS };
+const MAIN = { copings: COPINGS, sessions: SESSIONS };
+const NEXT = { copings: NEXT_COPINGS, sessions: NEXT_SESSIONS };
 
-const keysOf = (pages) => pages.map(({ key }) => key);
+const storedPagesOf = (layout) => (layout?.isPaged ? layout.pages : []);
+const changesBoth = (from, to) => from?.copings !== to.copings && from?.sessions !== to.sessions;
+const succeeds = (promise) =>
+  promise.then(
+    () => true,
+    () => false,
+  );
 
 /**
- * Moves storage from one whole state to the next. One write decides each change: before it a
- * launch finds the old data, and after it the new. Calls must not overlap.
- *
- * `found` is what load() returned, NOTHING_STORED or UNKNOWN_CONTENTS.
+ * Calls must not overlap.
+ * @param {import('./load').Found} found
  */
 export function createWriter(found) {
-  let { values, pages } = found;
-  // A damaged history must be laid out afresh, even where its rows are unchanged.
-  let sessions = found.isDamaged ? null : found.data.sessions;
+  const ledger = createLedger(found.contents);
+  // What a launch would find. Null if storage could not be read.
+  let current = found.layout;
+  let currentData = found.data;
+  let needsRepair = found.isDamaged;
+  // A disk with no room for step 4 leaves the data in the `next` keys. Changes then go there.
+  let isInNext = found.isInNext;
 
-  // What is still owed before storage holds `values` and `pages` and nothing else.
-  const toSetAside = [...found.unwrittenSetAside];
-  const toRewrite = found.isUnfinished ? [COPINGS, SESSIONS] : [];
-  const toRemove = [...found.leftovers];
-
-  async function drain(queue, work) {
-    for (; queue.length > 0; queue.shift()) await work(queue[0]);
+  async function putPages(layout) {
+    // Pages with no `sessions` key would be taken for a history that has lost its index.
+    if (layout.isPaged && !needsRepair && !ledger.has(SESSIONS)) await ledger.put(SESSIONS, '[]');
+    for (const { key, text } of storedPagesOf(layout)) await ledger.put(key, text);
   }
 
+  async function putLists(keys, layout) {
+    for (const list of ['copings', 'sessions']) {
+      const isStillAbsent = keys === MAIN && layout[list] === '[]' && !ledger.has(keys[list]);
+      if (!isStillAbsent) await ledger.put(keys[list], layout[list]);
+    }
+  }
+
+  async function dropNext() {
+    isInNext = false;
+    await ledger.drop(NEXT_SESSIONS);
+    await ledger.drop(NEXT_COPINGS);
+  }
+
+  async function dropUnlistedPages() {
+    const listed = new Set(storedPagesOf(current).map(({ key }) => key));
+    for (const key of ledger.keys()) if (isPageKey(key) && !listed.has(key)) await ledger.drop(key);
+  }
+
+  /** Makes storage hold `current` and nothing else. */
   async function settle() {
-    await drain(toSetAside, ([key, text]) => AsyncStorage.setItem(key, text));
-    await drain(toRewrite, (key) => AsyncStorage.setItem(key, values[key]));
-    await drain(toRemove, (key) => AsyncStorage.removeItem(key));
+    if (current) {
+      await putPages(current);
+      if (isInNext) await putLists(NEXT, current);
+      await putLists(MAIN, current);
+    }
+    needsRepair = false;
+    await dropNext();
+    await dropUnlistedPages();
   }
 
-  // A rejected write may still have landed, so each one first notes how it is undone.
-  async function commit(next, pageWrites) {
-    for (const [key, text] of pageWrites) {
-      toRemove.push(key);
-      await AsyncStorage.setItem(key, text);
-    }
-
-    const changed = [COPINGS, SESSIONS].filter((key) => next[key] !== values[key]);
-    const needsJournal = changed.length > 1;
-    for (const key of changed) {
-      if (needsJournal) toRemove.unshift(JOURNAL[key]);
-      else toRewrite.push(key);
-      await AsyncStorage.setItem(needsJournal ? JOURNAL[key] : key, next[key]);
-    }
-
-    toRemove.splice(0, Infinity, ...(needsJournal ? [NEXT_SESSIONS, NEXT_COPINGS] : []));
-    toRewrite.splice(0, Infinity, ...(needsJournal ? changed : []));
-  }
-
-  /** Resolves once the next launch would find `data`. After a rejection it would find the old. */
-  async function write(data) {
-    await settle();
-    const layout =
-      data.sessions === sessions
-        ? { value: values[SESSIONS], pages, writes: [] }
-        : layOut(data.sessions, pages);
-    const next = { [COPINGS]: JSON.stringify(data.copings), [SESSIONS]: layout.value };
-    if (utf8Size(next[COPINGS]) > MAX_VALUE_BYTES) throw new Error('The copings are too large.');
-
+  async function prepare() {
+    for (const [key, text] of found.toSetAside) await ledger.put(key, text);
     try {
-      await commit(next, layout.writes);
-      const kept = new Set(layout.pages);
-      toRemove.push(...keysOf(pages.filter((page) => !kept.has(page))));
-      values = next;
-      pages = layout.pages;
-      sessions = data.sessions;
+      await settle();
+    } catch (error) {
+      // Any other leftover is overwritten by the change, or does no harm beside it.
+      if (needsRepair || (!isInNext && ledger.has(NEXT_SESSIONS))) throw error;
+    }
+  }
+
+  async function commit(next) {
+    await putPages(next);
+    if (isInNext) {
+      if (changesBoth(current, next)) throw new Error('There is no room to change both lists.');
+      return putLists(NEXT, next);
+    }
+    if (!changesBoth(current, next)) return putLists(MAIN, next);
+
+    await putLists(NEXT, next);
+    try {
+      await putLists(MAIN, next);
+    } catch (error) {
+      if (current && (await succeeds(putLists(MAIN, current)))) throw error;
+      // There is no way back, and the `next` keys hold the whole change.
+      isInNext = true;
+    }
+    return undefined;
+  }
+
+  /** A full disk has no room for a second copy of a page, so one that shrinks is overwritten. */
+  async function shrinkInPlace(next) {
+    const [old, ...otherOld] = storedPagesOf(current).filter((page) => !next.pages.includes(page));
+    const [fresh, ...otherFresh] = next.pages.filter((page) => !current.pages.includes(page));
+    const isOnePage = old && fresh && otherOld.length + otherFresh.length === 0;
+    if (!isOnePage || fresh.bytes >= old.bytes || next.copings !== current.copings) return null;
+
+    await settle();
+    await ledger.put(old.key, fresh.text);
+    return {
+      ...current,
+      pages: current.pages.map((page) => (page === old ? { ...fresh, key: old.key } : page)),
+    };
+  }
+
+  /** A list that has not changed keeps its text. */
+  async function layOutChange({ copings, sessions }) {
+    const isKept = current && sessions === currentData.sessions;
+    const history = isKept
+      ? current
+      : layOut(copings, await paginate(sessions, current?.pages ?? []));
+    return {
+      ...history,
+      copings:
+        current && copings === currentData.copings ? current.copings : JSON.stringify(copings),
+    };
+  }
+
+  /**
+   * Resolves once the next launch would find `data`. After a rejection it would find the old.
+   * @param {import('../../rules/schema').Data} data
+   * @param {(copings: object[], sessionBytes: number) => void} [check] May throw, to refuse the data.
+   */
+  async function write(data, check) {
+    const next = await layOutChange(data);
+    check?.(data.copings, joinedSize(next.pages));
+    if (utf8Size(next.copings) > MAX_VALUE_BYTES) throw new Error('The copings are too large.');
+
+    await prepare();
+    try {
+      await commit(next);
+      current = next;
+    } catch (error) {
+      const shrunk = current && (await shrinkInPlace(next));
+      if (!shrunk) throw error;
+      current = shrunk;
     } finally {
       await tidy();
     }
+    currentData = data;
   }
 
-  /** Whatever fails here stays owed, and is done before the next write or at the next launch. */
-  const tidy = () => settle().catch(() => {});
+  /** Whatever fails here is tried again before the next write, or at the next launch. */
+  const tidy = () => succeeds(settle());
 
-  return { write, tidy, unwrittenSetAside: () => [...toSetAside] };
+  return { write, tidy, currentPages: () => current.pages, toSetAside: found.toSetAside };
 }

@@ -7,6 +7,9 @@ export const device = {
     // What the user will pick: its bytes and, to pretend, its size. Null cancels.
     this.toPick = null;
     this.reads = 0;
+    // Awaited before the picker answers, and before a file is read.
+    this.pickerGate = null;
+    this.gate = null;
     this.bytesCopiedByPicker = 0;
   },
 };
@@ -55,6 +58,7 @@ class File extends Entry {
   }
 
   async bytes() {
+    await device.gate;
     device.reads += 1;
     return new Uint8Array(this.uri === DOCUMENT ? device.toPick.bytes : device.files.get(this.uri));
   }
@@ -71,6 +75,7 @@ export const sharing = {
 
 export const picker = {
   async getDocumentAsync({ copyToCacheDirectory = true }) {
+    await device.pickerGate;
     if (!device.toPick) return { canceled: true, assets: null };
     if (process.env.EXPO_OS === 'android') {
       if (!copyToCacheDirectory) return { canceled: false, assets: [{ uri: DOCUMENT }] };

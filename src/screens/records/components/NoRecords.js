@@ -14,7 +14,7 @@ export default function NoRecords() {
   const goTo = useGoTo();
   const phrase = usePhrase('empty');
   // There may be records that could not be read. StorageBanner says so.
-  const isUnknown = useSavedData((saved) => saved.problem === 'unreadable');
+  const isUnknown = useSavedData((saved) => saved.problem !== null);
   if (isUnknown) return null;
 
   return (

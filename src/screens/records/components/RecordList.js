@@ -9,7 +9,7 @@ import useHistory from '../../../hooks/useHistory';
 import { newestFirst } from '../../../rules/records';
 import { dayOf } from '../../../rules/time/stamps';
 import { todayOf } from '../../../rules/time/today';
-import { dayHeading } from '../../../rules/wording';
+import { dayHeading } from '../../../rules/time/wording';
 
 export default function RecordList() {
   const { sessions, copingsById, now } = useHistory();

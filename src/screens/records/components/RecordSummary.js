@@ -10,7 +10,8 @@ import { EMOTION_BY_ID } from '../../../data/emotions';
 import { useCopingsById } from '../../../hooks/useSavedData';
 import { reliefOf } from '../../../rules/records';
 import { clockOf, dayOf } from '../../../rules/time/stamps';
-import { copingNames, countOf, fullDayText, nounFor } from '../../../rules/wording';
+import { fullDayText } from '../../../rules/time/wording';
+import { copingNames, countOf, nounFor } from '../../../rules/wording';
 import { SPACE } from '../../../theme/measures';
 
 export default function RecordSummary({ session, onDelete }) {

@@ -2,13 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/ui/AppText';
 import useScreenFit from '../../../hooks/useScreenFit';
-import {
-  averageChangeText,
-  averageText,
-  countChangeText,
-  countOf,
-  rangeText,
-} from '../../../rules/wording';
+import { rangeText } from '../../../rules/time/wording';
+import { averageChangeText, averageText, countChangeText, countOf } from '../../../rules/wording';
 import { DAY } from '../../../theme/colors';
 import { RADIUS, SPACE } from '../../../theme/measures';
 

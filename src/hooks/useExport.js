@@ -1,0 +1,24 @@
+import { useState } from 'react';
+
+import { messageOf } from './useTask';
+import { yieldToUi } from '../services/pacing';
+
+/**
+ * Runs an export for a screen, without blocking the app: a share sheet can stay open for long.
+ * `setOutcome` gets null at the start, and the props of a Banner if it fails.
+ */
+export default function useExport(setOutcome) {
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function runExport(work) {
+    setOutcome(null);
+    setIsExporting(true);
+    await yieldToUi();
+    await work().catch((error) =>
+      setOutcome({ title: messageOf(error, "Couldn't export, try again") }),
+    );
+    setIsExporting(false);
+  }
+
+  return { runExport, isExporting };
+}

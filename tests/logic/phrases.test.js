@@ -24,3 +24,9 @@ test('no phrase for a session without relief claims any', () => {
   const claims = /lighter|better|calmer|eased|relie[fv]|helped|worked/i;
   expect(phrasesOf('noRelief').filter(({ text }) => claims.test(text))).toEqual([]);
 });
+
+test('"stroke" always comes with Pofu', () => {
+  expect(PHRASES.filter(({ text }) => /strok/i.test(text) && !/Stroke Pofu/.test(text))).toEqual(
+    [],
+  );
+});

@@ -2,23 +2,24 @@
 import { chromium } from '@playwright/test';
 
 import { launchOptions } from './chromium';
-import { BLOB_BODY, BLOB_CHEEKS, BLOB_FACES, BLOB_SHINE } from '../src/data/blobShape';
-import { BLUSH, DAY, INK, PASTELS, WHITE } from '../src/theme/colors';
+import { BLOB_BODY, BLOB_CHEEKS, BLOB_SHINE } from '../src/data/drawings/body';
+import { FACES } from '../src/data/drawings/faces';
+import { BLUSH, DAY, PASTELS, WHITE } from '../src/theme/colors';
 
 const SIDE = 1024;
 
-const ellipse = (shape, fill) =>
-  `<ellipse ${Object.entries(shape)
-    .map(([name, value]) => `${name}="${value}"`)
-    .join(' ')} fill="${fill}" opacity="0.55"/>`;
+const tag = (name, attributes) =>
+  `<${name} ${Object.entries(attributes)
+    .map(([key, value]) => `${key.replace('strokeWidth', 'stroke-width')}="${value}"`)
+    .join(' ')}/>`;
+const ellipse = (shape, fill) => tag('ellipse', { ...shape, fill, opacity: 0.55 });
 
 const picture = (share, background) => `
   <body style="margin:0;height:${SIDE}px;display:grid;place-items:center;background:${background}">
     <svg viewBox="0 0 200 180" width="${SIDE * share}">
       <path d="${BLOB_BODY}" fill="${PASTELS.coral}"/>
       ${ellipse(BLOB_SHINE, WHITE)} ${BLOB_CHEEKS.map((cheek) => ellipse(cheek, BLUSH)).join('')}
-      <path d="${BLOB_FACES.smile.shapes}" fill="${INK}"/>
-      <path d="${BLOB_FACES.smile.lines}" fill="none" stroke="${INK}" stroke-width="4.5" stroke-linecap="round"/>
+      <g stroke-linecap="round">${FACES.smile.map((part) => tag('path', part)).join('')}</g>
     </svg>
   </body>`;
 

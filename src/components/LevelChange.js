@@ -1,8 +1,8 @@
 import AppText from './ui/AppText';
 
-export default function LevelChange({ session: { before, after }, unit = '' }) {
+export default function LevelChange({ session: { before, after }, unit = '', ...props }) {
   return (
-    <AppText variant="strong" accessibilityLabel={`from ${before}% to ${after}%`}>
+    <AppText variant="strong" accessibilityLabel={`from ${before}% to ${after}%`} {...props}>
       {`${before}${unit} → ${after}${unit}`}
     </AppText>
   );

@@ -1,26 +1,33 @@
+import { GUIDE_BY_ID } from '../data/guides';
 import useSavedData from '../hooks/useSavedData';
-import { openSuggestions } from '../rules/copings/list';
-import { acceptSuggestion } from '../stores/savedCopings';
+import { isTaken } from '../rules/copings/suggestions';
+import { acceptSuggestions } from '../stores/savedCopings';
 import Chip from './ui/Chip';
 import ChipGroup from './ui/ChipGroup';
 
-/** The suggestions not yet taken. `run` is from the screen's useTask(). */
-export default function SuggestionChips({ run }) {
-  const suggestions = openSuggestions(useSavedData((saved) => saved.copings));
+/** A taken idea keeps its place, with a tick. `run` is from the screen's useTask(). */
+export default function SuggestionChips({ title = 'Tap an idea to add it', suggestions, run }) {
+  const copings = useSavedData((saved) => saved.copings);
   if (suggestions.length === 0) return null;
 
   return (
-    <ChipGroup title="Tap an idea to add it">
-      {suggestions.map((suggestion) => (
-        <Chip
-          key={suggestion.guideType}
-          testID={`suggestion-${suggestion.guideType}`}
-          aria-label={`Add ${suggestion.name}`}
-          icon={suggestion.icon}
-          label={suggestion.name}
-          onPress={() => run(() => acceptSuggestion(suggestion))}
-        />
-      ))}
+    <ChipGroup title={title}>
+      {suggestions.map((suggestion) => {
+        const { name, icon, guideType } = suggestion;
+        const isAdded = isTaken(suggestion, copings);
+        return (
+          <Chip
+            key={guideType}
+            testID={`${isAdded ? 'added' : 'suggestion'}-${guideType}`}
+            aria-label={isAdded ? `${name}, added` : `Add ${name}`}
+            icon={isAdded ? 'check' : icon}
+            iconFill={GUIDE_BY_ID[guideType].color}
+            label={name}
+            disabled={isAdded}
+            onPress={() => run(() => acceptSuggestions([suggestion]))}
+          />
+        );
+      })}
     </ChipGroup>
   );
 }

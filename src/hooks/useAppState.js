@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 /** Calls `onChange` with 'active', 'inactive' or 'background'. */
@@ -8,4 +8,10 @@ export default function useAppState(onChange) {
     const subscription = AppState.addEventListener('change', (state) => handleChange(state));
     return () => subscription.remove();
   }, []);
+}
+
+export function useIsAppActive() {
+  const [isActive, setIsActive] = useState(true);
+  useAppState((state) => setIsActive(state === 'active'));
+  return isActive;
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 
+import useVisit from './useVisit';
 import { pickPhrase } from '../rules/session/phrases';
 
 const lastDrawn = {};
@@ -12,17 +12,7 @@ function drawPhrase(context) {
 
 /** A phrase that stays for one visit to the screen. */
 export default function usePhrase(context) {
-  const navigation = useNavigation();
-  const [text, setText] = useState(() => drawPhrase(context));
-
-  useEffect(() => {
-    let hasLeft = false;
-    const stops = [
-      navigation.addListener('blur', () => (hasLeft = true)),
-      navigation.addListener('focus', () => hasLeft && setText(drawPhrase(context))),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [navigation, context]);
-
-  return text;
+  const visit = useVisit();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- Each visit draws a new one.
+  return useMemo(() => drawPhrase(context), [context, visit]);
 }

@@ -11,6 +11,7 @@ import { STEP_LISTENERS, followDraft, initialStack } from './draftStack';
 import SessionGate from './SessionGate';
 import StepStatusBar from './StepStatusBar';
 import TabNavigator from './TabNavigator';
+import useBrowserBack from './useBrowserBack';
 import useLaunch from './useLaunch';
 import { ROUTES } from '../data/routes';
 import { STEP } from '../data/steps';
@@ -24,7 +25,7 @@ import RecheckScreen from '../screens/session/RecheckScreen';
 import SessionResultScreen from '../screens/session/SessionResultScreen';
 import StrengthScreen from '../screens/session/StrengthScreen';
 import useReduceMotion from '../stores/reduceMotion';
-import { DAY } from '../theme/colors';
+import { DAY, NIGHT } from '../theme/colors';
 import { SLIDE_MS } from '../theme/motion';
 
 const Stack = createNativeStackNavigator();
@@ -35,6 +36,8 @@ const TITLE = { formatter: () => 'Coping Skills' };
 const SLIDE_IN = Platform.OS === 'ios' ? 'simple_push' : 'slide_from_right';
 // The swipe would fight taps, strokes and the slider.
 const NO_SWIPE = { gestureEnabled: false };
+// It follows another night screen, so in a browser it fades in from night.
+const RESULT_OPTIONS = { ...NO_SWIPE, contentStyle: { backgroundColor: NIGHT.ground[1] } };
 
 const gateSession = ({ route, children }) => (
   <SessionGate routeKey={route.key}>{children}</SessionGate>
@@ -45,6 +48,7 @@ export default function RootStack() {
   const reduceMotion = useReduceMotion();
   const [initialState] = useState(initialStack);
   useLaunch();
+  useBrowserBack(navigation);
   useEffect(() => followDraft(navigation), [navigation]);
 
   const optionsFor = ({ route }) => {
@@ -86,7 +90,11 @@ export default function RootStack() {
             listeners={STEP_LISTENERS}
             options={NO_SWIPE}
           />
-          <Stack.Screen name={STEP.RESULT} component={SessionResultScreen} options={NO_SWIPE} />
+          <Stack.Screen
+            name={STEP.RESULT}
+            component={SessionResultScreen}
+            options={RESULT_OPTIONS}
+          />
         </Stack.Group>
         <Stack.Screen name={ROUTES.MANAGER} component={CopingManagerScreen} />
         <Stack.Screen name={ROUTES.COPING_FORM} component={CopingFormScreen} />

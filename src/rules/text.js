@@ -10,7 +10,7 @@ export const tidyNote = (text) => text?.trim() || null;
 export function lengthProblem(text, limit) {
   const excess = lengthOf(text) - limit;
   if (excess <= 0) return null;
-  return `This is ${countOf(excess, 'character')} too long. Up to ${limit} fit.`;
+  return `This is ${countOf(excess, 'character')} too long.`;
 }
 
 export const noteProblem = (note) => lengthProblem(note, MAX_NOTE_LENGTH);

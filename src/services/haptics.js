@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 
 // The burst's two pulses, and a pause that sets them apart from the next tap.
 const BURST_MS = 220;
+const BETWEEN_PULSES_MS = 160;
 
 let isBursting = false;
 
@@ -36,3 +37,11 @@ export function feelBurst() {
 }
 
 export const feelStroke = () => click(AndroidHaptics.Clock_Tick, ImpactFeedbackStyle.Soft);
+
+const softly = () => impactAsync(ImpactFeedbackStyle.Soft).catch(skip);
+
+/** Two soft pulses to breathe 'in', and one to breathe 'out'. */
+export function feelBreath(direction) {
+  softly();
+  if (direction === 'in') setTimeout(softly, BETWEEN_PULSES_MS);
+}

@@ -1,5 +1,6 @@
 import { changeSavedData } from './savedData';
 import * as rules from '../rules/copings/list';
+import { takeSuggestion } from '../rules/copings/suggestions';
 import { COPING, checkedRow } from '../rules/schema';
 import { currentStamp } from '../services/clock';
 import { newId } from '../services/ids';
@@ -14,8 +15,12 @@ const dated = (coping) => ({ ...coping, createdAt: currentStamp() });
 export const saveCoping = (coping) =>
   changeCopings((copings) => rules.putCoping(copings, dated(coping)));
 
-export const acceptSuggestion = (suggestion) =>
-  changeCopings((copings) => rules.takeSuggestion(copings, dated({ ...suggestion, id: newId() })));
+export const acceptSuggestions = (suggestions) =>
+  changeCopings((copings) =>
+    suggestions
+      .map((suggestion) => dated({ ...suggestion, id: newId() }))
+      .reduce(takeSuggestion, copings),
+  );
 
 export const moveCoping = (id, direction) =>
   changeCopings((copings) => rules.moveCoping(copings, id, direction));

@@ -16,6 +16,8 @@ export const PASTELS = {
   mint: '#ABE2CD',
 };
 
+export const PROP = { violet: '#9A82E6', water: '#DDF0FA', tea: '#DE9B6B', soft: '#97869D' };
+
 export const CHART = { bar: '#9A82E6', empty: '#ECE6E2' };
 
 /**

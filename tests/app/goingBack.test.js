@@ -250,6 +250,10 @@ test('Reset clears the strength and keeps the taps', async () => {
   await launch();
   await reach('strength');
   await press('reset');
+  expect([textOf('hint'), screen.queryByTestId('reset')]).toEqual([
+    'Tap Pofu. Each tap adds 5%.',
+    null,
+  ]);
   expect(screen.getByTestId('next')).toBeDisabled();
   await tap(3);
   await press('next', coping(0), 'next', 'next');

@@ -47,7 +47,7 @@ test('a rendering error shows a calm screen, and the app carries on with its rec
   const working = AppText.getMockImplementation();
   await launch({ copings: COPINGS, sessions: [aSession(1)] });
   AppText.mockImplementation((props) => {
-    if (props.children === 'Reset') throw new Error('Broken');
+    if (props.children === 'Next') throw new Error('Broken');
     return working(props);
   });
   await press('emotion-anger');

@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import { COPINGS, aCoping, aSession } from '../support/histories';
+import { COPINGS, aSession } from '../support/histories';
 import { disk } from '../support/memoryStorage';
 import {
   button,
-  coping,
   launch,
   press,
   reach,
@@ -167,67 +166,6 @@ test('a screen reader can tap, stroke and slide', async () => {
     nativeEvent: { actionName: 'decrement' },
   });
   expect(screen.getByTestId('slider')).toHaveAccessibilityValue({ now: 3 });
-});
-
-describe('guides', () => {
-  test('breathing is 4 seconds in and 6 out, under reduce motion too', async () => {
-    await launch();
-    await reach('guide');
-    const [, onChange] = AccessibilityInfo.addEventListener.mock.calls.at(-1);
-    act(() => onChange(true));
-
-    const cues = [];
-    for (const ms of [3900, 100, 5900, 100]) {
-      await wait(ms);
-      cues.push(textOf('cue'));
-    }
-    expect(cues).toEqual(['Breathe in…', 'Breathe out…', 'Breathe out…', 'Breathe in…']);
-  });
-
-  test('stretching goes left and then right', async () => {
-    await launch();
-    await reach('guide', 1);
-    expect(textOf('cue')).toBe('Stretch to the left…');
-    await wait(5000);
-    expect(textOf('cue')).toBe('Stretch to the right…');
-  });
-
-  test('the five loops each have their own words', async () => {
-    const copings = [...COPINGS.slice(2, 6), aCoping(9, { icon: 'constructor' })];
-    await launch({ copings });
-    await reach('coping');
-    const cues = new Set();
-    for (const { id } of copings) {
-      await press(`coping-${id}`);
-      cues.add(textOf('cue'));
-      await press('back');
-    }
-    expect(cues.size).toBe(5);
-  });
-
-  test("the writing box is out of the app's hands and the keyboard's, and hides with the app", async () => {
-    await launch();
-    await reach('coping');
-    await press(coping(6));
-    const { props } = screen.getByTestId('write-box');
-    expect([props.value, props.onChange, props.onChangeText]).toEqual([
-      undefined,
-      undefined,
-      undefined,
-    ]);
-    expect(props).toMatchObject({
-      autoCorrect: false,
-      spellCheck: false,
-      autoComplete: 'off',
-      importantForAutofill: 'no',
-      keyboardType: Platform.OS === 'android' ? 'visible-password' : 'default',
-    });
-
-    await setAppState('inactive');
-    expect(screen.getByTestId('write-box')).not.toBeVisible();
-    await setAppState('active');
-    expect(screen.getByTestId('write-box')).toBeVisible();
-  });
 });
 
 test('a phrase stays for a visit, and is another on the next', async () => {

@@ -23,7 +23,8 @@ const MOVES = {
   tap: () => tap(),
   stroke,
   slide: ({ level }) => slide(level),
-  reset: () => press('reset'),
+  // At 0%, the hint has its place.
+  reset: () => (textOf('percent') === '0%' ? textOf('hint') : press('reset')),
   tryAnother: () => press('another'),
   quit: () => press('close', 'confirm'),
   cancel: () => press('close', 'cancel'),

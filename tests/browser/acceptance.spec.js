@@ -42,7 +42,7 @@ test('2. 21 taps show 100%, count as 21 and burst once', async ({ phone }) => {
   await expect(burst).toHaveCSS('opacity', '0');
   await phone.tapBlob(1);
   await expect(phone.find('percent')).toHaveText('100%');
-  await phone.press('next', 'back', 'next', phone.button('Walk'), 'next', 'next');
+  await phone.press('next', 'back', 'next', phone.coping('Walk'), 'next', 'next');
   expect(await bursts()).toBe(1);
   expect(await phone.stored('sessions')).toMatchObject([{ before: 100, tapCount: 21 }]);
 });
@@ -73,12 +73,12 @@ test('5. what is written in the guide is gone on return, and in no storage or ex
   const box = phone.find('write-box');
   await phone.open(READY);
   await phone.reachCopingPick();
-  await phone.press(phone.button('Write it out'));
+  await phone.press(phone.coping('Write it out'));
   await box.fill('my secret');
   await phone.press('next', 'back');
   await expect(box).toHaveValue('');
   await box.fill('my secret');
-  await phone.press('next', 'another', phone.button('Write it out'));
+  await phone.press('next', 'another', phone.coping('Write it out'));
   await expect(box).toHaveValue('');
 
   await phone.press('next', 'next', 'next', 'tab-about');

@@ -45,7 +45,7 @@ test('a name too long or a 31st coping gets a message, and nothing typed is lost
   await phone.open({ copings: Array.from({ length: 30 }, (_, number) => aCoping(number)) });
   await phone.press('tab-about', 'edit-copings', 'add');
   for (const [name, message] of [
-    ['😀'.repeat(21), 'This one has 21'],
+    ['😀'.repeat(21), '1 character too long'],
     ['😀'.repeat(20), 'up to 30 copings'],
   ]) {
     await page.getByLabel('Name').fill(name);
@@ -101,7 +101,7 @@ test('ten years merge in and open after a restart, with few rows mounted', async
   await phone.press('tab-about');
   await phone.pick(aBackup({ sessions: aHistory(10_000) }));
   await phone.press('import-merge');
-  await expect(phone.find('import-done')).toContainText('10001 records');
+  await expect(phone.find('import-done')).toContainText('10,001 records');
   await phone.restart();
   await phone.press('tab-stats');
   await expect(phone.find('stat-sessions')).toHaveText('10001');

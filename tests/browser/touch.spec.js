@@ -5,8 +5,7 @@ test.beforeEach(({ phone }) => phone.open({ copings: COPINGS }));
 
 test('every finger counts as it comes down, and nothing moves under it', async ({ phone }) => {
   await phone.press('emotion-anger');
-  const layout = () =>
-    Promise.all(['blob', 'percent', 'reset', 'next'].map((id) => phone.boxOf(id)));
+  const layout = () => Promise.all(['blob', 'percent', 'next'].map((id) => phone.boxOf(id)));
   const before = await layout();
   const { x, y } = await phone.centreOf('blob');
   const [resting, second, third] = [-40, 0, 40].map((offset, id) => ({ id, x: x + offset, y }));
@@ -76,16 +75,16 @@ test('back unwinds three stacked copings, one screen at a time', async ({ phone,
     ['Bath', 30],
   ]) {
     if (name !== 'Walk') await phone.press('another');
-    await phone.press(phone.button(name), 'next');
+    await phone.press(phone.coping(name), 'next');
     await phone.slideTo(level);
   }
 
   for (const shown of [
     'Bath',
-    'What will you try?',
+    'What will you try next?',
     '45%',
     'Music',
-    'What will you try?',
+    'What will you try next?',
     '60%',
     'Walk',
     'What will you try?',

@@ -3,11 +3,10 @@ import {
   activeCopings,
   deleteCoping,
   moveCoping,
-  openSuggestions,
   putCoping,
   restoreCoping,
-  takeSuggestion,
 } from '../../src/rules/copings/list';
+import { openSuggestions, takeSuggestion } from '../../src/rules/copings/suggestions';
 import { aCoping, aSession } from '../support/histories';
 
 const namesOf = (copings) => activeCopings(copings).map(({ name }) => name);
@@ -18,7 +17,9 @@ test('a name is trimmed and has 1 to 20 code points', () => {
     '😀'.repeat(20),
   ]);
   expect(() => putCoping([], aCoping(0, { name: '  ' }))).toThrow('Give it a name.');
-  expect(() => putCoping([], aCoping(0, { name: 'x'.repeat(21) }))).toThrow('This one has 21.');
+  expect(() => putCoping([], aCoping(0, { name: 'x'.repeat(21) }))).toThrow(
+    'This is 1 character too long.',
+  );
 });
 
 test('only 30 are active, but a full list can still be edited', () => {

@@ -12,7 +12,7 @@ test('a note past the limit is told by how much', () => {
   const letters = 'x'.repeat(99);
   expect([`${letters}y `, `${letters}🇯🇵`, 'x'.repeat(112)].map(noteProblem)).toEqual([
     null,
-    'This is 1 character too long. Up to 100 fit.',
-    'This is 12 characters too long. Up to 100 fit.',
+    'This is 1 character too long.',
+    'This is 12 characters too long.',
   ]);
 });

@@ -2,17 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Ellipse, Path } from 'react-native-svg';
 
-import BlobFace from './BlobFace';
 import BlobLayer from './BlobLayer';
-import { BLOB_BODY, BLOB_BOX, BLOB_CHEEKS, BLOB_SHINE } from '../../data/blobShape';
-import useLoop from '../../hooks/useLoop';
+import useLoop from './useLoop';
+import { BLOB_BODY, BLOB_BOX, BLOB_CHEEKS, BLOB_SHINE } from '../../data/drawings/body';
+import { FACES } from '../../data/drawings/faces';
 import { BLUSH, INK, POFU, WHITE } from '../../theme/colors';
 import { wave } from '../../theme/motion';
 
 const WOBBLE_MS = 5200;
 
-/** Pofu. `pose` is an animated style for its body; `children` are layers in place of the `face`. */
-export default function Blob({ size, color = POFU, face = 'smile', pose, children }) {
+/**
+ * Pofu. `pose` is an animated style for its body. `children` are layers that move with it, in place
+ * of the `face`, and `around` are layers in front of it that stay still.
+ */
+export default function Blob({ size, color = POFU, face = FACES.smile, pose, around, children }) {
   const turns = useLoop(WOBBLE_MS);
   const wobble = useAnimatedStyle(() => {
     const swell = 0.022 * wave(2 * turns.get());
@@ -42,9 +45,10 @@ export default function Blob({ size, color = POFU, face = 'smile', pose, childre
               <Ellipse key={cheek.cx} {...cheek} fill={BLUSH} opacity={0.55} />
             ))}
           </BlobLayer>
-          {children ?? <BlobFace face={face} />}
+          {children ?? <BlobLayer drawing={face} />}
         </Animated.View>
       </Animated.View>
+      {around}
     </View>
   );
 }

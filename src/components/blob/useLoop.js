@@ -1,21 +1,21 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
 
-import useReduceMotion from '../stores/reduceMotion';
-import { cycle } from '../theme/motion';
+import useIsInView from '../../hooks/useIsInView';
+import useReduceMotion from '../../stores/reduceMotion';
+import { cycle } from '../../theme/motion';
 
-/** A shared value that gains one turn each period. It rests while hidden or under reduce motion. */
+/** A shared value that gains one turn each period. It rests while out of view or under reduce motion. */
 export default function useLoop(periodMs) {
   const turns = useSharedValue(0);
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   const reduceMotion = useReduceMotion();
 
   useEffect(() => {
-    if (!isFocused || reduceMotion) return undefined;
+    if (!isInView || reduceMotion) return undefined;
     turns.set(cycle(turns.get(), periodMs));
     return () => cancelAnimation(turns);
-  }, [turns, periodMs, isFocused, reduceMotion]);
+  }, [turns, periodMs, isInView, reduceMotion]);
 
   return turns;
 }

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useScreenFit from '../../hooks/useScreenFit';
 import { ToneContext } from '../../hooks/useTone';
 import { DAY } from '../../theme/colors';
 import { COLUMN_WIDTH, SPACE } from '../../theme/measures';
+import { FADE_MS } from '../../theme/motion';
 import ErrorBanner from '../ErrorBanner';
 
 /** The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard. */
@@ -22,7 +23,7 @@ export default function Screen({ testID, tone = DAY, error, footer, children }) 
           style={[styles.column, { paddingTop: insets.top }]}
         >
           {children}
-          {footer && (
+          {(footer || error) && (
             <View style={[styles.footer, { paddingBottom }]}>
               <ErrorBanner title={error} />
               {footer}
@@ -35,7 +36,14 @@ export default function Screen({ testID, tone = DAY, error, footer, children }) 
 }
 
 const styles = StyleSheet.create({
-  ground: { flex: 1, alignItems: 'center' },
+  ground: {
+    flex: 1,
+    alignItems: 'center',
+    // The navigator draws no transitions in a browser. This one plays each time a screen is shown.
+    ...Platform.select({
+      web: { animationKeyframes: [{ from: { opacity: 0 } }], animationDuration: `${FADE_MS}ms` },
+    }),
+  },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
   footer: { paddingHorizontal: SPACE.xxl, paddingTop: SPACE.sm, gap: SPACE.sm },
 });

@@ -2,13 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
+import IconDisc from './IconDisc';
 import Squishy from './Squishy';
 import useTone from '../../hooks/useTone';
 import { INK } from '../../theme/colors';
 import { ICON, RADIUS, SPACE, TARGET } from '../../theme/measures';
 
 /** A button, or with `isChosen` and a `role`, one choice among several. */
-export default function Chip({ label, icon, isChosen, ...props }) {
+export default function Chip({ label, icon, iconFill, isChosen, ...props }) {
   const tone = useTone();
   const color = isChosen ? INK : tone.text;
   const fill = isChosen
@@ -19,10 +20,14 @@ export default function Chip({ label, icon, isChosen, ...props }) {
     <Squishy
       aria-checked={isChosen}
       style={styles.target}
-      surfaceStyle={[styles.surface, fill, label && styles.labelled]}
+      surfaceStyle={[styles.surface, fill, label && styles.labelled, iconFill && styles.withDisc]}
       {...props}
     >
-      {icon && <Icon name={icon} size={ICON.sm} color={color} />}
+      {iconFill ? (
+        <IconDisc icon={icon} color={iconFill} size={30} />
+      ) : (
+        icon && <Icon name={icon} size={ICON.sm} color={color} />
+      )}
       {label && (
         <AppText variant="label" style={[styles.label, { color }]}>
           {label}
@@ -45,5 +50,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   labelled: { paddingHorizontal: SPACE.lg },
+  withDisc: { paddingLeft: 6, paddingRight: SPACE.md, gap: 6 },
   label: { flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { shieldPress } from './TapShield';
 import { roleProps } from '../../services/accessibility';
+import { raiseShield } from '../../stores/tapShield';
 import { PRESSED_SCALE, SPRINGS, spring } from '../../theme/motion';
 
 /** Everything that can be pressed. `style` places the touch area; `surfaceStyle` is what squishes. */
@@ -10,6 +10,7 @@ export default function Squishy({
   role = 'button',
   onPress,
   disabled,
+  shieldsUntilPause = false,
   surfaceStyle,
   children,
   ...props
@@ -18,7 +19,7 @@ export default function Squishy({
   const squish = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function handlePress(event) {
-    shieldPress(event);
+    raiseShield(event, shieldsUntilPause);
     onPress();
   }
 

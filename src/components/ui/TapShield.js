@@ -1,31 +1,31 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
 
+import useShield, { lowerShield, raiseShield } from '../../stores/tapShield';
 import { ALMOST_CLEAR } from '../../theme/colors';
 
-const DOUBLE_TAP_MS = 350;
 const REACH = 32;
 
-const useSpot = create(() => null);
-
-/** Covers the spot just pressed. A press from a keyboard or a screen reader has no spot. */
-export function shieldPress(event) {
-  const { pageX, pageY } = event?.nativeEvent ?? {};
-  if (pageX || pageY) useSpot.setState({ left: pageX - REACH, top: pageY - REACH }, true);
-}
-
-/** Takes the second half of a double tap, whatever has come to lie under the finger since. */
+/** Takes the taps that follow a press, whatever has come to lie under the finger since. */
 export default function TapShield() {
-  const spot = useSpot();
+  const shield = useShield();
 
   useEffect(() => {
-    if (!spot) return undefined;
-    const timer = setTimeout(() => useSpot.setState(null, true), DOUBLE_TAP_MS);
+    if (!shield) return undefined;
+    const timer = setTimeout(lowerShield, shield.ms);
     return () => clearTimeout(timer);
-  }, [spot]);
+  }, [shield]);
 
-  return spot && <View testID="tap-shield" style={[styles.shield, spot]} />;
+  return (
+    shield && (
+      <View
+        testID="tap-shield"
+        style={[styles.shield, { left: shield.x - REACH, top: shield.y - REACH }]}
+        onStartShouldSetResponder={() => shield.untilPause}
+        onResponderGrant={(event) => raiseShield(event, true)}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -57,6 +58,7 @@ export const ICONS = new Map([
   ['calendar-check', CalendarCheck],
   ['calendar-range', CalendarRange],
   ['chart-column', ChartColumn],
+  ['check', Check],
   ['chevron-down', ChevronDown],
   ['chevron-left', ChevronLeft],
   ['chevron-right', ChevronRight],

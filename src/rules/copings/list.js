@@ -1,7 +1,6 @@
-import { MAX_ACTIVE_COPINGS, MAX_NAME_LENGTH } from '../../data/limits';
-import { SUGGESTIONS } from '../../data/suggestions';
+import { MAX_ACTIVE_COPINGS } from '../../data/limits';
 import { Refusal } from '../errors';
-import { lengthOf } from '../text';
+import { nameProblem } from './names';
 
 export const inOrder = (copings) => [...copings].sort((a, b) => a.order - b.order);
 export const activeCopings = (copings) => inOrder(copings.filter(({ archived }) => !archived));
@@ -10,14 +9,6 @@ const renumber = (copings) => copings.map((coping, order) => ({ ...coping, order
 
 export const appendCopings = (copings, added) =>
   added.length > 0 ? renumber([...inOrder(copings), ...added]) : copings;
-
-export function nameProblem(name) {
-  const length = lengthOf(name);
-  if (length === 0) return 'Give it a name.';
-  if (length > MAX_NAME_LENGTH)
-    return `A name can have up to ${MAX_NAME_LENGTH} characters. This one has ${length}.`;
-  return null;
-}
 
 function requireFreeSlot(copings) {
   if (activeCopings(copings).length >= MAX_ACTIVE_COPINGS) {
@@ -32,7 +23,7 @@ const change = (copings, id, fields) =>
 
 /** Adds the coping, or edits the one with its id. */
 export function putCoping(copings, { id, name, icon, guideType, createdAt }) {
-  const problem = nameProblem(name);
+  const problem = nameProblem({ id, name }, copings);
   if (problem) throw new Refusal(problem);
 
   const fields = { name: name.trim(), icon, guideType };
@@ -72,17 +63,3 @@ export const deleteCoping = (copings, id, sessions, draft) =>
   isCopingUsed(id, sessions, draft)
     ? archiveCoping(copings, id)
     : copings.filter((coping) => coping.id !== id);
-
-export const openSuggestions = (copings) =>
-  SUGGESTIONS.filter(
-    ({ guideType }) =>
-      !copings.some((coping) => !coping.archived && coping.guideType === guideType),
-  );
-
-/** Brings back an archived coping of the same name, so that its history stays in one place. */
-export function takeSuggestion(copings, suggestion) {
-  const twin = copings.find(
-    ({ name, guideType }) => name === suggestion.name && guideType === suggestion.guideType,
-  );
-  return twin ? restoreCoping(copings, twin.id) : putCoping(copings, suggestion);
-}

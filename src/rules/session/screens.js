@@ -6,13 +6,15 @@ export function screensOf(draft) {
 
   const screens = [
     { step: STEP.STRENGTH },
-    ...draft.copingIds.flatMap((copingId) => [
-      { step: STEP.COPING },
+    ...draft.copingIds.flatMap((copingId, round) => [
+      { step: STEP.COPING, round },
       { step: STEP.GUIDE, copingId },
       { step: STEP.RECHECK },
     ]),
   ];
   if (draft.step === STEP.GUIDE) screens.pop();
-  if (draft.step === STEP.COPING || draft.step === STEP.RESULT) screens.push({ step: draft.step });
+  if (draft.step === STEP.COPING)
+    screens.push({ step: STEP.COPING, round: draft.copingIds.length });
+  if (draft.step === STEP.RESULT) screens.push({ step: STEP.RESULT });
   return screens;
 }

@@ -10,7 +10,7 @@ import { GUIDE_BY_ID } from '../../data/guides';
 import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
-import { nameProblem } from '../../rules/copings/list';
+import { nameProblem } from '../../rules/copings/names';
 import { newId } from '../../services/ids';
 import { confirmLoss } from '../../stores/dialogs';
 import { currentDraft } from '../../stores/draft';
@@ -40,7 +40,7 @@ export default function CopingFormScreen({ route }) {
   const body = useRef(null);
   const goBack = useGoBack();
   const { run, error } = useTask();
-  const nameError = isChecked && nameProblem(fields.name);
+  const nameError = isChecked && nameProblem(fields, []);
   const isEdited = ['name', 'icon', 'guideType'].some((key) => fields[key] !== initial[key]);
 
   useLeaveGuard(isEdited && !isDone, () => confirmLoss(DISCARD), fields);
@@ -52,7 +52,7 @@ export default function CopingFormScreen({ route }) {
 
   function saveThen(afterwards) {
     setIsChecked(true);
-    if (nameProblem(fields.name)) body.current.scrollTo({ y: 0 });
+    if (nameProblem(fields, [])) body.current.scrollTo({ y: 0 });
     else finishWith(() => saveCoping(fields).then(afterwards));
   }
 

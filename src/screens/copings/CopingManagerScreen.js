@@ -13,6 +13,7 @@ import { MAX_ACTIVE_COPINGS } from '../../data/limits';
 import useSavedData from '../../hooks/useSavedData';
 import useTask from '../../hooks/useTask';
 import { activeCopings, inOrder } from '../../rules/copings/list';
+import { openSuggestions } from '../../rules/copings/suggestions';
 import { SPACE } from '../../theme/measures';
 
 export default function CopingManagerScreen() {
@@ -39,7 +40,7 @@ export default function CopingManagerScreen() {
           }
           ListHeaderComponentStyle={styles.margin}
           ListFooterComponentStyle={styles.margin}
-          ListFooterComponent={<SuggestionChips run={run} />}
+          ListFooterComponent={<SuggestionChips suggestions={openSuggestions(copings)} run={run} />}
           renderItem={({ item }) => (
             <ManagedCoping
               coping={item}

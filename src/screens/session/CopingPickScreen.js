@@ -1,37 +1,18 @@
-import CopingChoices from './components/CopingChoices';
-import StepScreen from './components/StepScreen';
 import OnceLoaded from '../../components/layout/OnceLoaded';
-import Prompt from '../../components/layout/Prompt';
-import ScrollBody from '../../components/layout/ScrollBody';
-import StorageBanner from '../../components/StorageBanner';
-import Button from '../../components/ui/Button';
-import { ROUTES } from '../../data/routes';
 import { STEP } from '../../data/steps';
-import useGoTo from '../../hooks/useGoTo';
-import useTask from '../../hooks/useTask';
+import useSavedData from '../../hooks/useSavedData';
+import useVisit from '../../hooks/useVisit';
+import CopingPick from './components/copingPick/CopingPick';
+import StepScreen from './components/StepScreen';
 
-export default function CopingPickScreen() {
-  const goTo = useGoTo();
-  const { run, error } = useTask();
+export default function CopingPickScreen({ route }) {
+  const visit = useVisit();
+  const isLoaded = useSavedData((saved) => saved.isLoaded);
 
-  const footer = (
-    <Button
-      testID="manage"
-      kind="second"
-      label="Edit copings"
-      onPress={() => goTo(ROUTES.MANAGER)}
-    />
-  );
-
+  if (isLoaded) return <CopingPick key={visit} round={route.params.round} />;
   return (
-    <StepScreen step={STEP.COPING} error={error} footer={footer}>
-      <ScrollBody>
-        <Prompt title="What will you try?" line="One small thing is enough." />
-        <StorageBanner />
-        <OnceLoaded>
-          <CopingChoices run={run} />
-        </OnceLoaded>
-      </ScrollBody>
+    <StepScreen step={STEP.COPING}>
+      <OnceLoaded />
     </StepScreen>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import BlobStage from './components/BlobStage';
 import EmotionTile from './components/EmotionTile';
-import Blob from '../../components/blob/Blob';
+import PokeBlob from './components/PokeBlob';
 import Prompt from '../../components/layout/Prompt';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
@@ -33,7 +33,7 @@ export default function EmotionPickScreen({ navigation }) {
         <StorageBanner />
         {!isLargeText && (
           <BlobStage largest={210}>
-            {(size) => <Blob size={size} color={chosen?.color} />}
+            {(size) => <PokeBlob size={size} color={chosen?.color} />}
           </BlobStage>
         )}
         <View style={styles.grid}>

@@ -1,39 +1,35 @@
-import { useIsFocused } from '@react-navigation/native';
-
-import { STEP } from '../../data/steps';
-import BreatheGuide from './components/guides/BreatheGuide';
-import LoopGuide from './components/guides/LoopGuide';
-import StretchGuide from './components/guides/StretchGuide';
-import WriteGuide from './components/guides/WriteGuide';
-import StepScreen from './components/StepScreen';
 import Prompt from '../../components/layout/Prompt';
 import ScrollBody from '../../components/layout/ScrollBody';
 import Button from '../../components/ui/Button';
+import { GUIDE_BY_ID } from '../../data/guides';
+import { STEP } from '../../data/steps';
 import { useCopingsById } from '../../hooks/useSavedData';
-import useScreenFit from '../../hooks/useScreenFit';
+import useVisit from '../../hooks/useVisit';
 import { dispatch, useDraftEmotion } from '../../stores/draft';
-
-const OWN_GUIDES = { breathe: BreatheGuide, stretch: StretchGuide, write: WriteGuide };
+import Guide from './components/guides/Guide';
+import StepScreen from './components/StepScreen';
 
 export default function GuideScreen({ route }) {
-  const { name, guideType } = useCopingsById().get(route.params.copingId);
+  const coping = useCopingsById().get(route.params.copingId);
+  const guide = GUIDE_BY_ID[coping.guideType];
   const { color } = useDraftEmotion();
-  const isFocused = useIsFocused();
-  // With large text, the guide and its cue need that line's room.
-  const { isLargeText } = useScreenFit();
-  const Guide = OWN_GUIDES[guideType] ?? LoopGuide;
+  const visit = useVisit();
+
+  // "See result" comes to lie under this button, so a run of taps must not reach it.
+  const footer = (
+    <Button
+      testID="next"
+      label="Done!"
+      shieldsUntilPause
+      onPress={() => dispatch({ type: 'finishGuide' })}
+    />
+  );
 
   return (
-    <StepScreen
-      step={STEP.GUIDE}
-      footer={
-        <Button testID="next" label="Done!" onPress={() => dispatch({ type: 'finishGuide' })} />
-      }
-    >
-      <ScrollBody endsInField>
-        <Prompt title={name} line={!isLargeText && 'Take as long as you like.'} />
-        {/* Leaving the screen throws the guide away, and with it whatever was written. */}
-        <Guide key={isFocused} guideType={guideType} color={color} />
+    <StepScreen step={STEP.GUIDE} footer={footer}>
+      <ScrollBody endsInField={guide.hasWritingBox}>
+        <Prompt title={coping.name} line={guide.line} />
+        <Guide key={visit} guide={guide} coping={coping} color={color} />
       </ScrollBody>
     </StepScreen>
   );

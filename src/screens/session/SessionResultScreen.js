@@ -8,11 +8,11 @@ import Button from '../../components/ui/Button';
 import { SAVE_FAILED } from '../../data/messages';
 import { STEP } from '../../data/steps';
 import useAnnotation from '../../hooks/useAnnotation';
+import { reliefOf } from '../../rules/records';
 import useDraft from '../../stores/draft';
 import { askToQuit, closeSession, saveDraft, useSaveAttempt } from '../../stores/sessionFlow';
 import { SPACE } from '../../theme/measures';
 import Relief from './components/result/Relief';
-import Totals from './components/result/Totals';
 import TotalsCard from './components/result/TotalsCard';
 
 /** Result: the session is saved on the way in, and its tag and note on the way out. */
@@ -49,8 +49,8 @@ export default function SessionResultScreen({ navigation }) {
       footer={footer}
     >
       <ScrollBody endsInField style={styles.body}>
-        <Relief session={draft} isSaved={status === 'saved'} />
-        {status === 'saved' ? <Totals /> : <TotalsCard />}
+        <Relief session={draft} />
+        <TotalsCard isSaved={status === 'saved'} relief={reliefOf(draft)} />
         <TagAndNote annotation={annotation} />
       </ScrollBody>
     </StepScreen>
@@ -58,5 +58,5 @@ export default function SessionResultScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: 0, paddingHorizontal: SPACE.xxl, gap: SPACE.lg },
+  body: { paddingTop: 0, paddingHorizontal: SPACE.xxl, gap: SPACE.md },
 });

@@ -63,6 +63,11 @@ export default class Phone {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** A row of Coping pick. Its accessible name may go on to say how much it has helped. */
+  coping(name) {
+    return this.find(/^coping-/).filter({ has: this.page.getByText(name, { exact: true }) });
+  }
+
   async boxOf(testID) {
     await this.find(testID).scrollIntoViewIfNeeded();
     return this.find(testID).boundingBox();
@@ -127,7 +132,7 @@ export default class Phone {
 
   async reachRecheck({ coping = 'Deep breath', ...strength } = {}) {
     await this.reachCopingPick(strength);
-    await this.press(this.button(coping), 'next');
+    await this.press(this.coping(coping), 'next');
   }
 
   async reachResult({ after = 40, ...earlier } = {}) {

@@ -26,7 +26,7 @@ export default function layoutFaults() {
     ),
     ...report(
       'out of reach',
-      ['next', 'save', 'confirm', 'cancel', 'import-merge']
+      ['next', 'another', 'save', 'confirm', 'cancel', 'import-merge']
         .map((id) => `[data-testid=${id}]`)
         .join(),
       (box) => box.top < 0 || box.bottom > window.innerHeight,

@@ -4,6 +4,7 @@ import Blob from '../../../components/blob/Blob';
 import Stage from '../../../components/layout/Stage';
 import AppText from '../../../components/ui/AppText';
 import Squishy from '../../../components/ui/Squishy';
+import { FACES } from '../../../data/drawings/faces';
 import { TABS } from '../../../data/routes';
 import useGoTo from '../../../hooks/useGoTo';
 import usePhrase from '../../../hooks/usePhrase';
@@ -20,7 +21,7 @@ export default function NoRecords() {
   return (
     <Stage style={styles.stage}>
       <Squishy aria-label="Start a session" onPress={() => goTo(TABS.POFU)}>
-        <Blob size={130} face="calm" />
+        <Blob size={130} face={FACES.calm} />
       </Squishy>
       <AppText variant="heading" centered>
         No records yet — tap the blob whenever you need it.

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const SMALLEST = 110;
 const MOST_OF_WIDTH = 0.72;
 
 /**
  * Takes the screen's spare height, and calls `children` with the width of the largest blob that
- * fits there. `scale` is the height that the scene needs, in blob widths.
+ * fits there. `scale` is the height that the scene needs, in blob widths. With `isSnug` it takes no
+ * more height than the largest blob needs.
  */
-export default function BlobStage({ largest, scale = 1, children }) {
+export default function BlobStage({ largest, smallest = 110, scale = 1, isSnug, children }) {
   const [size, setSize] = useState(null);
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -18,9 +18,16 @@ export default function BlobStage({ largest, scale = 1, children }) {
   }
 
   return (
-    <View onLayout={handleLayout} style={[styles.stage, { minHeight: SMALLEST * scale }]}>
+    <View
+      onLayout={handleLayout}
+      style={[
+        styles.stage,
+        { minHeight: smallest * scale },
+        isSnug && { maxHeight: largest * scale },
+      ]}
+    >
       <View style={[StyleSheet.absoluteFill, styles.scene, size === null && styles.unmeasured]}>
-        {children(size ?? SMALLEST)}
+        {children(size ?? smallest)}
       </View>
     </View>
   );

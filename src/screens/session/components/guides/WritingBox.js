@@ -1,23 +1,24 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import TextField from '../../../../components/ui/TextField';
-import useAppState from '../../../../hooks/useAppState';
+import { useIsAppActive } from '../../../../hooks/useAppState';
 import useScreenFit from '../../../../hooks/useScreenFit';
+import { hideFromAppSwitcher } from '../../../../services/display';
 
 // Some Android keyboards ignore autoCorrect. This is the one other switch for suggestions.
 const KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'default';
 
 /** The field has no value and no change handler: the app's code never holds what is typed. */
-export default function WriteGuide() {
-  const [isActive, setIsActive] = useState(true);
+export default function WritingBox() {
+  const isActive = useIsAppActive();
   const { isShort } = useScreenFit();
-  useAppState((state) => setIsActive(state === 'active'));
+  useEffect(hideFromAppSwitcher, []);
 
   return (
     <TextField
       testID="write-box"
-      label="Write anything. None of it is saved."
+      label="Nothing here is saved"
       placeholder="It disappears when you leave this screen."
       multiline
       autoCapitalize="none"
@@ -31,7 +32,7 @@ export default function WriteGuide() {
 }
 
 const styles = StyleSheet.create({
-  tall: { height: 260 },
-  short: { height: 130 },
+  tall: { height: 200 },
+  short: { height: 110 },
   hidden: { opacity: 0 },
 });

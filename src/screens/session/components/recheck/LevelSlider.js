@@ -82,7 +82,7 @@ export default function LevelSlider() {
       <View style={styles.caption}>
         <View style={{ flexGrow: before }} />
         <AppText variant="small" shade="muted">
-          was {before}
+          was {before}%
         </AppText>
         <View style={{ flexGrow: MAX_LEVEL - before }} />
       </View>

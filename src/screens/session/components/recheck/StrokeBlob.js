@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 import { useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import Blob from '../../../../components/blob/Blob';
-import BlobFace from '../../../../components/blob/BlobFace';
 import BlobLayer from '../../../../components/blob/BlobLayer';
-import { BLOB_BODY } from '../../../../data/blobShape';
+import { BLOB_BODY } from '../../../../data/drawings/body';
+import { FACES } from '../../../../data/drawings/faces';
+import { solid } from '../../../../data/drawings/parts';
 import { MAX_LEVEL } from '../../../../data/limits';
 import { STROKE_POINTS } from '../../../../rules/session/draft';
+import { facesByGrade, gradeOf } from '../../../../rules/session/faces';
 import { beginPath, followPath } from '../../../../rules/session/strokes';
 import { feelStroke } from '../../../../services/haptics';
 import { dispatch } from '../../../../stores/draft';
@@ -17,10 +18,13 @@ import { WHITE } from '../../../../theme/colors';
 import { SPRINGS, glide, sequence, spring } from '../../../../theme/motion';
 import useDraftMotion from '../../useDraftMotion';
 import Disc from '../Disc';
+import FaceStack from '../FaceStack';
 import TouchArea from '../TouchArea';
 
+const PALE_BODY = [solid(BLOB_BODY, WHITE)];
+
+const levelOf = ({ after }) => after;
 const softness = ({ after }) => 1 - after / MAX_LEVEL;
-const hasEased = ({ before, after }) => Number(after < before);
 
 function countStroke() {
   dispatch({ type: 'stroke' });
@@ -28,15 +32,15 @@ function countStroke() {
 }
 
 /** The blob of Recheck. It leans into the finger, and pales and settles as the value falls. */
-export default function StrokeBlob({ size, color }) {
+export default function StrokeBlob({ size, emotion: { id: emotionId, color } }) {
   const area = { width: size * 1.2 + 48, height: size };
   const force = useReduceMotion() ? 0.25 : 1;
   const finger = useSharedValue(null);
   const lean = useSharedValue(0);
   const held = useSharedValue(0);
   const glow = useSharedValue(0);
+  const level = useDraftMotion(levelOf, 200);
   const soft = useDraftMotion(softness, 600);
-  const eased = useDraftMotion(hasEased, 200);
 
   const touches = useMemo(() => {
     function stroke() {
@@ -87,25 +91,22 @@ export default function StrokeBlob({ size, color }) {
     transform: [{ scale: 0.92 + 0.08 * force * glow.get() }],
   }));
   const pale = useAnimatedStyle(() => ({ opacity: 0.45 * soft.get() }));
-  const isCalm = useDerivedValue(() => Math.round(Math.max(held.get(), eased.get())));
-  const calm = useAnimatedStyle(() => ({ opacity: isCalm.get() }));
-  const uneasy = useAnimatedStyle(() => ({ opacity: 1 - isCalm.get() }));
+  const faces = [...facesByGrade(emotionId, FACES.calm), FACES.resting];
+  const heldFace = faces.length - 1;
+  const face = useDerivedValue(() => (held.get() > 0.5 ? heldFace : gradeOf(level.get())));
 
   return (
     <TouchArea
       field="after"
-      hint={`Stroke to take off ${STROKE_POINTS}`}
+      hint={`Stroke Pofu to take off ${STROKE_POINTS}`}
       area={area}
       touches={touches}
       onActivate={() => touches.stroke()}
     >
       <Disc size={size * 1.36} style={[{ backgroundColor: color }, halo]} />
       <Blob size={size} color={color} pose={pose}>
-        <BlobLayer style={pale}>
-          <Path d={BLOB_BODY} fill={WHITE} />
-        </BlobLayer>
-        <BlobFace face="uneasy" style={uneasy} />
-        <BlobFace face="calm" style={calm} />
+        <BlobLayer drawing={PALE_BODY} style={pale} />
+        <FaceStack faces={faces} shown={face} />
       </Blob>
     </TouchArea>
   );

@@ -1,28 +1,38 @@
-import { useMemo, useState } from 'react';
-import { makeMutable, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useEffect, useMemo, useState } from 'react';
+import {
+  makeMutable,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import Burst, { BURST_MS } from './Burst';
 import HitEffect, { HIT_MS } from './HitEffect';
-import HitFaces, { WINCE_MS } from './HitFaces';
+import FaceStack from '../FaceStack';
+import FloatingLabel from './FloatingLabel';
 import Blob from '../../../../components/blob/Blob';
+import { FACES } from '../../../../data/drawings/faces';
 import { MAX_LEVEL } from '../../../../data/limits';
 import { TAP_POINTS } from '../../../../rules/session/draft';
+import { facesByGrade, gradeOf } from '../../../../rules/session/faces';
 import { feelBurst, feelTap } from '../../../../services/haptics';
-import { currentDraft, dispatch } from '../../../../stores/draft';
+import useDraft, { currentDraft, dispatch } from '../../../../stores/draft';
 import useReduceMotion from '../../../../stores/reduceMotion';
 import { SPRINGS, replay, spring, wave } from '../../../../theme/motion';
 import useDraftMotion from '../../useDraftMotion';
 import TouchArea from '../TouchArea';
 
 const POOL_SIZE = 6;
+const WINCE_MS = 320;
 
 const fullness = ({ before }) => before / MAX_LEVEL;
+const createEffect = () => ({
+  progress: makeMutable(1),
+  spot: makeMutable({ x: 0, y: 0, turn: 0 }),
+});
 const createPool = () =>
-  Array.from({ length: POOL_SIZE }, () => ({
-    progress: makeMutable(1),
-    spot: makeMutable({ x: 0, y: 0, turn: 0 }),
-  }));
+  Array.from({ length: POOL_SIZE }, () => ({ ...createEffect(), label: createEffect() }));
 
 function countTap(burst) {
   // A tap comes from the UI thread, so it can arrive just after the session was quit.
@@ -36,16 +46,30 @@ function countTap(burst) {
 }
 
 /** The blob of Strength. A touch starts its effects on the UI thread, and then tells the draft. */
-export default function TapBlob({ size, color }) {
+export default function TapBlob({ size, emotion: { id, color } }) {
   const area = { width: size * 1.2, height: size };
   const reduceMotion = useReduceMotion();
   const [pool] = useState(createPool);
+  // Taps past 100 share one label, so that they never pile up.
+  const [maxLabel] = useState(createEffect);
   const hits = useSharedValue(0);
   const squash = useSharedValue(0);
   const knock = useSharedValue(0);
   const wince = useSharedValue(1);
   const burst = useSharedValue(1);
   const level = useDraftMotion(fullness, 160);
+  // The strength as the UI thread counts it, which during a flurry is ahead of the draft's.
+  const strength = useSharedValue(currentDraft().before);
+  useEffect(
+    () => useDraft.subscribe((draft) => draft?.before === 0 && strength.set(0)),
+    [strength],
+  );
+
+  const faces = [...facesByGrade(id, FACES.neutral), FACES.hit];
+  const hitFace = faces.length - 1;
+  const face = useDerivedValue(() =>
+    wince.get() < 1 || burst.get() < 0.8 ? hitFace : gradeOf(strength.get()),
+  );
 
   const touches = useMemo(() => {
     const handleTap = () => countTap(burst);
@@ -57,6 +81,10 @@ export default function TapBlob({ size, color }) {
         hits.set(hits.get() + 1);
         effect.spot.set(spot);
         replay(effect.progress, HIT_MS);
+        const label = strength.get() < MAX_LEVEL ? effect.label : maxLabel;
+        label.spot.set(spot);
+        replay(label.progress, HIT_MS);
+        strength.set(Math.min(MAX_LEVEL, strength.get() + TAP_POINTS));
         replay(wince, WINCE_MS);
 
         // Away from the finger; a hit in the middle rocks it left and right in turn.
@@ -68,7 +96,7 @@ export default function TapBlob({ size, color }) {
         scheduleOnRN(handleTap);
       },
     };
-  }, [size, pool, hits, squash, knock, wince, burst]);
+  }, [size, pool, maxLabel, strength, hits, squash, knock, wince, burst]);
 
   const pose = useAnimatedStyle(() => {
     const force = reduceMotion ? 0 : 1;
@@ -99,8 +127,12 @@ export default function TapBlob({ size, color }) {
       {pool.map((effect, index) => (
         <HitEffect key={index} {...effect} size={size} color={color} />
       ))}
+      {pool.map(({ label }, index) => (
+        <FloatingLabel key={index} {...label} text={`+${TAP_POINTS}`} size={size} />
+      ))}
+      <FloatingLabel {...maxLabel} text="MAX" size={size} />
       <Blob size={size} color={color} pose={pose}>
-        <HitFaces wince={wince} burst={burst} level={level} />
+        <FaceStack faces={faces} shown={face} />
       </Blob>
     </TouchArea>
   );

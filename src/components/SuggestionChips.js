@@ -5,7 +5,7 @@ import { acceptSuggestions } from '../stores/savedCopings';
 import Chip from './ui/Chip';
 import ChipGroup from './ui/ChipGroup';
 
-/** A taken idea keeps its place, with a tick. `run` is from the screen's useTask(). */
+/** A taken idea keeps its place, with a tick. `run` is from the screen's useCopingTask(). */
 export default function SuggestionChips({ title = 'Tap an idea to add it', suggestions, run }) {
   const copings = useSavedData((saved) => saved.copings);
   if (suggestions.length === 0) return null;

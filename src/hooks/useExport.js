@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { messageOf } from './useTask';
+import { messageOf } from '../rules/errors';
 import { yieldToUi } from '../services/pacing';
 
 /**

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { byId } from '../rules/records';
 import { currentStamp } from '../services/clock';
+import { uses24HourClock } from '../services/hourStyle';
 import { savedData } from '../stores/savedData';
 
 const MINUTE_MS = 60_000;
@@ -39,9 +40,11 @@ export default function useHistory() {
     savedData.getState,
   );
   const minute = useSyncExternalStore(isFocused ? watchMinutes : watchNothing, thisMinute);
+  const is24Hour = useSyncExternalStore(isFocused ? watchMinutes : watchNothing, uses24HourClock);
 
   return {
     sessions,
+    is24Hour,
     copingsById: useMemo(() => byId(copings), [copings]),
     now: useMemo(() => new Date(minute), [minute]),
   };

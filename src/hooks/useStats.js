@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
 import useHistory from './useHistory';
-import { summarize } from '../rules/stats';
+import { statsOf } from '../stores/stats';
 
-/** The `stats`, and the copings that they name. */
+/** What useHistory gives, and the `stats` of that moment. */
 export default function useStats() {
-  const { sessions, copingsById, now } = useHistory();
-  return { stats: useMemo(() => summarize(sessions, now), [sessions, now]), copingsById };
+  const history = useHistory();
+  const { sessions, now } = history;
+  return { ...history, stats: useMemo(() => statsOf(sessions, now), [sessions, now]) };
 }

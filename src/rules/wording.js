@@ -25,17 +25,9 @@ export function percentText(part, whole) {
   return `${isExact ? rounded : Math.min(99, Math.max(1, rounded))}%`;
 }
 
-const signed = (difference, text) =>
-  difference === 0 ? 'same' : `${difference > 0 ? '+' : '−'}${text}`;
+/** An average level, as a whole number. */
+export const levelText = (average) => (average === null ? NO_VALUE : String(Math.round(average)));
 
-export const countChangeText = (now, earlier) => signed(now - earlier, Math.abs(now - earlier));
-
-/** The difference of the averages as shown, so that it can be checked by eye. */
-export function averageChangeText(now, earlier) {
-  if (now === null || earlier === null) return NO_VALUE;
-  const difference = tenths(now) - tenths(earlier);
-  return signed(difference, averageText(Math.abs(difference) / 10));
-}
-
-export const copingNames = ({ copingIds }, copingsById) =>
-  copingIds.map((id) => copingsById.get(id).name).join(', ');
+/** "A", "A and B" or "A, B and C". */
+export const listText = (items) =>
+  [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');

@@ -25,11 +25,15 @@ function empty(folders) {
   }
 }
 
-/** The file stays until the next launch, since the app that receives it may read it late. */
-export async function shareFile({ name, mimeType, text }) {
+/**
+ * `fill(append)` gives the text. The file stays until the next launch, since the app that receives
+ * it may read it late.
+ */
+export async function shareFile({ name, mimeType, fill }) {
   const file = new File(exportFolder(), name);
   file.create({ intermediates: true, overwrite: true });
-  await file.write(text);
+  // A write holds the JS thread, so a long file goes in pieces.
+  await fill((text) => file.write(text, { append: true }));
 
   if (!(await isAvailableAsync())) {
     throw new Refusal(

@@ -7,9 +7,11 @@ export function clearCachedFiles() {
   downloadUrl = null;
 }
 
-export async function shareFile({ name, mimeType, text }) {
+export async function shareFile({ name, mimeType, fill }) {
+  const pieces = [];
+  await fill((text) => pieces.push(text));
   clearCachedFiles();
-  downloadUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  downloadUrl = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
   Object.assign(document.createElement('a'), { href: downloadUrl, download: name }).click();
 }
 

@@ -40,8 +40,9 @@ export const feelStroke = () => click(AndroidHaptics.Clock_Tick, ImpactFeedbackS
 
 const softly = () => impactAsync(ImpactFeedbackStyle.Soft).catch(skip);
 
-/** Two soft pulses to breathe 'in', and one to breathe 'out'. */
+/** Two soft pulses to breathe 'in', and one to breathe 'out'. Returns a way to cut it short. */
 export function feelBreath(direction) {
   softly();
-  if (direction === 'in') setTimeout(softly, BETWEEN_PULSES_MS);
+  const timer = direction === 'in' ? setTimeout(softly, BETWEEN_PULSES_MS) : undefined;
+  return () => clearTimeout(timer);
 }

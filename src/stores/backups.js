@@ -12,7 +12,6 @@ import { UnreadableFile } from '../rules/errors';
 import { currentStamp, refreshZone } from '../services/clock';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
 import { forEachPaced } from '../services/pacing';
-import { joinPages } from '../services/storage/pages';
 
 const fileName = (subject, extension) =>
   `${subject}-${currentStamp().slice(0, 19).replace('T', '-').replaceAll(':', '')}.${extension}`;
@@ -27,13 +26,25 @@ function tryToTidy(removeFiles) {
 
 export async function exportBackup() {
   const { copings, pages } = await readSavedData();
-  const text = writeBackup(copings, joinPages(pages), currentStamp());
-  await shareFile({ name: fileName('coping-skills', 'json'), mimeType: 'application/json', text });
+  const contents = {
+    copings,
+    sessionRuns: pages.map(({ text }) => text),
+    exportedAt: currentStamp(),
+  };
+  await shareFile({
+    name: fileName('coping-skills', 'json'),
+    mimeType: 'application/json',
+    fill: (append) => writeBackup(contents, append, forEachPaced),
+  });
 }
 
 export async function exportSetAside() {
   const text = await readSetAsideText();
-  await shareFile({ name: fileName('coping-skills-damaged', 'txt'), mimeType: 'text/plain', text });
+  await shareFile({
+    name: fileName('coping-skills-damaged', 'txt'),
+    mimeType: 'text/plain',
+    fill: (append) => append(text),
+  });
 }
 
 const cannotOpen = () => Promise.reject(new UnreadableFile('It could not be opened'));

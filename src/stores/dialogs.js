@@ -6,6 +6,7 @@ import { yieldToUi } from '../services/pacing';
  * @typedef {object} Question
  * @property {string} title
  * @property {string} [message]
+ * @property {(answer: Function) => object} [renderOptions] More answers than fit as buttons.
  * @property {{ id: string, label: string, kind: string }[]} [choices] Buttons; `id` is the answer.
  */
 

@@ -18,7 +18,13 @@ export const PASTELS = {
 
 export const PROP = { violet: '#9A82E6', water: '#DDF0FA', tea: '#DE9B6B', soft: '#97869D' };
 
-export const CHART = { bar: '#9A82E6', empty: '#ECE6E2' };
+export const CHART = {
+  bar: '#B9A7F0',
+  peak: '#7457D4',
+  before: '#FFA8A3',
+  after: '#7ACBAC',
+  empty: '#ECE6E2',
+};
 
 /**
  * @typedef {object} Tone The colours of one kind of screen: DAY or NIGHT.

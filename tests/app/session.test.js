@@ -28,7 +28,7 @@ test('a whole session on a fresh install is in Records and Stats after a restart
   expect(textOf('percent')).toBe('80%');
   await press('next', 'suggestion-breathe');
   expect(screen.getAllByTestId(/^suggestion-/)).toHaveLength(6);
-  await press(button('Deep breath'), 'next');
+  await press(screen.getByTestId(/^coping-/), 'next');
   await stroke();
   expect(textOf('percent')).toBe('78%');
   slide(40);
@@ -58,7 +58,7 @@ test('a whole session on a fresh install is in Records and Stats after a restart
     },
   ]);
   await press('tab-records');
-  expect(textOf(/^record-/)).toContain('WorryDeep breath · Work80 → 40');
+  expect(textOf(/^record-/)).toMatch(/^Worry· \d\d:\d\d80 → 40Deep breath· WorkLong day$/);
   await press('tab-stats');
   expect(['stat-sessions', 'stat-taps', 'stat-calm-rate'].map(textOf)).toEqual(['1', '16', '100%']);
 });

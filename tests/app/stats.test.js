@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { toStamp } from '../../src/rules/time/stamps';
-import { COPINGS, aSession } from '../support/histories';
-import { launch, press, reach, setAppState, textOf, wait } from './support/app';
+import { COPINGS, aCoping, aSession } from '../support/histories';
+import { button, launch, press, reach, setAppState, textOf, wait } from './support/app';
+import { display } from './support/deviceDisplay';
 
 const january = (...parts) => new Date(2027, 0, ...parts);
 const SESSIONS = [3, 4, 5].map((day) =>
@@ -17,17 +19,67 @@ async function openStats(now, sessions = SESSIONS) {
 
 test('with no sessions, every card shows a dash', async () => {
   await openStats(january(6), []);
-  expect(screen.getAllByText('—')).toHaveLength(13);
+  expect(screen.getAllByText('—')).toHaveLength(15);
   expect(screen.getByText('Try a coping 3 times to rank it')).toBeOnTheScreen();
 });
 
 test('each card says what it counts, and the chart speaks', async () => {
   await openStats(january(6, 12));
-  expect(screen.getByText('The feeling went down in 3 of 3')).toBeOnTheScreen();
-  expect(textOf(`rank-${COPINGS[0].id}`)).toBe('Deep breath30.0 points · 3 uses');
-  expect(textOf('period-last7Days')).toBe('Last 7 days31 Dec – 6 Jan3 sessionsrelief 30.0');
-  expect(textOf('period-lastMonth')).toBe('Last month1–31 Dec0 sessionsrelief —');
-  expect(screen.getByLabelText('Sessions by hour. 21:00 to 21:59, 3 sessions.')).toBeOnTheScreen();
+  expect(screen.getByText('It eased in 3 of 3 sessions')).toBeOnTheScreen();
+  expect(textOf(`rank-${COPINGS[0].id}`)).toBe('Deep breath30.0 · 3 uses');
+  expect(textOf('period-last7Days')).toBe(
+    'Last 7 days · 31 Dec – 6 Jan3 sessions · average relief 30.0before60%after30%',
+  );
+  expect(textOf('period-lastMonth')).toBe(
+    'All of December0 sessions · average relief —before—after—',
+  );
+  expect(
+    screen.getByLabelText('Sessions by hour. 3 sessions between 21:00 and 22:00.'),
+  ).toBeOnTheScreen();
+});
+
+test("hours follow the device's style, also when it changes", async () => {
+  await openStats(january(6, 12));
+  display.is24Hour = false;
+  await setAppState('active');
+  expect(screen.getByText('Most often between 9 PM and 10 PM, with 3 sessions.')).toBeOnTheScreen();
+  await press('tab-records');
+  expect(textOf(`record-${SESSIONS[0].id}`)).toContain('9:30 PM');
+  display.is24Hour = true;
+});
+
+test('the ranking has a fixed scale, marks what is archived and shows ten at first', async () => {
+  const copings = Array.from({ length: 13 }, (_, number) =>
+    aCoping(number, { archived: number === 0 }),
+  );
+  const sessions = copings.flatMap(({ id }, number) =>
+    (number < 12 ? [1, 2, 3] : [1]).map((use) =>
+      aSession(10 * number + use, { after: 40 + number, copingIds: [id] }),
+    ),
+  );
+  await launch({ copings, sessions });
+  await press('tab-stats');
+  const rows = screen.getAllByTestId(/^rank-/);
+  expect([rows.length, textOf(`rank-${copings[0].id}`)]).toEqual([
+    10,
+    'Coping 0 (archived)20.0 · 3 uses',
+  ]);
+  expect(within(rows[0]).getByTestId('bar')).toHaveStyle({ width: '40%' });
+  expect(screen.getByText('Not ranked yet: Coping 12 needs 2 more tries.')).toBeOnTheScreen();
+  await press(button('Show all 12'));
+  expect(screen.getAllByTestId(/^rank-/)).toHaveLength(12);
+});
+
+test("an hour's bar is true to its count", async () => {
+  const at = (hour, count) =>
+    Array.from({ length: count }, (_, number) =>
+      aSession(hour * 1000 + number, { startedAt: toStamp(january(3, hour)) }),
+    );
+  await openStats(january(6, 12), [...at(1, 2), ...at(2, 4), ...at(3, 88)]);
+  const heights = screen
+    .getAllByTestId('hour-bar')
+    .map(({ props }) => StyleSheet.flatten(props.style).height);
+  expect(heights.slice(0, 4)).toEqual([0, 2, 4, 88]);
 });
 
 test('the streak ends at midnight while Stats is open', async () => {

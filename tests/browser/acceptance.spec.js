@@ -128,7 +128,7 @@ test('9. a coping is ranked from its third use', async ({ phone }) => {
   await phone.press('tab-pofu');
   await phone.doSession({ before: 80, after: 40 });
   await phone.press('tab-stats');
-  await expect(phone.find(/^rank-/)).toHaveText(['Deep breath33.3 points · 3 uses']);
+  await expect(phone.find(/^rank-/)).toHaveText(['Deep breath33.3 · 3 uses']);
 });
 
 test.describe(() => {

@@ -65,7 +65,7 @@ test('Records groups by the recorded day, and Record detail edits and deletes', 
   await phone.open({ copings: COPINGS, sessions: [abroad, earlier] });
   await phone.press('tab-records');
   await expect(phone.find('records')).toHaveText(
-    'YesterdayAngerDeep breath · Work60 → 3000:30Monday 4 JanuaryAngerDeep breath60 → 3020:00',
+    'YesterdayAnger· 12:30 AM60 → 30Deep breath· WorkMonday 4 JanuaryAnger· 8:00 PM60 → 30Deep breath',
   );
 
   await phone.press(`record-${abroad.id}`, 'trigger-work');
@@ -104,7 +104,7 @@ test('ten years merge in and open after a restart, with few rows mounted', async
   await expect(phone.find('import-done')).toContainText('10,001 records');
   await phone.restart();
   await phone.press('tab-stats');
-  await expect(phone.find('stat-sessions')).toHaveText('10001');
+  await expect(phone.find('stat-sessions')).toHaveText('10,001');
 
   await phone.press('tab-records');
   const list = phone.find('records');

@@ -34,7 +34,7 @@ test.each(fixtureNames('stats-cases'))('the stats of %s', async (name) => {
 
 test.each(HERMES_ZONES)('seeded histories in %s', (zone) =>
   onBoth(
-    'stats',
+    'statsWithWords',
     [...sample(sessionsNear(Date.parse(NOW)), 15), aHistory(1500)].map((sessions) => ({
       sessions,
       now: NOW,
@@ -85,6 +85,21 @@ test('strokes', async () => {
   const counts = await onBoth('strokes', sample(fc.array(point, { minLength: 8 }), 100));
   expect(Math.max(...counts)).toBeGreaterThan(5);
 });
+
+test('the order of Records', () =>
+  onBoth('recordRows', [...aHistory(400), ...sample(sessionsNear(Date.parse(NOW)), 5).flat()]));
+
+test('names', () =>
+  onBoth('names', [
+    'WALK',
+    '\u200b',
+    'Two\nlines',
+    '\u202eTea',
+    'שלום',
+    '🧘‍♀️',
+    'E\u0301te\u0301',
+    'x'.repeat(21),
+  ]));
 
 test('wording', () => onBoth('wording'));
 

@@ -13,7 +13,18 @@ const AT = '2027-01-06T09:00:00.000+00:00';
 const SMALL = fixtureJson('backups/accept/small.json');
 
 const read = (content) => readBackup(Buffer.from(content), forEachPaced);
-const write = ({ copings, sessions }) => writeBackup(copings, JSON.stringify(sessions), AT);
+async function write({ copings, sessions }) {
+  const pieces = [];
+  const sessionRuns = [sessions.slice(0, 3), [], sessions.slice(3)].map((run) =>
+    JSON.stringify(run),
+  );
+  await writeBackup(
+    { copings, sessionRuns, exportedAt: AT },
+    (text) => pieces.push(text),
+    forEachPaced,
+  );
+  return pieces.join('');
+}
 const readAccepted = (name) => read(fixtureBytes(`backups/accept/${name}`));
 const dataOf = ({ copings, sessions }) => ({ copings, sessions });
 
@@ -72,7 +83,7 @@ describe('reading a file', () => {
     const sessions = Array.from({ length: 200 }, (_, number) =>
       aSession(number, { note: '😀'.repeat(99) }),
     );
-    expect((await read(write({ copings: COPINGS, sessions }))).sessions).toEqual(sessions);
+    expect((await read(await write({ copings: COPINGS, sessions }))).sessions).toEqual(sessions);
   });
 
   test('an end before the start is kept, and a blank note is null', async () => {
@@ -86,7 +97,9 @@ describe('reading a file', () => {
   test('export and then import gives the same data', () =>
     fc.assert(
       fc.asyncProperty(anySavedData, async (data) => {
-        expect(dataOf(await planReplace(await read(write(data)), forEachPaced))).toEqual(data);
+        expect(dataOf(await planReplace(await read(await write(data)), forEachPaced))).toEqual(
+          data,
+        );
       }),
       SEEDED,
     ));
@@ -110,7 +123,7 @@ describe('reading a file', () => {
         outcomes.add(result instanceof UnreadableFile);
         if (result instanceof UnreadableFile) return;
         const data = dataOf(await planReplace(result, forEachPaced));
-        expect(dataOf(await read(write(data)))).toEqual(data);
+        expect(dataOf(await read(await write(data)))).toEqual(data);
         expect(summarize(data.sessions, new Date(AT)).totalSessions).toBe(data.sessions.length);
       }),
       { ...SEEDED, numRuns: 2000 },

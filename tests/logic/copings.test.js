@@ -6,6 +6,7 @@ import {
   putCoping,
   restoreCoping,
 } from '../../src/rules/copings/list';
+import { nameProblem, shownName } from '../../src/rules/copings/names';
 import { openSuggestions, takeSuggestion } from '../../src/rules/copings/suggestions';
 import { aCoping, aSession } from '../support/histories';
 
@@ -54,4 +55,35 @@ test('taking a suggestion again makes no second coping', () => {
   const taken = takeSuggestion(archived, aCoping(1, SUGGESTIONS[0]));
   expect(taken).toEqual([{ ...archived[0], archived: false }]);
   expect(openSuggestions(taken)).toEqual(SUGGESTIONS.slice(1));
+});
+
+test.each([
+  ['\u200b', 'Give it a name.'],
+  ['\u3164\u2800\u200f', 'Give it a name.'],
+  ['Tea\nand cake', 'Keep the name to one line.'],
+  [' WALK ', 'You already have a coping with this name.'],
+  ['Wa\u200blk', 'You already have a coping with this name.'],
+  ['cafe\u0301', 'You have an archived coping with this name.'],
+  ['🧘‍♀️', null],
+  ['散歩', null],
+])('the new name %j gets: %s', (name, problem) => {
+  const copings = [aCoping(0, { name: 'Walk' }), aCoping(1, { name: 'Café', archived: true })];
+  expect(nameProblem(aCoping(2, { name }), copings)).toBe(problem);
+});
+
+test('two stored copings of one name can each be edited, and keep it', () => {
+  const twins = [0, 1].map((number) => aCoping(number, { name: 'Walk' }));
+  expect(putCoping(twins, { ...twins[1], icon: 'sun' })[1]).toEqual({ ...twins[1], icon: 'sun' });
+});
+
+test("an idea is not offered, or made again, under a name that is the user's own", () => {
+  const own = aCoping(0, { name: 'walk' });
+  expect(openSuggestions([own]).map(({ name }) => name)).not.toContain('Walk');
+  expect(takeSuggestion([{ ...own, archived: true }], aCoping(1, SUGGESTIONS[2]))).toEqual([own]);
+});
+
+test('an imported name is shown on one line, and reorders nothing around it', () => {
+  expect(
+    ['Tea\r\nand\tcake', '\u202eTea', 'שלום', '\u200b'].map((name) => shownName({ name })),
+  ).toEqual(['Tea and cake', 'Tea', '\u2068שלום\u2069', 'Unnamed coping']);
 });

@@ -1,8 +1,6 @@
-import { newestFirst } from '../../src/rules/records';
 import { shiftDay } from '../../src/rules/time/days';
 import { readStamp, toStamp } from '../../src/rules/time/stamps';
 import { ZONES } from '../support/arbitraries';
-import { aSession } from '../support/histories';
 
 test.each([
   ['UTC', '2027-01-05T14:59:00.007+00:00'],
@@ -42,14 +40,4 @@ test.each(ZONES)('in %s, days follow the calendar from 1990 to 2040', (zone) => 
     day = shiftDay(day, 1);
   }
   expect(wrong).toEqual([]);
-});
-
-test('records sort by their recorded day, then by their instant', () => {
-  const stamps = [
-    '2027-01-06T00:30:00.000+09:00',
-    '2027-01-05T18:00:00.000-08:00',
-    '2027-01-05T23:00:00.000+09:00',
-  ];
-  const sessions = [2, 0, 1].map((index) => aSession(index, { startedAt: stamps[index] }));
-  expect(newestFirst(sessions).map(({ startedAt }) => startedAt)).toEqual(stamps);
 });

@@ -3,8 +3,12 @@ const dateOf = ({ startedAt }) => startedAt.slice(0, 10);
 const plusDays = (date, days) =>
   new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
 const relief = ({ before, after }) => (before > after ? before - after : 0);
-const mean = (some) =>
-  some.length ? some.reduce((sum, one) => sum + relief(one), 0) / some.length : null;
+const mean = (some, valueOf = relief) =>
+  some.length ? some.reduce((sum, one) => sum + valueOf(one), 0) / some.length : null;
+const levels = (some) => ({
+  averageBefore: mean(some, ({ before }) => before),
+  averageAfter: mean(some, ({ after }) => after),
+});
 
 export default function referenceStats(sessions, now, timeZone) {
   const deviceDate = now.toLocaleDateString('sv-SE', { timeZone });
@@ -18,7 +22,7 @@ export default function referenceStats(sessions, now, timeZone) {
   const runTo = (date) => (dates.has(date) ? 1 + runTo(plusDays(date, -1)) : 0);
   const between = (from, to) => {
     const some = sessions.filter((session) => dateOf(session) >= from && dateOf(session) <= to);
-    return { sessions: some.length, averageRelief: mean(some) };
+    return { sessions: some.length, averageRelief: mean(some), ...levels(some) };
   };
   const first = `${today.slice(0, 7)}-01`;
   const monthBefore = plusDays(first, -1).slice(0, 7);
@@ -31,6 +35,7 @@ export default function referenceStats(sessions, now, timeZone) {
     });
 
   return {
+    ...levels(sessions),
     totalDays: dates.size,
     thisMonth: between(first, today),
     lastMonth: between(`${monthBefore}-01`, `${monthBefore}-31`),

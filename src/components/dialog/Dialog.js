@@ -13,7 +13,7 @@ import Button from '../ui/Button';
 import Heading from '../ui/Heading';
 
 /** A question or, with no `choices`, a sign that the app is busy. */
-export default function Dialog({ title, message, choices, answer }) {
+export default function Dialog({ title, message, renderOptions, choices, answer }) {
   const insets = useSafeAreaInsets();
   const words = useRef(null);
   const opacity = useSharedValue(0);
@@ -48,15 +48,15 @@ export default function Dialog({ title, message, choices, answer }) {
             <Heading level={2} variant="heading" centered>
               {title}{' '}
             </Heading>
-            {choices ? (
+            {message && (
               <AppText shade="muted" centered>
                 {message}
               </AppText>
-            ) : (
-              <ActivityIndicator aria-label={title} color={DAY.accent} />
             )}
+            {!choices && <ActivityIndicator aria-label={title} color={DAY.accent} />}
           </View>
         </ScrollView>
+        {renderOptions?.(answer)}
         {choices?.map(({ id, label, kind }) => (
           <Button key={id} testID={id} label={label} kind={kind} onPress={() => answer(id)} />
         ))}

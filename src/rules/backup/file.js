@@ -11,9 +11,22 @@ const PIECE_BYTES = 8192;
 
 /** @typedef {import('../schema').Data & { exportedAt: string }} Backup */
 
-/** The file's text. `sessionsJson` is the array of sessions, already as text. */
-export const writeBackup = (copings, sessionsJson, exportedAt) =>
-  `${JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, copings }).slice(0, -1)},"sessions":${sessionsJson}}`;
+const END = ']}';
+
+export const emptyBackup = (copings, exportedAt) =>
+  JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, copings, sessions: [] });
+
+/**
+ * Gives the file's text to `append`, piece by piece.
+ * @param {{ copings: object[], sessionRuns: string[], exportedAt: string }} contents Each run is a
+ *   JSON array of sessions.
+ */
+export async function writeBackup({ copings, sessionRuns, exportedAt }, append, forEach) {
+  append(emptyBackup(copings, exportedAt).slice(0, -END.length));
+  const runs = sessionRuns.filter((run) => run !== '[]');
+  await forEach(runs, (run, index) => append((index > 0 ? ',' : '') + run.slice(1, -1)), 1);
+  append(END);
+}
 
 export function requireFileSize(bytes) {
   if (bytes > MAX_FILE_BYTES)

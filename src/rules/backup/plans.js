@@ -5,7 +5,7 @@ import { nameKey } from '../copings/names';
 import { isPlaceholder, withPlaceholders } from '../copings/placeholders';
 import { UnreadableFile } from '../errors';
 import { utf8Size } from '../text';
-import { writeBackup } from './file';
+import { emptyBackup } from './file';
 import { indexById } from './ids';
 
 /** @typedef {import('../schema').Data & { archivedOverLimit: number }} Plan */
@@ -101,7 +101,7 @@ export function requireWithinLimits(copings, sessionBytes) {
   if (utf8Size(JSON.stringify(copings)) > MAX_VALUE_BYTES) {
     throw new UnreadableFile(`It would bring your copings past ${MAX_VALUE_BYTES / MB} MB`);
   }
-  if (utf8Size(writeBackup(copings, '', ANY_STAMP)) + sessionBytes > MAX_EXPORT_BYTES) {
+  if (utf8Size(emptyBackup(copings, ANY_STAMP)) - '[]'.length + sessionBytes > MAX_EXPORT_BYTES) {
     throw new UnreadableFile(`It would bring your data past ${MAX_EXPORT_BYTES / MB} MB`);
   }
 }

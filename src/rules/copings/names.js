@@ -1,10 +1,18 @@
 import { MAX_NAME_LENGTH } from '../../data/limits';
-import { lengthProblem } from '../text';
+import { inline, lengthProblem } from '../text';
 
 const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]/;
 // The last two draw nothing, and yet are neither space nor ignorable.
 const UNSEEN = /[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\u{1D159}]/gu;
 const IGNORABLE = /\p{Default_Ignorable_Code_Point}/gu;
+
+const showsNothing = (name) => name.replace(UNSEEN, '') === '';
+
+/** A name as the screens show it. An imported one may hold anything. */
+export const shownName = ({ name }) => (showsNothing(name) ? 'Unnamed coping' : inline(name));
+
+export const copingNames = ({ copingIds }, copingsById) =>
+  copingIds.map((id) => shownName(copingsById.get(id))).join(', ');
 
 /** Equal for names that a user would take for the same. */
 export const nameKey = (name) =>
@@ -22,7 +30,7 @@ export function nameProblem(coping, copings) {
   const name = coping.name.trim();
   if (copings.some((stored) => stored.id === coping.id && stored.name === name)) return null;
 
-  if (name.replace(UNSEEN, '') === '') return 'Give it a name.';
+  if (showsNothing(name)) return 'Give it a name.';
   if (LINE_BREAKS.test(name)) return 'Keep the name to one line.';
   const namesake = namesakeOf(coping, copings);
   if (!namesake) return lengthProblem(name, MAX_NAME_LENGTH);

@@ -1,26 +1,69 @@
 import { frequencies } from './frequencies';
-import { copingRanking } from './ranking';
+import { rankCopings } from './ranking';
 import { recentChange, recentWindows } from './recentChange';
 import { currentStreak, longestStreak } from './streaks';
 import { tally } from './tally';
 import { totals } from './totals';
 import { dayOfDate } from '../time/days';
-import { todayOf } from '../time/today';
+import { dayOf } from '../time/stamps';
 
-/** Every stat, unrounded, from sessions in any order. docs/stats.md defines each one. */
-export function summarize(sessions, now) {
-  const counts = tally(sessions, dayOfDate(now));
-  const today = todayOf(counts.ahead, now);
-  const windows = recentWindows(today);
+/** @typedef {Record<'averageBefore' | 'averageAfter' | 'averageRelief', number | null>} Averages */
+/** @typedef {Averages & { sessions: number }} Period */
+/** @typedef {'thisMonth' | 'lastMonth' | 'last7Days' | 'previous7Days'} PeriodName */
 
-  return {
+/**
+ * @typedef {Averages & Record<PeriodName, Period> & {
+ *   totalSessions: number, totalDays: number, totalTaps: number, totalRelief: number,
+ *   clearedWorries: number, calmSessions: number, calmRate: number | null,
+ *   windows: Record<PeriodName, { from: number, to: number }>,
+ *   ranking: { copingId: string, uses: number, averageRelief: number }[],
+ *   unranked: { copingId: string, uses: number }[],
+ *   emotions: { emotionId: string, count: number }[],
+ *   triggers: { triggerId: string, count: number }[],
+ *   pairs: { emotionId: string, triggerId: string, count: number }[],
+ *   taggedSessions: number, hours: number[], currentStreak: number, longestStreak: number,
+ * }} Stats All unrounded. docs/stats.md defines each one.
+ */
+
+/** The device's date or, after flying west, the latest day on which a session has happened. */
+function todayOf(sessions, lastDay, now) {
+  let today = dayOfDate(now);
+  if (lastDay <= today) return today;
+  for (const { startedAt } of sessions) {
+    const day = dayOf(startedAt);
+    if (day > today && Date.parse(startedAt) <= now.getTime()) today = day;
+  }
+  return today;
+}
+
+/**
+ * Goes through the sessions once, and returns a quick function for their stats at any moment.
+ * @param {import('../schema').Session[]} sessions In any order.
+ * @returns {(now: Date) => Stats}
+ */
+export function prepareStats(sessions) {
+  const counts = tally(sessions);
+  const { days } = counts;
+  const timeless = {
     ...totals(counts),
-    windows,
-    ...recentChange(counts.days, windows),
-    ranking: copingRanking(counts.copings),
+    ...rankCopings(counts.copings),
     ...frequencies(counts.emotions, counts.pairs),
     hours: counts.hours,
-    currentStreak: currentStreak(counts.days, today),
-    longestStreak: longestStreak(counts.days),
+    longestStreak: longestStreak(days),
+  };
+  let lastDay = 0;
+  days.forEach((_, day) => (lastDay = day > lastDay ? day : lastDay));
+
+  return (now) => {
+    const today = todayOf(sessions, lastDay, now);
+    const windows = recentWindows(today);
+    return {
+      ...timeless,
+      windows,
+      ...recentChange(days, windows),
+      currentStreak: currentStreak(days, today),
+    };
   };
 }
+
+export const summarize = (sessions, now) => prepareStats(sessions)(now);

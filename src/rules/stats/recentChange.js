@@ -1,4 +1,4 @@
-import { averageRelief } from './tally';
+import { addSum, averagesOf, emptySum } from './tally';
 import { firstOfMonth, shiftDay } from '../time/days';
 
 export function recentWindows(today) {
@@ -13,12 +13,11 @@ export function recentWindows(today) {
 }
 
 function summarizeWindow(days, { from, to }) {
-  const sum = { sessions: 0, relief: 0 };
+  const sum = emptySum();
   for (let day = from; day <= to; day = shiftDay(day, 1)) {
-    sum.sessions += days.get(day)?.sessions ?? 0;
-    sum.relief += days.get(day)?.relief ?? 0;
+    if (days.has(day)) addSum(sum, days.get(day));
   }
-  return { sessions: sum.sessions, averageRelief: averageRelief(sum) };
+  return { sessions: sum.sessions, ...averagesOf(sum) };
 }
 
 export const recentChange = (days, windows) =>

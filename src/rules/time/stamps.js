@@ -30,13 +30,18 @@ export function readStamp(text) {
 const isStamp = (text) => STAMP.test(text) && isRealDay(dayOf(text));
 
 // These run for every record, where parsing a date would cost ten times as much.
-const twoDigits = (text, at) => (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
+const ZERO = '0'.charCodeAt(0);
 
 /** The day written in a stamp, as in days.js. */
 export const dayOf = (stamp) =>
-  ((twoDigits(stamp, 0) * 100 + twoDigits(stamp, 2)) * 100 + twoDigits(stamp, 5)) * 100 +
-  twoDigits(stamp, 8);
+  stamp.charCodeAt(0) * 1e7 +
+  stamp.charCodeAt(1) * 1e6 +
+  stamp.charCodeAt(2) * 1e5 +
+  stamp.charCodeAt(3) * 1e4 +
+  stamp.charCodeAt(5) * 1e3 +
+  stamp.charCodeAt(6) * 100 +
+  stamp.charCodeAt(8) * 10 +
+  stamp.charCodeAt(9) -
+  ZERO * 11_111_111;
 
-export const hourOf = (stamp) => twoDigits(stamp, 11);
-
-export const clockOf = (stamp) => stamp.slice(11, 16);
+export const hourOf = (stamp) => stamp.charCodeAt(11) * 10 + stamp.charCodeAt(12) - ZERO * 11;

@@ -1,8 +1,9 @@
 // How days and times are written on screen.
 import { dayOfMonth, monthOf, shiftDay, weekdayOf, yearOf } from './days';
+import { hourOf } from './stamps';
 import { MONTHS, WEEKDAYS } from '../../data/calendar';
 
-const monthName = (day) => MONTHS[monthOf(day) - 1];
+export const monthName = (day) => MONTHS[monthOf(day) - 1];
 const shortDayText = (day) => `${dayOfMonth(day)} ${monthName(day).slice(0, 3)}`;
 const dayText = (day) => `${WEEKDAYS[weekdayOf(day)]} ${dayOfMonth(day)} ${monthName(day)}`;
 
@@ -19,4 +20,22 @@ export function rangeText({ from, to }) {
   if (from === to) return shortDayText(to);
   const start = monthOf(from) === monthOf(to) ? `${dayOfMonth(from)}–` : `${shortDayText(from)} – `;
   return start + shortDayText(to);
+}
+
+export const monthText = (day) => `${monthName(day)} ${yearOf(day)}`;
+
+const halfOfDay = (hour) => (hour % 24 < 12 ? ' AM' : ' PM');
+const padded = (hour) => String(hour % 24).padStart(2, '0');
+
+/** "22:00" or "10 PM". */
+export const hourText = (hour, is24Hour) =>
+  is24Hour ? `${padded(hour)}:00` : `${hour % 12 || 12}${halfOfDay(hour)}`;
+
+/** The time written in a stamp: "22:05" or "10:05 PM". */
+export function clockText(stamp, is24Hour) {
+  const hour = hourOf(stamp);
+  const minutes = stamp.slice(14, 16);
+  return is24Hour
+    ? `${padded(hour)}:${minutes}`
+    : `${hour % 12 || 12}:${minutes}${halfOfDay(hour)}`;
 }

@@ -1,6 +1,5 @@
-import { messageOf } from '../../hooks/useTask';
 import { importedText, previewText } from '../../rules/backup/wording';
-import { UnreadableFile } from '../../rules/errors';
+import { UnreadableFile, messageOf } from '../../rules/errors';
 import {
   chooseBackup,
   discardBackup,

@@ -7,14 +7,17 @@ import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import Button from '../../components/ui/Button';
 import { GUIDE_BY_ID } from '../../data/guides';
+import { MAX_NAME_LENGTH } from '../../data/limits';
+import useCopingTask from '../../hooks/useCopingTask';
 import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
-import useTask from '../../hooks/useTask';
-import { nameProblem } from '../../rules/copings/names';
+import useSavedData from '../../hooks/useSavedData';
+import { nameProblem, namesakeOf } from '../../rules/copings/names';
+import { lengthProblem } from '../../rules/text';
 import { newId } from '../../services/ids';
 import { confirmLoss } from '../../stores/dialogs';
 import { currentDraft } from '../../stores/draft';
-import { archiveCoping, deleteCoping, saveCoping } from '../../stores/savedCopings';
+import { archiveCoping, deleteCoping, restoreCoping, saveCoping } from '../../stores/savedCopings';
 
 const DISCARD = {
   title: 'Leave without saving?',
@@ -39,8 +42,12 @@ export default function CopingFormScreen({ route }) {
   const [isChecked, setIsChecked] = useState(false);
   const body = useRef(null);
   const goBack = useGoBack();
-  const { run, error } = useTask();
-  const nameError = isChecked && nameProblem(fields, []);
+  const { run, error } = useCopingTask();
+  const copings = useSavedData((saved) => saved.copings);
+  const problem = nameProblem(fields, copings);
+  // A name that is too long says so at once. The other faults may pass as the typing goes on.
+  const nameError = isChecked ? problem : lengthProblem(fields.name, MAX_NAME_LENGTH);
+  const namesake = isChecked && problem && !coping && namesakeOf(fields, copings);
   const isEdited = ['name', 'icon', 'guideType'].some((key) => fields[key] !== initial[key]);
 
   useLeaveGuard(isEdited && !isDone, () => confirmLoss(DISCARD), fields);
@@ -52,7 +59,7 @@ export default function CopingFormScreen({ route }) {
 
   function saveThen(afterwards) {
     setIsChecked(true);
-    if (nameProblem(fields, [])) body.current.scrollTo({ y: 0 });
+    if (problem) body.current.scrollTo({ y: 0 });
     else finishWith(() => saveCoping(fields).then(afterwards));
   }
 
@@ -62,7 +69,17 @@ export default function CopingFormScreen({ route }) {
     <Screen testID="screen-form" error={error} footer={footer}>
       <CopingsTopBar title={coping ? 'Edit coping' : 'New coping'} />
       <ScrollBody ref={body}>
-        <CopingFields fields={fields} nameError={nameError} onChange={setFields} />
+        <CopingFields fields={fields} isNew={!coping} nameError={nameError} onChange={setFields}>
+          {namesake?.archived && (
+            <Button
+              testID="restore"
+              kind="second"
+              icon="rotate-ccw"
+              label="Restore it"
+              onPress={() => finishWith(() => restoreCoping(namesake.id))}
+            />
+          )}
+        </CopingFields>
         {coping && (
           <CopingRemoval
             coping={coping}

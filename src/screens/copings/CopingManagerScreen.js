@@ -10,15 +10,15 @@ import StorageBanner from '../../components/StorageBanner';
 import SuggestionChips from '../../components/SuggestionChips';
 import AppText from '../../components/ui/AppText';
 import { MAX_ACTIVE_COPINGS } from '../../data/limits';
+import useCopingTask from '../../hooks/useCopingTask';
 import useSavedData from '../../hooks/useSavedData';
-import useTask from '../../hooks/useTask';
 import { activeCopings, inOrder } from '../../rules/copings/list';
 import { openSuggestions } from '../../rules/copings/suggestions';
 import { SPACE } from '../../theme/measures';
 
 export default function CopingManagerScreen() {
   const copings = useSavedData((saved) => saved.copings);
-  const { run, error } = useTask();
+  const { run, error } = useCopingTask();
   const active = activeCopings(copings);
   const archived = inOrder(copings.filter((coping) => coping.archived));
 

@@ -5,6 +5,7 @@ import { GUIDE_BY_ID } from '../../data/guides';
 import { STEP } from '../../data/steps';
 import { useCopingsById } from '../../hooks/useSavedData';
 import useVisit from '../../hooks/useVisit';
+import { shownName } from '../../rules/copings/names';
 import { dispatch, useDraftEmotion } from '../../stores/draft';
 import Guide from './components/guides/Guide';
 import StepScreen from './components/StepScreen';
@@ -28,7 +29,7 @@ export default function GuideScreen({ route }) {
   return (
     <StepScreen step={STEP.GUIDE} footer={footer}>
       <ScrollBody endsInField={guide.hasWritingBox}>
-        <Prompt title={coping.name} line={guide.line} />
+        <Prompt title={shownName(coping)} line={guide.line} />
         <Guide key={visit} guide={guide} coping={coping} color={color} />
       </ScrollBody>
     </StepScreen>

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import Encouragement from './components/Encouragement';
 import FrequencyPanels from './components/FrequencyPanels';
 import HoursPanel from './components/HoursPanel';
+import OverviewPanel from './components/OverviewPanel';
 import RankingPanel from './components/RankingPanel';
 import RecentPanel from './components/RecentPanel';
 import Tiles from './components/Tiles';
+import { lesserTiles, mainTiles } from './tileContents';
 import OnceLoaded from '../../components/layout/OnceLoaded';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
@@ -15,7 +17,8 @@ import useStats from '../../hooks/useStats';
 import { SPACE } from '../../theme/measures';
 
 export default function StatsScreen() {
-  const { stats, copingsById } = useStats();
+  const { stats, copingsById, is24Hour } = useStats();
+  const isEmpty = stats.totalSessions === 0;
 
   return (
     <Screen testID="screen-stats">
@@ -23,12 +26,14 @@ export default function StatsScreen() {
         <TabTitle title="Stats" />
         <StorageBanner />
         <OnceLoaded>
-          {stats.totalSessions === 0 && <Encouragement />}
-          <Tiles stats={stats} />
-          <RankingPanel ranking={stats.ranking} copingsById={copingsById} />
+          {isEmpty && <Encouragement />}
+          <OverviewPanel stats={stats} />
+          <Tiles tiles={mainTiles(stats)} isEmpty={isEmpty} />
+          <RankingPanel stats={stats} copingsById={copingsById} />
           <RecentPanel stats={stats} />
-          <HoursPanel hours={stats.hours} total={stats.totalSessions} />
+          <HoursPanel hours={stats.hours} is24Hour={is24Hour} />
           <FrequencyPanels stats={stats} />
+          <Tiles tiles={lesserTiles(stats)} isEmpty={isEmpty} />
         </OnceLoaded>
       </ScrollBody>
     </Screen>

@@ -1,5 +1,5 @@
-// The native modules of expo-keep-awake and expo-screen-capture.
-export const display = { awakeTags: new Set(), isSecure: false };
+// The device's display and its settings, and the native modules that change them.
+export const display = { awakeTags: new Set(), isSecure: false, is24Hour: true };
 
 export const keepAwake = {
   activate: async (tag) => void display.awakeTags.add(tag),

@@ -53,8 +53,8 @@ class File extends Entry {
     device.files.set(this.uri, Buffer.alloc(0));
   }
 
-  write(text) {
-    device.files.set(this.uri, Buffer.from(text));
+  write(text, { append } = {}) {
+    device.files.set(this.uri, Buffer.from(`${append ? device.files.get(this.uri) : ''}${text}`));
   }
 
   async bytes() {

@@ -5,6 +5,7 @@ export const PHONE = {
   hasTouch: true,
   isMobile: true,
   timezoneId: 'UTC',
+  locale: 'en-US',
 };
 
 /** Works the web build with fingers, as a person works a phone. */

@@ -7,6 +7,8 @@ export default function layoutFaults() {
     [...document.querySelectorAll(selector)].filter(
       (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
     );
+  // A row of Records is single lines, and its record has the rest.
+  const endsInDots = (element) => getComputedStyle(element).textOverflow === 'ellipsis';
   const report = (fault, selector, isFaulty) =>
     shown(selector)
       .filter((element) => isFaulty(element.getBoundingClientRect(), element))
@@ -22,7 +24,9 @@ export default function layoutFaults() {
       'clipped',
       '[dir=auto]:not(input, textarea)',
       (box, element) =>
-        box.left < left || box.right > right || element.scrollWidth > element.clientWidth + 1,
+        box.left < left ||
+        box.right > right ||
+        (element.scrollWidth > element.clientWidth + 1 && !endsInDots(element)),
     ),
     ...report(
       'out of reach',

@@ -60,7 +60,8 @@ export default async function tour(phone, look) {
   await phone.find('note').fill('x'.repeat(112));
   await go('note dialog', 'next');
   await go('records', 'confirm', 'tab-records');
-  await go('record', phone.find(/^record-/).first());
+  await go('months', 'month');
+  await go('record', 'cancel', phone.find(/^record-/).first());
   await go('delete dialog', 'delete');
   await go('wipe', 'cancel', 'back', 'wipe');
   await go('wipe dialog', 'confirm');

@@ -1,23 +1,41 @@
 // Each export runs on both engines, with JSON in and JSON out.
+import { nameProblem, shownName } from '../../../src/rules/copings/names';
+import { listRecords } from '../../../src/rules/recordList';
 import { reduceDraft } from '../../../src/rules/session/draft';
 import { screensOf } from '../../../src/rules/session/screens';
 import { beginPath, followPath } from '../../../src/rules/session/strokes';
+import { clearedText, copingDetail } from '../../../src/rules/session/wording';
 import { summarize } from '../../../src/rules/stats';
 import { dayOfDate, shiftDay } from '../../../src/rules/time/days';
 import { readStamp, toStamp } from '../../../src/rules/time/stamps';
 import { dayHeading } from '../../../src/rules/time/wording';
-import { averageText, percentText } from '../../../src/rules/wording';
+import { averageText, levelText, numberText, percentText } from '../../../src/rules/wording';
 import { exportBackup, mergeBackup, openBackup } from '../../../src/stores/backups';
 import { annotateSession, saveSession } from '../../../src/stores/savedSessions';
-import { aBackup, aSession } from '../../support/histories';
+import { COPINGS, aBackup, aSession } from '../../support/histories';
 import { aLongHistory, relaunch } from '../../support/launch';
-import { fileOf, shared } from '../../support/memoryFiles';
+import { fileOf, takeShared } from '../../support/memoryFiles';
 import { disk } from '../../support/memoryStorage';
+import sentencesOf from '../../support/statsSentences';
 
 const upTo = (length) => Array.from({ length }, (_, index) => index);
 
 export const stats = (cases) =>
   cases.map(({ sessions, now }) => summarize(sessions, new Date(now)));
+
+export const statsWithWords = (cases) =>
+  stats(cases).map((numbers) => [
+    numbers,
+    numbers.totalSessions > 0 && [true, false].map((is24Hour) => sentencesOf(numbers, is24Hour)),
+  ]);
+
+export function recordRows(sessions) {
+  const list = listRecords(sessions, { heading: 30, rowOf: ({ note }) => (note ? 100 : 80) });
+  return upTo(list.count).map(list.rowAt);
+}
+
+export const names = (texts) =>
+  texts.map((name) => [nameProblem({ name }, COPINGS), shownName({ name })]);
 
 export const draftWalks = (walks) =>
   walks.map((actions) => {
@@ -40,7 +58,14 @@ export const times = ({ instants, texts }) => ({
 
 export const wording = () =>
   upTo(41).map((whole) =>
-    upTo(whole + 1).map((part) => [percentText(part, whole), averageText(part / (whole + 1))]),
+    upTo(whole + 1).map((part) => [
+      percentText(part, whole),
+      averageText(part / (whole + 1)),
+      levelText(part / 2),
+      numberText(part ** 4),
+      clearedText(7 * whole, part),
+      copingDetail('a', [{ copingId: 'a', averageRelief: part / 30 }], []),
+    ]),
   );
 
 export async function readFiles(files) {
@@ -62,6 +87,6 @@ export async function roundTrip() {
   await annotateSession(sessions[300].id, { triggerId: 'work', note: ' 🇯🇵 é ' });
   await relaunch();
   await exportBackup();
-  const { exportedAt, ...exported } = JSON.parse(shared.at(-1));
+  const { exportedAt, ...exported } = JSON.parse(takeShared());
   return { exported, pageSizes: disk.read('sessions').pages.map((key) => disk.read(key).length) };
 }

@@ -1,14 +1,22 @@
+import { useState } from 'react';
+
 import Chip from '../../../components/ui/Chip';
 import ChipGroup from '../../../components/ui/ChipGroup';
 import TextField from '../../../components/ui/TextField';
 import { COPING_ICONS } from '../../../data/copingIcons';
-import { GUIDES, GUIDE_BY_ID } from '../../../data/guides';
+import { GUIDES } from '../../../data/guides';
 import { MAX_NAME_LENGTH } from '../../../data/limits';
 
-export default function CopingFields({ fields, nameError, onChange }) {
+/** `children` go under the name. */
+export default function CopingFields({ fields, isNew, nameError, onChange, children }) {
   const { name, icon, guideType } = fields;
-  // The icon follows the guide until the user picks a different one.
-  const isDefaultIcon = icon === GUIDE_BY_ID[guideType].icon;
+  // A new coping's icon follows its guide until the user picks one.
+  const [followsGuide, setFollowsGuide] = useState(isNew);
+
+  function handleIcon(picked) {
+    setFollowsGuide(false);
+    onChange({ ...fields, icon: picked });
+  }
 
   return (
     <>
@@ -22,6 +30,7 @@ export default function CopingFields({ fields, nameError, onChange }) {
         error={nameError}
         onChangeText={(text) => onChange({ ...fields, name: text })}
       />
+      {children}
       <ChipGroup title="Guide" role="radiogroup">
         {GUIDES.map((guide) => (
           <Chip
@@ -30,7 +39,7 @@ export default function CopingFields({ fields, nameError, onChange }) {
             label={guide.label}
             isChosen={guide.id === guideType}
             onPress={() =>
-              onChange({ ...fields, guideType: guide.id, icon: isDefaultIcon ? guide.icon : icon })
+              onChange({ ...fields, guideType: guide.id, icon: followsGuide ? guide.icon : icon })
             }
           />
         ))}
@@ -43,7 +52,7 @@ export default function CopingFields({ fields, nameError, onChange }) {
             aria-label={choice.label}
             icon={choice.name}
             isChosen={choice.name === icon}
-            onPress={() => onChange({ ...fields, icon: choice.name })}
+            onPress={() => handleIcon(choice.name)}
           />
         ))}
       </ChipGroup>

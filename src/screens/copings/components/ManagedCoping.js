@@ -7,6 +7,7 @@ import Row from '../../../components/ui/Row';
 import { ROUTES } from '../../../data/routes';
 import useGoTo from '../../../hooks/useGoTo';
 import useScreenFit from '../../../hooks/useScreenFit';
+import { shownName } from '../../../rules/copings/names';
 import { moveCoping, restoreCoping } from '../../../stores/savedCopings';
 import { SPACE } from '../../../theme/measures';
 
@@ -14,7 +15,8 @@ import { SPACE } from '../../../theme/measures';
 export default function ManagedCoping({ coping, isFirst, isLast, run }) {
   const goTo = useGoTo();
   const { isNarrow } = useScreenFit();
-  const { id, name, archived } = coping;
+  const { id, archived } = coping;
+  const name = shownName(coping);
 
   return (
     <>

@@ -1,55 +1,103 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ROW_GAP, ROW_PADDING } from './useRowLayout';
 import LevelChange from '../../../components/LevelChange';
 import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
 import Heading from '../../../components/ui/Heading';
 import IconDisc from '../../../components/ui/IconDisc';
-import Row from '../../../components/ui/Row';
+import Squishy from '../../../components/ui/Squishy';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { ROUTES } from '../../../data/routes';
 import { TRIGGER_BY_ID } from '../../../data/triggers';
 import useGoTo from '../../../hooks/useGoTo';
-import { clockOf } from '../../../rules/time/stamps';
-import { copingNames } from '../../../rules/wording';
+import { copingNames } from '../../../rules/copings/names';
+import { inline } from '../../../rules/text';
+import { clockText } from '../../../rules/time/wording';
 import { SPACE } from '../../../theme/measures';
 
-function RecordRow({ session, heading, copingsById }) {
+function Fact(props) {
+  return <AppText variant="small" shade="muted" numberOfLines={1} {...props} />;
+}
+
+/** `layout` is from useRowLayout, which counts the lines that are drawn here. */
+function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
   const goTo = useGoTo();
   const { label, icon, color } = EMOTION_BY_ID[session.emotionId];
-  const detail = [copingNames(session, copingsById), TRIGGER_BY_ID[session.triggerId]?.label];
+  const tag = TRIGGER_BY_ID[session.triggerId]?.label;
+  const { isStacked } = layout;
+
+  const feeling = (
+    <Fact key="feeling" variant="strong" shade="text" style={styles.shrinks}>
+      {label}
+    </Fact>
+  );
+  const time = (
+    <Fact key="time" style={styles.time}>
+      {isStacked ? '' : '· '}
+      {clockText(session.startedAt, is24Hour)}
+    </Fact>
+  );
+  const levels = (
+    <LevelChange key="levels" session={session} numberOfLines={1} style={styles.whole} />
+  );
+  const copings = (
+    <Fact key="copings" style={styles.shrinks}>
+      {copingNames(session, copingsById)}
+    </Fact>
+  );
+  const trigger = tag && (
+    <Fact key="tag" style={styles.whole}>
+      {isStacked ? tag : `· ${tag}`}
+    </Fact>
+  );
+  const note = session.note && (
+    <Fact key="note" shade="text" style={styles.shrinks}>
+      {inline(session.note)}
+    </Fact>
+  );
+  const lines = isStacked
+    ? [feeling, time, levels, copings, trigger, note]
+    : [[feeling, time, levels], [copings, trigger], note];
 
   return (
-    <>
+    <View style={styles.row}>
       {heading && (
-        <Heading level={2} style={styles.heading}>
-          {heading}
-        </Heading>
+        <View style={[styles.heading, { height: layout.heading }]}>
+          <Heading level={2} variant={isStacked ? 'tag' : 'strong'} numberOfLines={1}>
+            {heading}
+          </Heading>
+        </View>
       )}
-      <Row
+      <Squishy
         testID={`record-${session.id}`}
-        disc={<IconDisc icon={icon} color={color} />}
-        label={label}
-        style={styles.row}
-        detail={detail.filter(Boolean).join(' · ')}
-        end={
-          <View style={styles.end}>
-            <LevelChange session={session} />
-            <AppText variant="small" shade="muted">
-              {clockOf(session.startedAt)}
-            </AppText>
-          </View>
-        }
         onPress={() => goTo(ROUTES.RECORD, { id: session.id })}
-      />
-    </>
+      >
+        <Card style={styles.card}>
+          {layout.hasDisc && <IconDisc icon={icon} color={color} size={40} />}
+          <View style={styles.words}>
+            {lines.filter(Boolean).map((facts, index) => (
+              <View key={index} style={[styles.line, { height: layout.line }]}>
+                {facts}
+              </View>
+            ))}
+          </View>
+        </Card>
+      </Squishy>
+    </View>
   );
 }
 
 export default memo(RecordRow);
 
 const styles = StyleSheet.create({
-  heading: { marginTop: SPACE.xs, marginBottom: SPACE.sm },
-  row: { marginBottom: SPACE.md },
-  end: { alignItems: 'flex-end' },
+  row: { paddingBottom: ROW_GAP },
+  heading: { justifyContent: 'center', paddingBottom: SPACE.xs },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: ROW_PADDING },
+  words: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  shrinks: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
+  time: { flexGrow: 1, flexShrink: 0 },
 });

@@ -8,10 +8,12 @@ import Heading from '../../../components/ui/Heading';
 import IconDisc from '../../../components/ui/IconDisc';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { useCopingsById } from '../../../hooks/useSavedData';
+import { copingNames } from '../../../rules/copings/names';
 import { reliefOf } from '../../../rules/records';
-import { clockOf, dayOf } from '../../../rules/time/stamps';
-import { fullDayText } from '../../../rules/time/wording';
-import { copingNames, countOf, nounFor } from '../../../rules/wording';
+import { dayOf } from '../../../rules/time/stamps';
+import { clockText, fullDayText } from '../../../rules/time/wording';
+import { countOf, nounFor } from '../../../rules/wording';
+import { uses24HourClock } from '../../../services/hourStyle';
 import { SPACE } from '../../../theme/measures';
 
 export default function RecordSummary({ session, onDelete }) {
@@ -28,7 +30,7 @@ export default function RecordSummary({ session, onDelete }) {
           {label}
         </Heading>
         <AppText variant="small" shade="muted" centered>
-          {fullDayText(dayOf(startedAt))}, {clockOf(startedAt)}
+          {fullDayText(dayOf(startedAt))}, {clockText(startedAt, uses24HourClock())}
         </AppText>
       </View>
       <View style={styles.words}>

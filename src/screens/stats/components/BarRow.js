@@ -1,27 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
+import Bar from './Bar';
 import AppText from '../../../components/ui/AppText';
-import { CHART } from '../../../theme/colors';
-import { RADIUS, SPACE } from '../../../theme/measures';
+import { SPACE } from '../../../theme/measures';
 
-/** A label and its figure over a bar of `value` out of `outOf`. */
-export default function BarRow({ label, figure, value, outOf, color = CHART.bar, testID }) {
+/** A label, with a muted `mark` if it has one, and its figure over a Bar. */
+export default function BarRow({ label, mark, figure, detail, testID, ...bar }) {
   return (
     <View accessible testID={testID} style={styles.row}>
       <View style={styles.words}>
-        <AppText variant="label">{label}</AppText>
-        <AppText variant="small" shade="muted">
+        <AppText variant="label">
+          {label}
+          {mark && <AppText variant="small" shade="muted">{` (${mark})`}</AppText>}
+        </AppText>
+        <AppText variant="label">
           {figure}
+          {detail && <AppText variant="small" shade="muted">{` · ${detail}`}</AppText>}
         </AppText>
       </View>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.bar,
-            { width: `${value > 0 ? (100 * value) / outOf : 0}%`, backgroundColor: color },
-          ]}
-        />
-      </View>
+      <Bar {...bar} />
     </View>
   );
 }
@@ -34,6 +31,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
-  track: { borderRadius: RADIUS.bar, backgroundColor: CHART.empty },
-  bar: { height: 10, borderRadius: RADIUS.bar },
 });

@@ -1,70 +1,62 @@
-import { useState } from 'react';
-
 import BarRow from './BarRow';
 import Panel from './Panel';
-import Button from '../../../components/ui/Button';
+import ShortList from './ShortList';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { TRIGGER_BY_ID } from '../../../data/triggers';
 import { TAGS_FOR_PAIRS } from '../../../rules/stats/frequencies';
-import { countOf } from '../../../rules/wording';
+import { countOf, numberText } from '../../../rules/wording';
 
 const PAIRS_AT_FIRST = 5;
 
-function barsOf(rows, total) {
-  return rows.map(({ emotionId, triggerId, count }) => {
+/** `rows` come with the most frequent first, and that one has the full bar. */
+function FrequencyPanel({ rows, limit = Infinity, ...panel }) {
+  function renderRow({ emotionId, triggerId, count }) {
     const emotion = EMOTION_BY_ID[emotionId];
     const label = [emotion?.label, TRIGGER_BY_ID[triggerId]?.label].filter(Boolean).join(' and ');
     return (
       <BarRow
         key={label}
         label={label}
-        figure={`${count} of ${total}`}
+        figure={numberText(count)}
         value={count}
-        outOf={total}
+        outOf={rows[0].count}
         color={emotion?.color}
       />
     );
-  });
+  }
+
+  return (
+    <Panel isEmpty={rows.length === 0} {...panel}>
+      <ShortList rows={rows} limit={limit} renderRow={renderRow} />
+    </Panel>
+  );
 }
 
 export default function FrequencyPanels({ stats }) {
   const { emotions, triggers, pairs, totalSessions, taggedSessions } = stats;
-  const [showsAllPairs, setShowsAllPairs] = useState(false);
   const tagged = `Out of ${countOf(taggedSessions, 'session')} with a tag`;
 
   return (
     <>
-      <Panel
+      <FrequencyPanel
         title="Frequent feelings"
         detail={`Out of ${countOf(totalSessions, 'session')}`}
-        isEmpty={emotions.length === 0}
+        rows={emotions}
         emptyText="All eight are welcome here"
-      >
-        {barsOf(emotions, totalSessions)}
-      </Panel>
-      <Panel
+      />
+      <FrequencyPanel
         title="Frequent triggers"
         detail={tagged}
-        isEmpty={triggers.length === 0}
+        rows={triggers}
         emptyText="Add a tag to a session whenever you feel like it"
-      >
-        {barsOf(triggers, taggedSessions)}
-      </Panel>
-      <Panel
+      />
+      <FrequencyPanel
         title="Feelings by trigger"
         detail={tagged}
-        isEmpty={pairs.length === 0}
+        rows={pairs}
+        limit={PAIRS_AT_FIRST}
         emptyText={`Tag ${TAGS_FOR_PAIRS} sessions to see what goes together`}
-      >
-        {barsOf(showsAllPairs ? pairs : pairs.slice(0, PAIRS_AT_FIRST), taggedSessions)}
-        {pairs.length > PAIRS_AT_FIRST && (
-          <Button
-            kind="quiet"
-            label={showsAllPairs ? 'Show fewer' : `Show all ${pairs.length}`}
-            onPress={() => setShowsAllPairs(!showsAllPairs)}
-          />
-        )}
-      </Panel>
+      />
     </>
   );
 }

@@ -2,56 +2,44 @@ import { StyleSheet, View } from 'react-native';
 
 import Panel from './Panel';
 import AppText from '../../../components/ui/AppText';
-import { countOf } from '../../../rules/wording';
+import useScreenFit from '../../../hooks/useScreenFit';
+import { busiestHours, busiestText, hoursInWords } from '../../../rules/stats/wording';
+import { hourText } from '../../../rules/time/wording';
 import { CHART } from '../../../theme/colors';
 import { RADIUS, SPACE } from '../../../theme/measures';
 
 const CHART_HEIGHT = 88;
-const ZERO_HEIGHT = 4;
-const TICKS = [0, 6, 12, 18];
 
-const hourText = (hour) => `${hour}:00 to ${hour}:59`;
+export default function HoursPanel({ hours, is24Hour }) {
+  const ticks = useScreenFit().isLargeText ? [0, 12] : [0, 6, 12, 18];
+  const busiest = busiestHours(hours);
+  const isEmpty = busiest.length === 0;
 
-const inWords = (hours) =>
-  hours
-    .flatMap((count, hour) => (count > 0 ? `${hourText(hour)}, ${countOf(count, 'session')}` : []))
-    .join('. ');
-
-export default function HoursPanel({ hours, total }) {
-  const most = Math.max(...hours);
+  // The grey foot is under every bar, so a bar's own height is its count and nothing more.
+  const barOf = (count, hour) => ({
+    height: count > 0 ? Math.max(1, (CHART_HEIGHT * count) / hours[busiest[0]]) : 0,
+    backgroundColor: busiest.includes(hour) ? CHART.peak : CHART.bar,
+  });
 
   return (
     <Panel
       title="Time of day"
-      detail={`The hour when each session began. The tallest bar is ${most} of ${total}.`}
-      isEmpty={total === 0}
+      detail={!isEmpty && busiestText(hours, is24Hour)}
+      isEmpty={isEmpty}
       emptyText="Your own rhythm will show here"
     >
-      <View
-        accessible
-        role="img"
-        aria-label={`Sessions by hour. ${inWords(hours)}.`}
-        style={styles.chart}
-      >
+      <View accessible role="img" aria-label={hoursInWords(hours, is24Hour)} style={styles.chart}>
         <View style={styles.bars}>
           {hours.map((count, hour) => (
-            <View
-              key={hour}
-              testID="hour-bar"
-              style={[
-                styles.bar,
-                count > 0 && {
-                  height: Math.max(ZERO_HEIGHT, (CHART_HEIGHT * count) / most),
-                  backgroundColor: CHART.bar,
-                },
-              ]}
-            />
+            <View key={hour} style={styles.foot}>
+              <View testID="hour-bar" style={[styles.bar, barOf(count, hour)]} />
+            </View>
           ))}
         </View>
         <View style={styles.ticks}>
-          {TICKS.map((hour) => (
+          {ticks.map((hour) => (
             <AppText key={hour} variant="caption" shade="muted" style={styles.tick}>
-              {hour}
+              {hourText(hour, is24Hour)}
             </AppText>
           ))}
         </View>
@@ -62,8 +50,9 @@ export default function HoursPanel({ hours, total }) {
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.xs },
-  bars: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
-  bar: { flex: 1, height: ZERO_HEIGHT, borderRadius: RADIUS.bar, backgroundColor: CHART.empty },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  foot: { flex: 1, borderBottomWidth: 3, borderBottomColor: CHART.empty },
+  bar: { borderTopLeftRadius: RADIUS.bar, borderTopRightRadius: RADIUS.bar },
   ticks: { flexDirection: 'row' },
   tick: { flex: 1 },
 });

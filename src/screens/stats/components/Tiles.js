@@ -1,85 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 
-import Tile from './Tile';
-import { RELIEF_PER_WORRY } from '../../../rules/stats/totals';
-import { NO_VALUE, countOf, nounFor, percentText } from '../../../rules/wording';
-import { PASTELS } from '../../../theme/colors';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import IconDisc from '../../../components/ui/IconDisc';
+import useScreenFit from '../../../hooks/useScreenFit';
+import { NO_VALUE } from '../../../rules/wording';
 import { SPACE } from '../../../theme/measures';
 
-// `detail` says what the number counts; `emptyText` stands in for it before the first session.
-const tilesOf = (stats) => [
-  {
-    id: 'sessions',
-    icon: 'heart',
-    color: PASTELS.coral,
-    value: stats.totalSessions,
-    label: nounFor(stats.totalSessions, 'session'),
-    detail: 'Every one that you saved',
-    emptyText: 'One is enough to begin',
-  },
-  {
-    id: 'days',
-    icon: 'calendar',
-    color: PASTELS.sky,
-    value: stats.totalDays,
-    label: nounFor(stats.totalDays, 'day'),
-    detail: 'With at least one session',
-    emptyText: 'Any day can be the first',
-  },
-  {
-    id: 'cleared',
-    icon: 'sparkles',
-    color: PASTELS.apricot,
-    value: stats.clearedWorries,
-    label: `${nounFor(stats.clearedWorries, 'worry', 'worries')} cleared`,
-    detail: `One per ${RELIEF_PER_WORRY} of your ${countOf(stats.totalRelief, 'relief point')}`,
-    emptyText: 'Small reliefs add up',
-  },
-  {
-    id: 'calm-rate',
-    icon: 'face-slightly-smiling',
-    color: PASTELS.mint,
-    value: percentText(stats.calmSessions, stats.totalSessions),
-    label: 'calm rate',
-    detail: `The feeling went down in ${stats.calmSessions} of ${stats.totalSessions}`,
-    emptyText: 'Every answer is welcome',
-  },
-  {
-    id: 'current-streak',
-    icon: 'calendar-check',
-    color: PASTELS.lilac,
-    value: stats.currentStreak,
-    label: 'current streak',
-    detail: 'Days in a row, up to today or yesterday',
-    emptyText: 'Come only when you need to',
-  },
-  {
-    id: 'longest-streak',
-    icon: 'calendar-range',
-    color: PASTELS.orchid,
-    value: stats.longestStreak,
-    label: 'longest streak',
-    detail: 'Your most days in a row',
-    emptyText: 'There is nothing to keep up',
-  },
-  {
-    id: 'taps',
-    icon: 'pointer',
-    color: PASTELS.olive,
-    value: stats.totalTaps,
-    label: nounFor(stats.totalTaps, 'tap'),
-    detail: `On Pofu, in ${countOf(stats.totalSessions, 'session')}`,
-    emptyText: 'Pofu is ready for the first one',
-  },
-];
-
-export default function Tiles({ stats }) {
-  const isEmpty = stats.totalSessions === 0;
+/** Two columns of tiles, from tileContents.js. While `isEmpty`, each has a dash and its `emptyText`. */
+export default function Tiles({ tiles, isEmpty }) {
+  const { isNarrow, isLargeText } = useScreenFit();
 
   return (
     <View style={styles.tiles}>
-      {tilesOf(stats).map(({ emptyText, ...tile }) => (
-        <Tile key={tile.id} {...tile} {...(isEmpty && { value: NO_VALUE, detail: emptyText })} />
+      {tiles.map(({ id, icon, color, value, label, detail, emptyText }) => (
+        <Card key={id} accessible style={[styles.tile, isLargeText && styles.whole]}>
+          {!isNarrow && <IconDisc icon={icon} color={color} size={36} />}
+          <View style={styles.words}>
+            <AppText testID={`stat-${id}`} variant="title">
+              {isEmpty ? NO_VALUE : value}
+            </AppText>
+            <AppText variant="tag">{label}</AppText>
+            {(isEmpty || detail) && (
+              <AppText variant="caption" shade="muted">
+                {isEmpty ? emptyText : detail}
+              </AppText>
+            )}
+          </View>
+        </Card>
       ))}
     </View>
   );
@@ -87,4 +35,7 @@ export default function Tiles({ stats }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  tile: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', padding: SPACE.md, gap: SPACE.sm },
+  whole: { flexBasis: '100%' },
+  words: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import CopingDisc from '../../../../components/CopingDisc';
 import Row from '../../../../components/ui/Row';
 import useStats from '../../../../hooks/useStats';
+import { shownName } from '../../../../rules/copings/names';
 import { copingDetail } from '../../../../rules/session/wording';
 import { dispatch } from '../../../../stores/draft';
 
@@ -13,7 +14,7 @@ export default function CopingChoices({ copings, triedIds }) {
       key={coping.id}
       testID={`coping-${coping.id}`}
       disc={<CopingDisc coping={coping} />}
-      label={coping.name}
+      label={shownName(coping)}
       detail={copingDetail(coping.id, ranking, triedIds)}
       onPress={() => dispatch({ type: 'pickCoping', copingId: coping.id })}
     />

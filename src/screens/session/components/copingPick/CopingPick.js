@@ -1,12 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 
+import CopingChoices from './CopingChoices';
+import Ideas from './Ideas';
+import ManageButton from './ManageButton';
 import Prompt from '../../../../components/layout/Prompt';
 import ScrollBody from '../../../../components/layout/ScrollBody';
 import StorageBanner from '../../../../components/StorageBanner';
 import { STEP } from '../../../../data/steps';
+import useCopingTask from '../../../../hooks/useCopingTask';
 import useSavedData from '../../../../hooks/useSavedData';
 import useScreenFit from '../../../../hooks/useScreenFit';
-import useTask from '../../../../hooks/useTask';
 import { activeCopings } from '../../../../rules/copings/list';
 import { isTaken, suggestionsOnPick } from '../../../../rules/copings/suggestions';
 import { faceAt } from '../../../../rules/session/faces';
@@ -16,9 +19,6 @@ import { acceptSuggestions } from '../../../../stores/savedCopings';
 import BlobStage from '../BlobStage';
 import PokeBlob from '../PokeBlob';
 import StepScreen from '../StepScreen';
-import CopingChoices from './CopingChoices';
-import Ideas from './Ideas';
-import ManageButton from './ManageButton';
 
 /** One visit to Coping pick. `round` is how many copings the session had tried before it. */
 export default function CopingPick({ round }) {
@@ -26,7 +26,7 @@ export default function CopingPick({ round }) {
   const draft = useDraft();
   const emotion = useDraftEmotion();
   const { isShort } = useScreenFit();
-  const { run, error } = useTask();
+  const { run, error } = useCopingTask();
   const copings = useSavedData((saved) => saved.copings);
   const active = activeCopings(copings);
 

@@ -24,9 +24,12 @@ export default function useCues(cues, isRunning) {
 
   useEffect(() => {
     if (!isRunning) return undefined;
-    if (breath) feelBreath(breath);
+    const stopFeeling = breath && feelBreath(breath);
     const timer = setTimeout(() => setIndex((index + 1) % cues.length), ms);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      stopFeeling?.();
+    };
   }, [cues, index, breath, ms, isRunning]);
 
   useEffect(() => {

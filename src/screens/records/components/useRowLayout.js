@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import useScreenFit from '../../../hooks/useScreenFit';
+import useTextScale from '../../../hooks/useTextScale';
+import { SPACE } from '../../../theme/measures';
+
+export const ROW_PADDING = SPACE.md;
+export const ROW_GAP = SPACE.md;
+const LINE = 23;
+
+/**
+ * A row is a known number of single lines, so the list can jump to any month without drawing the
+ * rows before it. With large text, each fact has a line of its own.
+ */
+export default function useRowLayout() {
+  const line = Math.ceil(LINE * useTextScale());
+  const { isNarrow, isLargeText: isStacked } = useScreenFit();
+
+  return useMemo(() => {
+    const plain = 2 * ROW_PADDING + ROW_GAP + line * (isStacked ? 4 : 2);
+    return {
+      line,
+      isStacked,
+      hasDisc: !isNarrow,
+      heading: line + SPACE.md,
+      rowOf: ({ note, triggerId }) =>
+        plain + (note ? line : 0) + (isStacked && triggerId ? line : 0),
+    };
+  }, [line, isStacked, isNarrow]);
+}

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CHART } from '../../../theme/colors';
+import { RADIUS } from '../../../theme/measures';
+
+export default function Bar({ value, outOf, color = CHART.bar, style }) {
+  return (
+    <View style={[styles.track, style]}>
+      <View
+        testID="bar"
+        style={[styles.fill, { width: `${(100 * value) / outOf}%`, backgroundColor: color }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: RADIUS.bar, backgroundColor: CHART.empty },
+  fill: { height: 10, borderRadius: RADIUS.bar },
+});

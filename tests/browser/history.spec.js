@@ -1,0 +1,84 @@
+import { COPINGS, aHistory, aSession } from '../support/histories';
+import { expect, test } from './support/journey';
+
+const TEN_YEARS = aHistory(10_000);
+const newestIn = (month) => TEN_YEARS.findLast(({ startedAt }) => startedAt.startsWith(month));
+
+for (const textSize of [100, 200]) {
+  test(`with ${textSize}% text, any month is one jump away in the one list, and the tab returns to the newest`, async ({
+    phone,
+  }) => {
+    await phone.setTextSize(textSize);
+    await phone.open({ copings: COPINGS, sessions: TEN_YEARS });
+    await phone.press('tab-records');
+    const row = ({ id }) => phone.find(`record-${id}`);
+
+    for (const [month, name] of [
+      ['2026-07', 'July 2026'],
+      ['2017-01', 'January 2017'],
+      ['2021-02', 'February 2021'],
+    ]) {
+      await phone.press('month', `month-${month}`);
+      await expect(phone.find('month')).toHaveText(name);
+      await expect(row(newestIn(month))).toBeInViewport({ ratio: 1 });
+      const [top, first] = await Promise.all(
+        [phone.find('records'), row(newestIn(month))].map((one) => one.boundingBox()),
+      );
+      expect(first.y - top.y).toBe(Math.ceil((23 * textSize) / 100) + 12);
+    }
+
+    await phone.find('records').evaluate((list) => (list.scrollTop -= 200));
+    await expect(phone.find('month')).toHaveText('March 2021');
+    await phone.press(`record-${newestIn('2021-02').id}`, 'trigger-money', 'back');
+    await expect(row(newestIn('2021-02'))).toBeInViewport();
+
+    await phone.press('tab-records');
+    await expect(row(TEN_YEARS.at(-1))).toBeInViewport();
+  });
+}
+
+test('a new session brings Records back to the newest', async ({ phone, page }) => {
+  await page.clock.setFixedTime('2027-01-06T12:00Z');
+  await phone.open({ copings: COPINGS, sessions: aHistory(300) });
+  await phone.press('tab-records', 'month', 'month-2026-10', 'tab-pofu');
+  await phone.doSession();
+  await phone.press('tab-records');
+  await expect(phone.find(`record-${(await phone.stored('sessions')).at(-1).id}`)).toBeInViewport();
+  await expect(phone.find('month')).toHaveText('January 2027');
+});
+
+test.describe(() => {
+  test.use({ timezoneId: 'America/Los_Angeles', locale: 'en-GB' });
+
+  test('after a flight west, a session just finished is under "Today", on a 24-hour clock', async ({
+    phone,
+    page,
+  }) => {
+    const inTokyo = aSession(1, {
+      startedAt: '2027-01-06T01:00:00.000+09:00',
+      note: 'Gate\nchange',
+    });
+    await page.clock.setFixedTime('2027-01-05T21:15-08:00');
+    await phone.open({ copings: COPINGS, sessions: [inTokyo] });
+    await phone.doSession();
+    await phone.press('tab-records');
+    await expect(phone.find('records')).toHaveText(
+      /^Wednesday 6 January.*01:00.*Gate changeToday.*21:15/,
+    );
+  });
+});
+
+test("Stats' first screen has the averages, four tiles and the top three", async ({ phone }) => {
+  await phone.open({ copings: COPINGS, sessions: aHistory(2000, { until: Date.now() }) });
+  await phone.press('tab-stats');
+  for (const id of ['before', 'after', 'sessions', 'days', 'cleared', 'calm-rate'])
+    await expect(phone.find(`stat-${id}`)).toBeInViewport({ ratio: 1 });
+  await expect(phone.find('stat-sessions')).toHaveText('2,000');
+
+  // A phone loses about 80 points to its notch and home bar.
+  const third = await phone
+    .find(/^rank-/)
+    .nth(2)
+    .boundingBox();
+  expect(third.y + third.height).toBeLessThan((await phone.find('tab-stats').boundingBox()).y - 80);
+});

@@ -25,7 +25,7 @@ test('with no sessions, every card shows a dash', async () => {
 
 test('each card says what it counts, and the chart speaks', async () => {
   await openStats(january(6, 12));
-  expect(screen.getByText('It eased in 3 of 3 sessions')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 3 ended lighter')).toBeOnTheScreen();
   expect(textOf(`rank-${COPINGS[0].id}`)).toBe('Deep breath30.0 · 3 uses');
   expect(textOf('period-last7Days')).toBe(
     'Last 7 days · 31 Dec – 6 Jan3 sessions · average relief 30.0before60%after30%',
@@ -42,7 +42,7 @@ test("hours follow the device's style, also when it changes", async () => {
   await openStats(january(6, 12));
   display.is24Hour = false;
   await setAppState('active');
-  expect(screen.getByText('Most often between 9 PM and 10 PM, with 3 sessions.')).toBeOnTheScreen();
+  expect(screen.getByText('Most often between 9 and 10 PM, with 3 sessions.')).toBeOnTheScreen();
   await press('tab-records');
   expect(textOf(`record-${SESSIONS[0].id}`)).toContain('9:30 PM');
   display.is24Hour = true;

@@ -1,4 +1,4 @@
-import { COPINGS, aHistory, aSession } from '../support/histories';
+import { COPINGS, aBackup, aHistory, aSession } from '../support/histories';
 import { expect, test } from './support/journey';
 
 const TEN_YEARS = aHistory(10_000);
@@ -9,8 +9,10 @@ for (const textSize of [100, 200]) {
     phone,
   }) => {
     await phone.setTextSize(textSize);
-    await phone.open({ copings: COPINGS, sessions: TEN_YEARS });
-    await phone.press('tab-records');
+    await phone.open();
+    await phone.press('tab-about');
+    await phone.pick(aBackup({ sessions: TEN_YEARS }));
+    await phone.press('import-replace', 'tab-records');
     const row = ({ id }) => phone.find(`record-${id}`);
 
     for (const [month, name] of [

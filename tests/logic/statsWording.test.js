@@ -49,7 +49,7 @@ test('no sentence contradicts the numbers beside it', () => {
       expect(numbersIn(overview)).toEqual([
         ...new Set([stats.averageBefore, stats.averageAfter].map(shown)),
       ]);
-      expect(overview.includes('first session')).toBe(sessions.length === 1);
+      expect(overview.includes('one session')).toBe(sessions.length === 1);
       seen.add(checkChange(week, stats.last7Days, stats.previous7Days));
       checkChange(month, stats.thisMonth, stats.lastMonth);
 

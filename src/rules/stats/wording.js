@@ -1,6 +1,6 @@
 // The sentences on Stats. Each is made from the numbers as they are shown beside it.
 import { shownName } from '../copings/names';
-import { hourText, monthName } from '../time/wording';
+import { hourSpanText, hourText, monthName } from '../time/wording';
 import { countOf, hasHelped, levelText, listText, nounFor } from '../wording';
 import { USES_TO_RANK, rankingScale } from './ranking';
 
@@ -12,8 +12,8 @@ export function overviewText({ totalSessions, averageBefore, averageAfter }) {
   const [before, after] = [averageBefore, averageAfter].map(levelText);
   if (totalSessions === 1) {
     return before === after
-      ? `Your first session stayed at ${before}%`
-      : `Your first session went from ${before}% to ${after}%`;
+      ? `Your one session stayed at ${before}%`
+      : `Your one session went from ${before}% to ${after}%`;
   }
   return before === after
     ? `On average you start and end at ${before}%`
@@ -80,26 +80,23 @@ export function busiestHours(hours) {
   return hours.flatMap((count, hour) => (count > 0 && count === most ? hour : []));
 }
 
-const spanText = (hour, is24Hour) =>
-  `between ${hourText(hour, is24Hour)} and ${hourText(hour + 1, is24Hour)}`;
-
 /** `hours` has at least one session. */
 export function busiestText(hours, is24Hour) {
   const busiest = busiestHours(hours);
   const count = countOf(hours[busiest[0]], 'session');
   if (busiest.length === 1) {
-    const span = spanText(busiest[0], is24Hour);
+    const span = hourSpanText(busiest[0], is24Hour);
     return hours[busiest[0]] === 1
-      ? `Your first session began ${span}.`
+      ? `Your one session began ${span}.`
       : `Most often ${span}, with ${count}.`;
   }
   const which =
     busiest.length > TIES_TO_NAME
       ? `${busiest.length} hours`
-      : `The hours from ${listText(busiest.map((hour) => hourText(hour, is24Hour)))}`;
+      : `The ${listText(busiest.map((hour) => hourText(hour, is24Hour)))} hours`;
   return `${which} are tied, with ${count} each.`;
 }
 
 /** The time-of-day chart, for a screen reader. */
 export const hoursInWords = (hours, is24Hour) =>
-  `Sessions by hour. ${hours.flatMap((count, hour) => (count > 0 ? `${countOf(count, 'session')} ${spanText(hour, is24Hour)}.` : [])).join(' ')}`;
+  `Sessions by hour. ${hours.flatMap((count, hour) => (count > 0 ? `${countOf(count, 'session')} ${hourSpanText(hour, is24Hour)}.` : [])).join(' ')}`;

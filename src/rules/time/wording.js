@@ -31,6 +31,12 @@ const padded = (hour) => String(hour % 24).padStart(2, '0');
 export const hourText = (hour, is24Hour) =>
   is24Hour ? `${padded(hour)}:00` : `${hour % 12 || 12}${halfOfDay(hour)}`;
 
+/** "between 22:00 and 23:00", "between 10 and 11 PM" or "between 11 PM and 12 AM". */
+export function hourSpanText(hour, is24Hour) {
+  const isOneHalf = !is24Hour && halfOfDay(hour) === halfOfDay(hour + 1);
+  return `between ${isOneHalf ? hour % 12 || 12 : hourText(hour, is24Hour)} and ${hourText(hour + 1, is24Hour)}`;
+}
+
 /** The time written in a stamp: "22:05" or "10:05 PM". */
 export function clockText(stamp, is24Hour) {
   const hour = hourOf(stamp);

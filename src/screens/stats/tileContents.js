@@ -1,5 +1,5 @@
 import { RELIEF_PER_WORRY } from '../../rules/stats/totals';
-import { countOf, nounFor, numberText, percentText } from '../../rules/wording';
+import { nounFor, numberText, percentText } from '../../rules/wording';
 import { PASTELS } from '../../theme/colors';
 
 export const mainTiles = ({ totalSessions, totalDays, clearedWorries, calmSessions }) => [
@@ -34,7 +34,7 @@ export const mainTiles = ({ totalSessions, totalDays, clearedWorries, calmSessio
     color: PASTELS.mint,
     value: percentText(calmSessions, totalSessions),
     label: 'calm rate',
-    detail: `It eased in ${numberText(calmSessions)} of ${countOf(totalSessions, 'session')}`,
+    detail: `${numberText(calmSessions)} of ${numberText(totalSessions)} ended lighter`,
     emptyText: 'Every answer is welcome',
   },
 ];

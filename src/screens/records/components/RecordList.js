@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View, VirtualizedList } from 'react-native';
+import { ScrollView, StyleSheet, View, VirtualizedList } from 'react-native';
 
 import MonthButton from './MonthButton';
 import RecordRow from './RecordRow';
@@ -15,9 +15,19 @@ const getItemCount = ({ count }) => count;
 const getItem = (list, index) => list.rowAt(index);
 const keyOf = ({ session }) => session.id;
 
+// A browser reports a scroll once more after it ends. If the tab is hidden by then, that report says
+// "at the top", and the list would come back blank.
+const renderScroller = ({ onScroll, ...props }) => (
+  <ScrollView
+    {...props}
+    onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll(event)}
+  />
+);
+
 /** `history` is from useHistory, and has at least one session. */
 export default function RecordList({ history: { sessions, copingsById, now, is24Hour } }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const layout = useRowLayout();
   const list = useMemo(() => listRecords(sessions, layout), [sessions, layout]);
   const scroller = useRef(null);
@@ -25,18 +35,21 @@ export default function RecordList({ history: { sessions, copingsById, now, is24
   const [bannerHeight, setBannerHeight] = useState(0);
   const [monthInView, setMonthInView] = useState(null);
 
-  const jumpTo = (offset) => scroller.current.scrollToOffset({ offset, animated: false });
+  const jumpTo = (offset) => scroller.current?.scrollToOffset({ offset, animated: false });
 
-  // Back to the newest when the tab is pressed again, and when a session is added.
+  // Back to the newest when the tab is pressed again.
   useEffect(
     () => navigation.addListener('tabPress', () => navigation.isFocused() && jumpTo(0)),
     [navigation],
   );
+
+  // And when a record is added. A browser can't scroll a hidden tab, so that waits for its return.
   const lastCount = useRef(list.count);
   useEffect(() => {
+    if (!isFocused) return;
     if (list.count > lastCount.current) jumpTo(0);
     lastCount.current = list.count;
-  }, [list.count]);
+  }, [list.count, isFocused]);
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
     setMonthInView(list.monthAt(contentOffset.y - bannerHeight + layout.heading).firstDay);
@@ -76,6 +89,7 @@ export default function RecordList({ history: { sessions, copingsById, now, is24
         getItem={getItem}
         getItemLayout={getItemLayout}
         keyExtractor={keyOf}
+        renderScrollComponent={renderScroller}
         renderItem={renderRow}
         initialNumToRender={8}
         windowSize={7}

@@ -15,7 +15,7 @@ export default function OverviewPanel({ stats }) {
       </Heading>
       <BeforeAndAfter averages={stats} idPrefix="stat" />
       <AppText variant="small" shade="muted">
-        Relief is how many points a feeling drops in a session.
+        Relief is how far a feeling drops in a session.
       </AppText>
     </Card>
   );

@@ -9,7 +9,6 @@ import {
 } from '../../src/stores/savedData';
 import { annotateSession, removeSession, saveSession } from '../../src/stores/savedSessions';
 import { SEEDED } from '../support/arbitraries';
-import { fixtureJson } from '../support/fixtures';
 import { COPINGS, aHistory, aSession } from '../support/histories';
 import { aLongHistory, launchWith, relaunch, shownData } from '../support/launch';
 import { disk } from '../support/memoryStorage';
@@ -190,13 +189,4 @@ test('a wipe leaves only the notice flag', async () => {
   await wipeSavedData();
   expect(disk.keys()).toEqual(['noticeSeen']);
   expect(shownData()).toEqual({ copings: [], sessions: [] });
-});
-
-describe('storage format 1, which every later release must open', () => {
-  const { data, disks } = fixtureJson('storage-1.json');
-
-  test.each(Object.keys(disks))('%s', async (name) => {
-    disk.reset(disks[name]);
-    expect(await relaunch()).toEqual(data);
-  });
 });

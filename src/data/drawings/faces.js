@@ -45,7 +45,7 @@ const FEELINGS = {
     lowerHalves(96, 11 - 4 * t),
     line(`M61 ${95 - 3 * t}L87 ${95 + 2 * t}M139 ${95 - 3 * t}L113 ${95 + 2 * t}`),
     line(`M${92 - 5 * t} ${120 + 5 * t}L${108 + 6 * t} ${120 - 5 * t}`),
-    t === 1 && line('M126 56l8 10l5 -14l8 12l5 -12', DAY.accent, 4),
+    t === 1 && line('M112 60l5 -7l5 7l5 -7l5 7l5 -7l5 7l5 -7', DAY.accent, 4),
   ],
   anxiety: (t) => [
     ...wideEyes(9 + 3 * t, 7 - 2.5 * t),

@@ -21,8 +21,8 @@ export default {
   periodMs: 1700,
   motion: { tilt: 4, hop: 10 },
   props: [
-    { drawing: shoe(44), motion: { x: 12, y: -5 } },
-    { drawing: shoe(110), motion: { x: -12, y: 5 } },
+    { drawing: shoe(44), motion: { x: 8, y: -5 } },
+    { drawing: shoe(110), motion: { x: -8, y: 5 } },
     { drawing: [line('M-30 84h20M-38 104h28M-28 124h16', PROP.soft, 3.5)], motion: { x: 4 } },
   ],
 };

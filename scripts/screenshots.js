@@ -7,7 +7,7 @@ import { DAY } from '../src/theme/colors';
 import Phone, { PHONE } from '../tests/browser/support/Phone';
 import tour from '../tests/browser/support/tour';
 
-const SHOWN = ['emotion pick', 'strength', 'recheck', 'result', 'stats'];
+const SHOWN = ['emotion pick', 'strength', 'music guide', 'recheck', 'result', 'stats'];
 
 async function photograph() {
   const site = await serve('dist');
@@ -17,6 +17,8 @@ async function photograph() {
   const images = [];
   await tour(new Phone(page), async (name) => {
     if (!SHOWN.includes(name)) return;
+    // Long enough for a tap's effects to fade.
+    await page.waitForTimeout(700);
     const picture = await page.screenshot();
     images.push(
       `<img style="border-radius:28px" src="data:image/png;base64,${picture.toString('base64')}">`,

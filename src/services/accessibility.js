@@ -11,3 +11,9 @@ export const LIVE_TEXT = Platform.select({
   web: { 'aria-live': 'polite' },
   default: { accessibilityLiveRegion: 'polite' },
 });
+
+/** Keeps a screen reader inside a View. On a phone, View ignores `aria-modal`. */
+export const MODAL = Platform.select({
+  web: { 'aria-modal': true },
+  default: { accessibilityViewIsModal: true },
+});

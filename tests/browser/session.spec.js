@@ -179,3 +179,17 @@ test("the browser's Back closes a dialog, goes back one screen at a time, and th
   await page.evaluate(() => window.history.back());
   await page.waitForURL('**/metadata.json');
 });
+
+test('Pofu rests behind a dialog', async ({ phone }) => {
+  const movesIn = (frames) =>
+    phone.find('blob').evaluate(async (blob, count) => {
+      const before = blob.innerHTML;
+      for (let frame = 0; frame < count; frame += 1) await new Promise(requestAnimationFrame);
+      return blob.innerHTML !== before;
+    }, frames);
+  await phone.open(READY);
+  await phone.press('emotion-anger', 'close');
+  expect(await movesIn(10)).toBe(false);
+  await phone.press('cancel');
+  expect(await movesIn(10)).toBe(true);
+});

@@ -3,6 +3,7 @@ import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MODAL } from '../../services/accessibility';
 import { takeFocus } from '../../services/focus';
 import { backOutOfDialog } from '../../stores/dialogs';
 import { DAY, SCRIM, WHITE } from '../../theme/colors';
@@ -37,7 +38,7 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
     >
       <View
         role="dialog"
-        aria-modal
+        {...MODAL}
         aria-label={title}
         onAccessibilityEscape={backOutOfDialog}
         onKeyDown={(event) => event.key === 'Escape' && backOutOfDialog()}

@@ -59,9 +59,14 @@ export default function TapBlob({ size, emotion: { id, color } }) {
   const burst = useSharedValue(1);
   const level = useDraftMotion(fullness, 160);
   // The strength as the UI thread counts it, which during a flurry is ahead of the draft's.
+  // It is put right at Reset and between visits.
   const strength = useSharedValue(currentDraft().before);
   useEffect(
-    () => useDraft.subscribe((draft) => draft?.before === 0 && strength.set(0)),
+    () =>
+      useDraft.subscribe((draft, previous) => {
+        if (draft && (draft.before === 0 || draft.step !== previous?.step))
+          strength.set(draft.before);
+      }),
     [strength],
   );
 

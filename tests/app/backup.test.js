@@ -33,7 +33,7 @@ function pick(bytes, size) {
 
 test('export, wipe and Replace bring back the same data, and leave no file behind', async () => {
   await openAbout();
-  expect(screen.getByText('Coping Skills, version 1.0.0')).toBeOnTheScreen();
+  expect(screen.getByText('Coping Skills, version 1.1.0')).toBeOnTheScreen();
   await press('export');
   expect(JSON.parse(device.shared[0])).toEqual({
     ...aBackup(DATA),

@@ -1,6 +1,6 @@
 // Runs project code on Hermes: the VM that HERMES names, or else the one in hermes-engine-cli.
 const { transformFileSync, transformSync } = require('@babel/core');
-const { build } = require('esbuild');
+const { build, stop } = require('esbuild');
 const { execFileSync } = require('node:child_process');
 const { mkdtempSync, rmSync, writeFileSync } = require('node:fs');
 const { tmpdir } = require('node:os');
@@ -71,6 +71,8 @@ exports.loadOnHermes = async (entry, standIns) => {
     target: isPackaged ? 'es2019' : 'esnext',
     plugins: [likeMetro(standIns)],
   });
+
+  await stop();
 
   return (name, input, env) => {
     const folder = mkdtempSync(path.join(tmpdir(), 'coping-skills-'));

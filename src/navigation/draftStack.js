@@ -16,6 +16,8 @@ export function initialStack() {
 /** Keeps the stack equal to the draft's screens until the returned function is called. */
 export function followDraft(navigation) {
   return useDraft.subscribe((draft, previous) => {
+    // Most changes are taps and strokes, which leave the step alone.
+    if (draft?.step === previous?.step) return;
     const wanted = routesOf(draft);
     if (wanted.length === screensOf(previous).length) return;
 

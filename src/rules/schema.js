@@ -19,7 +19,7 @@ import { readStamp } from './time/stamps';
  * @property {string} id A UUID.
  * @property {string} name
  * @property {string} icon A Lucide name, which may be one that the app can't draw.
- * @property {string} guideType An id from data/guides.js.
+ * @property {string} guideType An id from data/guides/.
  * @property {number} order Its place in the user's list.
  * @property {boolean} archived
  * @property {string} createdAt A stamp, as in time/stamps.js.

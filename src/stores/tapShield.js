@@ -1,9 +1,6 @@
 import { create } from 'zustand';
 
-const DOUBLE_TAP_MS = 350;
-const PAUSE_MS = 600;
-
-/** The spot just pressed, as `{ x, y, ms, untilPause }`, or null. TapShield covers it. */
+/** The spot just pressed, as `{ x, y, untilPause }`, or null. TapShield covers it. */
 const useShield = create(() => null);
 
 /**
@@ -12,8 +9,7 @@ const useShield = create(() => null);
  */
 export function raiseShield(event, untilPause) {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-  if (x || y)
-    useShield.setState({ x, y, ms: untilPause ? PAUSE_MS : DOUBLE_TAP_MS, untilPause }, true);
+  if (x || y) useShield.setState({ x, y, untilPause }, true);
 }
 
 export const lowerShield = () => useShield.setState(null, true);

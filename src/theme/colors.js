@@ -21,7 +21,7 @@ export const PROP = { violet: '#9A82E6', water: '#DDF0FA', tea: '#DE9B6B', soft:
 export const CHART = {
   bar: '#B9A7F0',
   peak: '#7457D4',
-  before: '#FFA8A3',
+  before: PASTELS.coral,
   after: '#7ACBAC',
   empty: '#ECE6E2',
 };

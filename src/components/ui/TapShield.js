@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import useShield, { lowerShield, raiseShield } from '../../stores/tapShield';
 import { ALMOST_CLEAR } from '../../theme/colors';
 
+const DOUBLE_TAP_MS = 350;
+const PAUSE_MS = 600;
 const REACH = 32;
 
 /** Takes the taps that follow a press, whatever has come to lie under the finger since. */
@@ -12,7 +14,7 @@ export default function TapShield() {
 
   useEffect(() => {
     if (!shield) return undefined;
-    const timer = setTimeout(lowerShield, shield.ms);
+    const timer = setTimeout(lowerShield, shield.untilPause ? PAUSE_MS : DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [shield]);
 

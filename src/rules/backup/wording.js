@@ -2,16 +2,18 @@ import { MAX_ACTIVE_COPINGS } from '../../data/limits';
 import { UNREADABLE } from '../../data/messages';
 import { dayOf } from '../time/stamps';
 import { dateText } from '../time/wording';
-import { countOf, nounFor } from '../wording';
+import { countOf, listText, nounFor } from '../wording';
 
 const totalsOf = ({ sessions, copings }) =>
   `${countOf(sessions.length, 'record')} and ${countOf(copings.length, 'coping')}`;
 
 /** "2 records and 1 coping", without what there is none of. */
 const someOf = ({ sessions, copings }) =>
-  [sessions > 0 && countOf(sessions, 'record'), copings > 0 && countOf(copings, 'coping')]
-    .filter(Boolean)
-    .join(' and ');
+  listText(
+    [sessions > 0 && countOf(sessions, 'record'), copings > 0 && countOf(copings, 'coping')].filter(
+      Boolean,
+    ),
+  );
 
 function mergeText({ added, changed }) {
   const named = ` It would bring back the ${nounFor(changed.copings, 'name')} of ${countOf(changed.copings, 'coping')}.`;

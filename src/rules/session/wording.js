@@ -1,5 +1,5 @@
 // The sentences of a session that depend on its numbers.
-import { RELIEF_PER_WORRY } from '../stats/totals';
+import { RELIEF_PER_WORRY, worriesCleared } from '../stats/totals';
 import { averageText, hasHelped } from '../wording';
 
 const STILL_STRONG = 80;
@@ -38,9 +38,7 @@ export const supportText = ({ after }) =>
 
 /** The line under Result's totals. `totalRelief` includes this session's `relief`. */
 export function clearedText(totalRelief, relief) {
-  const [earlier, now] = [totalRelief - relief, totalRelief].map((points) =>
-    Math.floor(points / RELIEF_PER_WORRY),
-  );
+  const [earlier, now] = [totalRelief - relief, totalRelief].map(worriesCleared);
   const rule = `Every ${RELIEF_PER_WORRY} points of relief clear one worry.`;
   if (now === earlier) return { text: rule, isNews: false };
   return {

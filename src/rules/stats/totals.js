@@ -2,6 +2,8 @@ import { addSum, averagesOf, emptySum } from './tally';
 
 export const RELIEF_PER_WORRY = 100;
 
+export const worriesCleared = (relief) => Math.floor(relief / RELIEF_PER_WORRY);
+
 export function totals({ days, taps, calmed }) {
   const all = emptySum();
   days.forEach((sum) => addSum(all, sum));
@@ -10,7 +12,7 @@ export function totals({ days, taps, calmed }) {
     totalDays: days.size,
     totalTaps: taps,
     totalRelief: all.relief,
-    clearedWorries: Math.floor(all.relief / RELIEF_PER_WORRY),
+    clearedWorries: worriesCleared(all.relief),
     calmSessions: calmed,
     calmRate: all.sessions > 0 ? calmed / all.sessions : null,
     ...averagesOf(all),

@@ -4,7 +4,8 @@ import { hourOf } from './stamps';
 import { MONTHS, WEEKDAYS } from '../../data/calendar';
 
 export const monthName = (day) => MONTHS[monthOf(day) - 1];
-const shortDayText = (day) => `${dayOfMonth(day)} ${monthName(day).slice(0, 3)}`;
+export const shortMonthName = (day) => monthName(day).slice(0, 3);
+const shortDayText = (day) => `${dayOfMonth(day)} ${shortMonthName(day)}`;
 const dayText = (day) => `${WEEKDAYS[weekdayOf(day)]} ${dayOfMonth(day)} ${monthName(day)}`;
 
 export const dateText = (day) => `${dayOfMonth(day)} ${monthName(day)} ${yearOf(day)}`;
@@ -25,23 +26,22 @@ export function rangeText({ from, to }) {
 export const monthText = (day) => `${monthName(day)} ${yearOf(day)}`;
 
 const halfOfDay = (hour) => (hour % 24 < 12 ? ' AM' : ' PM');
+const onDial = (hour) => hour % 12 || 12;
 const padded = (hour) => String(hour % 24).padStart(2, '0');
 
 /** "22:00" or "10 PM". */
 export const hourText = (hour, is24Hour) =>
-  is24Hour ? `${padded(hour)}:00` : `${hour % 12 || 12}${halfOfDay(hour)}`;
+  is24Hour ? `${padded(hour)}:00` : `${onDial(hour)}${halfOfDay(hour)}`;
 
 /** "between 22:00 and 23:00", "between 10 and 11 PM" or "between 11 PM and 12 AM". */
 export function hourSpanText(hour, is24Hour) {
   const isOneHalf = !is24Hour && halfOfDay(hour) === halfOfDay(hour + 1);
-  return `between ${isOneHalf ? hour % 12 || 12 : hourText(hour, is24Hour)} and ${hourText(hour + 1, is24Hour)}`;
+  return `between ${isOneHalf ? onDial(hour) : hourText(hour, is24Hour)} and ${hourText(hour + 1, is24Hour)}`;
 }
 
 /** The time written in a stamp: "22:05" or "10:05 PM". */
 export function clockText(stamp, is24Hour) {
   const hour = hourOf(stamp);
   const minutes = stamp.slice(14, 16);
-  return is24Hour
-    ? `${padded(hour)}:${minutes}`
-    : `${hour % 12 || 12}:${minutes}${halfOfDay(hour)}`;
+  return is24Hour ? `${padded(hour)}:${minutes}` : `${onDial(hour)}:${minutes}${halfOfDay(hour)}`;
 }

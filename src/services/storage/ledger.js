@@ -17,11 +17,9 @@ export function createLedger(contents) {
     return mayBeInFile ? text.padEnd(IOS_INLINE_LENGTH + 1) : text;
   }
 
-  const holds = (key, text) => held.get(key) === padded(key, text);
-
   async function put(key, text) {
-    if (holds(key, text)) return;
     const value = padded(key, text);
+    if (held.get(key) === value) return;
     held.set(key, UNKNOWN);
     await AsyncStorage.setItem(key, value);
     held.set(key, value);
@@ -34,5 +32,5 @@ export function createLedger(contents) {
     held.delete(key);
   }
 
-  return { holds, put, drop, has: (key) => held.has(key), keys: () => [...held.keys()] };
+  return { put, drop, has: (key) => held.has(key), keys: () => [...held.keys()] };
 }

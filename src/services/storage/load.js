@@ -26,7 +26,7 @@ import { entriesToSetAside, readSetAside } from './setAside';
 export const NOTHING_STORED = {
   data: { copings: [], sessions: [] },
   isDamaged: false,
-  layout: layOut([], []),
+  layout: layOut('[]', []),
   isInNext: false,
   contents: [],
   toSetAside: [],
@@ -112,7 +112,7 @@ export async function load() {
   return {
     data,
     isDamaged,
-    layout: isDamaged ? layOut(data.copings, pages) : asStored,
+    layout: isDamaged ? layOut(JSON.stringify(data.copings), pages) : asStored,
     isInNext: head.key === NEXT_SESSIONS,
     contents: contentsOf(pair, keys, isDamaged),
     toSetAside,

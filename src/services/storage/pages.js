@@ -81,11 +81,11 @@ const joinPages = (pages) =>
  * @property {boolean} isPaged Whether the pages have keys of their own in storage.
  */
 
-/** @returns {Layout} */
+/** @returns {Layout} `copings` is that key's text. */
 export function layOut(copings, pages) {
   const isPaged = joinedSize(pages) > MAX_VALUE_BYTES;
   const sessions = isPaged
     ? JSON.stringify({ pages: pages.map(({ key }) => key) })
     : joinPages(pages);
-  return { copings: JSON.stringify(copings), sessions, pages, isPaged };
+  return { copings, sessions, pages, isPaged };
 }

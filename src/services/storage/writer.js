@@ -118,16 +118,11 @@ export function createWriter(found) {
   }
 
   /** A list that has not changed keeps its text. */
-  async function layOutChange({ copings, sessions }) {
-    const isKept = current && sessions === currentData.sessions;
-    const history = isKept
-      ? current
-      : layOut(copings, await paginate(sessions, current?.pages ?? []));
-    return {
-      ...history,
-      copings:
-        current && copings === currentData.copings ? current.copings : JSON.stringify(copings),
-    };
+  async function layOutChange(data) {
+    const isKept = (list) => current && data[list] === currentData[list];
+    const copings = isKept('copings') ? current.copings : JSON.stringify(data.copings);
+    if (isKept('sessions')) return { ...current, copings };
+    return layOut(copings, await paginate(data.sessions, current?.pages ?? []));
   }
 
   /**

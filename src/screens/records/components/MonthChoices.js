@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import Chip from '../../../components/ui/Chip';
 import ChipGroup from '../../../components/ui/ChipGroup';
 import { monthOf, yearOf } from '../../../rules/time/days';
-import { monthName, monthText } from '../../../rules/time/wording';
+import { monthText, shortMonthName } from '../../../rules/time/wording';
 import { SPACE } from '../../../theme/measures';
 
 const idOf = (firstDay) =>
@@ -21,7 +21,7 @@ export default function MonthChoices({ firstDays, current, onChoose }) {
             testID={idOf(firstDay)}
             role="radio"
             aria-label={monthText(firstDay)}
-            label={monthName(firstDay).slice(0, 3)}
+            label={shortMonthName(firstDay)}
             isChosen={firstDay === current}
             onPress={() => onChoose(firstDay)}
           />

@@ -14,7 +14,8 @@ if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 
-const OPTIONS = { headerShown: false, freezeOnBlur: true };
+// No freezeOnBlur: with two tabs frozen, React can retry and commit without end.
+const OPTIONS = { headerShown: false };
 const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function TabNavigator() {

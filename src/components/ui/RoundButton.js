@@ -10,7 +10,6 @@ export default function RoundButton({ icon, label, ...props }) {
   return (
     <Squishy
       aria-label={label}
-      style={styles.target}
       surfaceStyle={[styles.surface, { backgroundColor: tone.surface, boxShadow: tone.shadow }]}
       {...props}
     >
@@ -20,6 +19,11 @@ export default function RoundButton({ icon, label, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  target: { width: TARGET, height: TARGET },
-  surface: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  surface: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -40,7 +40,7 @@ export default function Squishy({
       onPressOut={() => scale.set(spring(1, SPRINGS.press))}
       {...props}
     >
-      <Animated.View style={[styles.surface, surfaceStyle, disabled && styles.disabled, squish]}>
+      <Animated.View style={[surfaceStyle, disabled && styles.disabled, squish]}>
         {children}
       </Animated.View>
     </Pressable>
@@ -48,6 +48,5 @@ export default function Squishy({
 }
 
 const styles = StyleSheet.create({
-  surface: { flexGrow: 1 },
   disabled: { opacity: 0.45 },
 });

@@ -58,7 +58,8 @@ test('a whole session on a fresh install is in Records and Stats after a restart
     },
   ]);
   await press('tab-records');
-  expect(textOf(/^record-/)).toMatch(/^Worry· \d\d:\d\d80 → 40Deep breath· WorkLong day$/);
+  expect(textOf(/^record-/)).toMatch(/^Worry· \d\d:\d\d8040Deep breath· WorkLong day$/);
+  expect(screen.getByLabelText('from 80% to 40%')).toBeOnTheScreen();
   await press('tab-stats');
   expect(['stat-sessions', 'stat-taps', 'stat-calm-rate'].map(textOf)).toEqual(['1', '16', '100%']);
 });

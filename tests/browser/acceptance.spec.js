@@ -116,7 +116,8 @@ test('8. reliefs of 60 and 50 clear one worry, also after a restart', async ({ p
   await phone.press('tab-stats');
   await expect(phone.find('stat-cleared')).toHaveText('1');
   await phone.press('tab-records');
-  await expect(phone.find(/^record-/)).toContainText(['50 → 0', '80 → 20']);
+  await expect(phone.find(/^record-/).first()).toHaveAccessibleName(/from 50% to 0%/);
+  await expect(phone.find(/^record-/).last()).toHaveAccessibleName(/from 80% to 20%/);
 });
 
 test('9. a coping is ranked from its third use', async ({ phone }) => {

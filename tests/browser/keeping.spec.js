@@ -65,7 +65,7 @@ test('Records groups by the recorded day, and Record detail edits and deletes', 
   await phone.open({ copings: COPINGS, sessions: [abroad, earlier] });
   await phone.press('tab-records');
   await expect(phone.find('records')).toHaveText(
-    'YesterdayAnger· 12:30 AM60 → 30Deep breath· WorkMonday 4 JanuaryAnger· 8:00 PM60 → 30Deep breath',
+    'YesterdayAnger· 12:30 AM6030Deep breath· WorkMonday 4 JanuaryAnger· 8:00 PM6030Deep breath',
   );
 
   await phone.press(`record-${abroad.id}`, 'trigger-work');

@@ -1,5 +1,6 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Archive from 'lucide-react-native/icons/archive';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Bath from 'lucide-react-native/icons/bath';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Bed from 'lucide-react-native/icons/bed';
@@ -25,6 +26,7 @@ import Ghost from 'lucide-react-native/icons/ghost';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import Leaf from 'lucide-react-native/icons/leaf';
+import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Music from 'lucide-react-native/icons/music';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
@@ -49,6 +51,7 @@ import Zap from 'lucide-react-native/icons/zap';
 export const ICONS = new Map([
   ['activity', Activity],
   ['archive', Archive],
+  ['arrow-right', ArrowRight],
   ['bath', Bath],
   ['battery-low', BatteryLow],
   ['bed', Bed],
@@ -74,6 +77,7 @@ export const ICONS = new Map([
   ['heart', Heart],
   ['info', Info],
   ['leaf', Leaf],
+  ['minus', Minus],
   ['moon', Moon],
   ['music', Music],
   ['notebook-text', NotebookText],

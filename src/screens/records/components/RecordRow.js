@@ -39,9 +39,7 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
       {clockText(session.startedAt, is24Hour)}
     </Fact>
   );
-  const levels = (
-    <LevelChange key="levels" session={session} numberOfLines={1} style={styles.whole} />
-  );
+  const levels = <LevelChange key="levels" session={session} style={styles.whole} />;
   const copings = (
     <Fact key="copings" style={styles.shrinks}>
       {copingNames(session, copingsById)}

@@ -1,5 +1,6 @@
 export const SAVE_FAILED = "Couldn't save, try again";
-export const SPACE_HINT = 'This device may be short of space.';
+export const SPACE_HINT = 'Storage on this device may be full.';
+export const RESTART_HINT = 'Nothing can be saved until you restart the app.';
 
 export const MEDICAL_NOTICE =
   'Coping Skills is a self-care aid. It is not medical care, and it is not a crisis service. ' +

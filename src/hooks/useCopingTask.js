@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import useSavedData from './useSavedData';
-import { messageOf } from '../rules/errors';
+import { failureOf } from '../rules/errors';
 import { savedData } from '../stores/savedData';
 
 /**
@@ -18,10 +18,10 @@ export default function useCopingTask() {
       await task();
       return true;
     } catch (cause) {
-      setFailure({ message: messageOf(cause), copings: savedData.getState().copings });
+      setFailure({ error: failureOf(cause), copings: savedData.getState().copings });
       return false;
     }
   }
 
-  return { run, error: failure?.copings === copings ? failure.message : null };
+  return { run, error: failure?.copings === copings ? failure.error : null };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { messageOf } from '../rules/errors';
+import { failureOf } from '../rules/errors';
 import { yieldToUi } from '../services/pacing';
 
 /**
@@ -14,9 +14,7 @@ export default function useExport(setOutcome) {
     setOutcome(null);
     setIsExporting(true);
     await yieldToUi();
-    await work().catch((error) =>
-      setOutcome({ title: messageOf(error, "Couldn't export, try again") }),
-    );
+    await work().catch((error) => setOutcome(failureOf(error, "Couldn't export, try again")));
     setIsExporting(false);
   }
 

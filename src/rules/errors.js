@@ -1,4 +1,4 @@
-import { SAVE_FAILED } from '../data/messages';
+import { RESTART_HINT, SAVE_FAILED, SPACE_HINT } from '../data/messages';
 
 /** An error whose message is written for the user. */
 export class Refusal extends Error {}
@@ -6,5 +6,13 @@ export class Refusal extends Error {}
 /** A file that can't be imported. The message is the cause. */
 export class UnreadableFile extends Refusal {}
 
-export const messageOf = (error, fallback = SAVE_FAILED) =>
-  error instanceof Refusal ? error.message : fallback;
+/** A write that was not tried, since the launch read threw. */
+export class WritesStopped extends Error {}
+
+/** @typedef {{ title: string, detail?: string }} Failure What a Banner says about an error. */
+
+/** @returns {Failure} A refusal's own words, or else `title` over the likely cause. */
+export function failureOf(error, title = SAVE_FAILED) {
+  if (error instanceof Refusal) return { title: error.message };
+  return { title, detail: error instanceof WritesStopped ? RESTART_HINT : SPACE_HINT };
+}

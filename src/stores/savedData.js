@@ -2,7 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { UNREADABLE } from '../data/messages';
-import { Refusal } from '../rules/errors';
+import { Refusal, WritesStopped } from '../rules/errors';
 import { NOTHING_STORED, UNKNOWN_CONTENTS, load } from '../services/storage/load';
 import { readNoticeSeen, writeNoticeSeen } from '../services/storage/medicalNotice';
 import { setAsideAsText } from '../services/storage/setAside';
@@ -97,7 +97,7 @@ export const readSavedData = () =>
  */
 export const changeSavedData = (change, check) =>
   enqueue(async () => {
-    if (!writer) throw new Error('Storage could not be read.');
+    if (!writer) throw new WritesStopped();
     const data = currentData();
     const changed = await change(data);
     const { copings = data.copings, sessions = data.sessions } = changed;

@@ -5,23 +5,30 @@ import { confirmLoss } from './dialogs';
 import { currentDraft, dispatch } from './draft';
 import { saveSession } from './savedSessions';
 import { STEP } from '../data/steps';
+import { failureOf } from '../rules/errors';
 import { toSession } from '../rules/session/draft';
 import { currentStamp } from '../services/clock';
 import { newId } from '../services/ids';
 
-/** The latest attempt to save: its `status`, and an `outcome` that resolves to whether it worked. */
-export const useSaveAttempt = create(() => ({ status: 'saving', outcome: null }));
+/**
+ * The latest attempt to save: whether it `isSaved`, or else any `failure`, and an `outcome` that
+ * resolves to whether it worked.
+ */
+export const useSaveAttempt = create(() => ({ isSaved: false, failure: null, outcome: null }));
 
 export const startSession = (emotionId) =>
   dispatch({ type: 'pickEmotion', id: newId(), emotionId, at: currentStamp() });
 
 export function saveDraft() {
-  const settle = (status) => () => {
-    useSaveAttempt.setState({ status });
-    return status === 'saved';
-  };
-  const outcome = saveSession(toSession(currentDraft())).then(settle('saved'), settle('failed'));
-  useSaveAttempt.setState({ status: 'saving', outcome });
+  function settle(failure) {
+    useSaveAttempt.setState({ isSaved: !failure, failure });
+    return !failure;
+  }
+  const outcome = saveSession(toSession(currentDraft())).then(
+    () => settle(null),
+    (error) => settle(failureOf(error)),
+  );
+  useSaveAttempt.setState({ isSaved: false, failure: null, outcome });
 }
 
 export function seeResult() {

@@ -16,6 +16,18 @@ export const PASTELS = {
   mint: '#ABE2CD',
 };
 
+/** Each pastel, deep enough for small shapes and large type on cream. */
+export const DEEP = {
+  apricot: '#C2691A',
+  lilac: '#7F63D2',
+  coral: '#CF4A4A',
+  periwinkle: '#5578CC',
+  sky: '#3286B3',
+  orchid: '#AD5AA3',
+  olive: '#76832F',
+  mint: '#2E8C6B',
+};
+
 export const PROP = { violet: '#9A82E6', water: '#DDF0FA', tea: '#DE9B6B', soft: '#97869D' };
 
 export const CHART = {

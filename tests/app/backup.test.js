@@ -88,7 +88,7 @@ test('an import shows that it is busy, and is done only once it is stored', asyn
   disk.failOn('setItem');
   await wait(500);
   expect(screen.getByRole('alert')).toHaveTextContent(
-    "Couldn't save, try againThis device may be short of space.",
+    "Couldn't save, try againStorage on this device may be full.",
   );
   expect(disk.read('sessions')).toEqual(DATA.sessions);
 });

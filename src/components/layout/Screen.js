@@ -7,9 +7,12 @@ import { ToneContext } from '../../hooks/useTone';
 import { DAY } from '../../theme/colors';
 import { COLUMN_WIDTH, SPACE } from '../../theme/measures';
 import { FADE_MS } from '../../theme/motion';
-import ErrorBanner from '../ErrorBanner';
+import Banner from '../ui/Banner';
 
-/** The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard. */
+/**
+ * The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard.
+ * @param {{ error?: import('../../rules/errors').Failure }} props
+ */
 export default function Screen({ testID, tone = DAY, error, footer, children }) {
   const insets = useSafeAreaInsets();
   const { isShort } = useScreenFit();
@@ -25,7 +28,7 @@ export default function Screen({ testID, tone = DAY, error, footer, children }) 
           {children}
           {(footer || error) && (
             <View style={[styles.footer, { paddingBottom }]}>
-              <ErrorBanner title={error} />
+              <Banner {...error} />
               {footer}
             </View>
           )}

@@ -99,8 +99,4 @@ export function reduceDraft(draft, action) {
 }
 
 /** @type {(draft: Draft) => import('../schema').Session} */
-export function toSession(draft) {
-  const { id, startedAt, endedAt, emotionId, before, after, tapCount, copingIds, triggerId, note } =
-    draft;
-  return { id, startedAt, endedAt, emotionId, before, after, tapCount, copingIds, triggerId, note };
-}
+export const toSession = ({ step, levelsAtPick, ...session }) => session;

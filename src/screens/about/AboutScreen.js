@@ -2,12 +2,12 @@ import Constants from 'expo-constants';
 import { useEffect, useRef, useState } from 'react';
 
 import importBackup from './importBackup';
-import ErrorBanner from '../../components/ErrorBanner';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TabTitle from '../../components/layout/TabTitle';
 import StorageBanner from '../../components/StorageBanner';
 import AppText from '../../components/ui/AppText';
+import Banner from '../../components/ui/Banner';
 import Busy from '../../components/ui/Busy';
 import Card from '../../components/ui/Card';
 import Heading from '../../components/ui/Heading';
@@ -44,7 +44,7 @@ export default function AboutScreen({ navigation }) {
     <Screen testID="screen-about">
       <ScrollBody ref={body}>
         <TabTitle title="About" />
-        <ErrorBanner {...outcome} />
+        <Banner {...outcome} />
         <StorageBanner />
         <AppText variant="small" shade="muted">
           Your data stays on this device, so Export is the way to keep your records or move them to

@@ -1,5 +1,5 @@
 import { importedText, previewText } from '../../rules/backup/wording';
-import { UnreadableFile, messageOf } from '../../rules/errors';
+import { UnreadableFile, failureOf } from '../../rules/errors';
 import {
   chooseBackup,
   discardBackup,
@@ -55,6 +55,6 @@ export default function importBackup(isInView) {
   return pickAndStore(isInView).catch((error) =>
     error instanceof UnreadableFile
       ? { title: "This file can't be read", detail: error.message }
-      : { title: messageOf(error) },
+      : failureOf(error),
   );
 }

@@ -66,7 +66,7 @@ export default function WipeScreen() {
   );
 
   return (
-    <Screen testID="screen-wipe" error={failure?.title} footer={footer}>
+    <Screen testID="screen-wipe" error={failure} footer={footer}>
       <TopBar title="Delete all data" />
       <ScrollBody>
         <OnceLoaded>

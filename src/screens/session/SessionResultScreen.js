@@ -5,7 +5,6 @@ import StepScreen from './components/StepScreen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TagAndNote from '../../components/TagAndNote';
 import Button from '../../components/ui/Button';
-import { SAVE_FAILED } from '../../data/messages';
 import { STEP } from '../../data/steps';
 import useAnnotation from '../../hooks/useAnnotation';
 import { reliefOf } from '../../rules/records';
@@ -18,9 +17,9 @@ import TotalsCard from './components/result/TotalsCard';
 /** Result: the session is saved on the way in, and its tag and note on the way out. */
 export default function SessionResultScreen({ navigation }) {
   const draft = useDraft();
-  const { status, outcome } = useSaveAttempt();
+  const { isSaved, failure, outcome } = useSaveAttempt();
   const annotation = useAnnotation(draft.id);
-  const hasFailed = status === 'failed';
+  const hasFailed = Boolean(failure);
 
   async function handleFinish() {
     if ((await outcome) && (await annotation.saveBeforeLeaving())) closeSession();
@@ -45,12 +44,12 @@ export default function SessionResultScreen({ navigation }) {
       step={STEP.RESULT}
       backLabel="Back to the start"
       onClose={handleClose}
-      error={hasFailed && SAVE_FAILED}
+      error={failure}
       footer={footer}
     >
       <ScrollBody endsInField style={styles.body}>
         <Relief session={draft} />
-        <TotalsCard isSaved={status === 'saved'} relief={reliefOf(draft)} />
+        <TotalsCard isSaved={isSaved} relief={reliefOf(draft)} />
         <TagAndNote annotation={annotation} />
       </ScrollBody>
     </StepScreen>

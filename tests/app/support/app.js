@@ -4,6 +4,7 @@ import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import { device } from './deviceFiles';
 import { motor } from './deviceHaptics';
+import wait from './wait';
 import App from '../../../App';
 import { dropDialogs } from '../../../src/stores/dialogs';
 import { savedData } from '../../../src/stores/savedData';
@@ -14,7 +15,7 @@ import { disk } from '../../support/memoryStorage';
 const MANAGER = { activate() {}, end() {} };
 const appStateListeners = new Set();
 
-export const wait = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
+export { wait };
 
 /** Starts the app on what the disk holds now, with nothing left in memory. */
 export async function restart() {

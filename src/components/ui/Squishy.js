@@ -1,9 +1,12 @@
-import { Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useState } from 'react';
+import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
 
 import { roleProps } from '../../services/accessibility';
 import { raiseShield } from '../../stores/tapShield';
-import { PRESSED_SCALE, SPRINGS, spring } from '../../theme/motion';
+import { PRESSED_SCALE, SPRINGS } from '../../theme/motion';
+
+// React Native's own Animated: a screen has many buttons, and a worklet for each is slow to mount.
+const SPRING = { ...SPRINGS.press, useNativeDriver: Platform.OS !== 'web', isInteraction: false };
 
 /** Everything that can be pressed. `style` places the touch area; `surfaceStyle` is what squishes. */
 export default function Squishy({
@@ -15,8 +18,8 @@ export default function Squishy({
   children,
   ...props
 }) {
-  const scale = useSharedValue(1);
-  const squish = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [scale] = useState(() => new Animated.Value(1));
+  const springTo = (toValue) => Animated.spring(scale, { ...SPRING, toValue }).start();
 
   function handlePress(event) {
     raiseShield(event, shieldsUntilPause);
@@ -36,11 +39,13 @@ export default function Squishy({
       onKeyDown={handleKeyDown}
       disabled={disabled}
       onPress={handlePress}
-      onPressIn={() => scale.set(spring(PRESSED_SCALE, SPRINGS.press))}
-      onPressOut={() => scale.set(spring(1, SPRINGS.press))}
+      onPressIn={() => springTo(PRESSED_SCALE)}
+      onPressOut={() => springTo(1)}
       {...props}
     >
-      <Animated.View style={[surfaceStyle, disabled && styles.disabled, squish]}>
+      <Animated.View
+        style={[surfaceStyle, disabled && styles.disabled, { transform: [{ scale }] }]}
+      >
         {children}
       </Animated.View>
     </Pressable>

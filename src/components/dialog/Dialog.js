@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MODAL } from '../../services/accessibility';
@@ -8,24 +8,30 @@ import { takeFocus } from '../../services/focus';
 import { backOutOfDialog } from '../../stores/dialogs';
 import { DAY, SCRIM, WHITE } from '../../theme/colors';
 import { RADIUS, SPACE } from '../../theme/measures';
-import { FADE_MS, glide } from '../../theme/motion';
+import { FADE_MS } from '../../theme/motion';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Heading from '../ui/Heading';
+
+// Only the start is given, so a dialog is visible even if its animation is lost.
+const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_MS };
 
 /** A question or, with no `choices`, a sign that the app is busy. */
 export default function Dialog({ title, message, renderOptions, choices, answer }) {
   const insets = useSafeAreaInsets();
   const words = useRef(null);
-  const opacity = useSharedValue(0);
-  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
     const returnFocus = takeFocus(words.current);
     Keyboard.dismiss();
-    opacity.set(glide(1, FADE_MS));
     return returnFocus;
-  }, [opacity]);
+  }, []);
+
+  const buttons = choices?.map(({ id, label, kind }) => (
+    <Button key={id} testID={id} label={label} kind={kind} onPress={() => answer(id)} />
+  ));
+  // In a short window, a button that destroys something comes into view only after the words.
+  const areButtonsPinned = !choices?.some(({ kind }) => kind === 'danger');
 
   return (
     <Animated.View
@@ -33,7 +39,7 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
         StyleSheet.absoluteFill,
         styles.scrim,
         { paddingTop: insets.top, paddingBottom: insets.bottom },
-        fade,
+        FADE_IN,
       ]}
     >
       <View
@@ -44,7 +50,12 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
         onKeyDown={(event) => event.key === 'Escape' && backOutOfDialog()}
         style={styles.card}
       >
-        <ScrollView alwaysBounceVertical={false} style={styles.scroller}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
           <View ref={words} accessible tabIndex={0} style={styles.words}>
             <Heading level={2} variant="heading" centered>
               {title}{' '}
@@ -56,11 +67,10 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
             )}
             {!choices && <ActivityIndicator aria-label={title} color={DAY.accent} />}
           </View>
+          {!areButtonsPinned && buttons}
         </ScrollView>
         {renderOptions?.(answer)}
-        {choices?.map(({ id, label, kind }) => (
-          <Button key={id} testID={id} label={label} kind={kind} onPress={() => answer(id)} />
-        ))}
+        {areButtonsPinned && buttons}
       </View>
     </Animated.View>
   );
@@ -83,6 +93,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xl,
     backgroundColor: WHITE,
   },
-  scroller: { flexGrow: 0 },
+  // As wide as the card, so that it does not cut off a button's shadow.
+  scroller: { flexGrow: 0, marginHorizontal: -SPACE.xxl },
+  content: { paddingHorizontal: SPACE.xxl, gap: SPACE.sm },
   words: { gap: SPACE.sm, marginBottom: SPACE.md, outlineWidth: 0, outlineStyle: 'solid' },
 });

@@ -7,9 +7,12 @@ import { ask, dropDialogs } from '../stores/dialogs';
 import { watchReduceMotion } from '../stores/reduceMotion';
 import { dismissMedicalNotice, needsOpening, openSavedData } from '../stores/savedData';
 
+const WELCOME =
+  'Pofu is a soft blob to tap when a feeling is too much. Everything stays on this phone.';
+
 const MEDICAL_QUESTION = {
   title: 'Before you start',
-  message: MEDICAL_NOTICE,
+  message: `${WELCOME}\n\n${MEDICAL_NOTICE}`,
   choices: [{ id: 'confirm', label: 'Got it', kind: 'main' }],
 };
 

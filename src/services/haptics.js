@@ -38,10 +38,19 @@ export function feelBurst() {
 
 export const feelStroke = () => click(AndroidHaptics.Clock_Tick, ImpactFeedbackStyle.Soft);
 
+// Android's impacts are a single faint pulse, which can be dropped with touch feedback off. Its
+// notifications are longer and twice as strong: two pulses, and three.
+const ANDROID_BREATHS = {
+  in: NotificationFeedbackType.Success,
+  out: NotificationFeedbackType.Error,
+};
+
 const softly = () => impactAsync(ImpactFeedbackStyle.Soft).catch(skip);
 
-/** Two soft pulses to breathe 'in', and one to breathe 'out'. Returns a way to cut it short. */
+/** Marks the start of a breath 'in' or 'out'. Returns any way to cut it short. */
 export function feelBreath(direction) {
+  if (Platform.OS === 'android')
+    return void notificationAsync(ANDROID_BREATHS[direction]).catch(skip);
   softly();
   const timer = direction === 'in' ? setTimeout(softly, BETWEEN_PULSES_MS) : undefined;
   return () => clearTimeout(timer);

@@ -17,16 +17,19 @@ export default function Screen({ testID, tone = DAY, error, footer, children }) 
   const insets = useSafeAreaInsets();
   const { isShort } = useScreenFit();
   const paddingBottom = Math.max(insets.bottom + SPACE.sm, isShort ? SPACE.lg : SPACE.footer);
+  const hasFooter = Boolean(footer || error);
 
   return (
     <ToneContext value={tone}>
       <LinearGradient testID={testID} colors={tone.ground} style={styles.ground}>
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the home bar, so it may cover the footer's room for it too.
+          keyboardVerticalOffset={hasFooter ? SPACE.sm - paddingBottom : 0}
           style={[styles.column, { paddingTop: insets.top }]}
         >
           {children}
-          {(footer || error) && (
+          {hasFooter && (
             <View style={[styles.footer, { paddingBottom }]}>
               <Banner {...error} />
               {footer}

@@ -44,6 +44,11 @@ export default function TouchArea({ field, hint, area, touches, onActivate, chil
         'worklet';
         if (event.numberOfTouches === 0) manager.end();
       })
+      .onTouchesCancelled((event, manager) => {
+        'worklet';
+        // After a palm or a call, iOS would leave the gesture running.
+        manager.end();
+      })
       .onFinalize(() => {
         'worklet';
         onRelease?.();

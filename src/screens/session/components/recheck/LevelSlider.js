@@ -91,7 +91,8 @@ export default function LevelSlider() {
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TARGET },
+  // The style reaches only a wrapper. In a row, Android's own thin view stretches to its height.
+  slider: { height: TARGET, ...Platform.select({ android: { flexDirection: 'row' } }) },
   track: { position: 'absolute', top: 0, bottom: 0, left: TRACK_INSET, right: TRACK_INSET },
   startMark: {
     top: SPACE.md,

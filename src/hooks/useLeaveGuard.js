@@ -1,9 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+/** A `beforeRemove` listener for the user's ways back. The resets that follow the draft pass. */
+export const whenGoingBack = (handle) => (event) => {
+  if (event.data.action.type !== 'RESET') handle(event);
+};
+
 /**
- * While `isOn`, going back waits for `mayLeave()` to resolve to true. The app's own resets, which
- * follow the draft, pass.
+ * While `isOn`, going back waits for `mayLeave()` to resolve to true.
  *
  * iOS can't hold a swipe without bouncing the screen, so a swipe goes through. If the user then
  * has to stay, the screen opens again with `edits` among its params.
@@ -12,9 +16,9 @@ export default function useLeaveGuard(isOn, mayLeave, edits) {
   const navigation = useNavigation();
   const { name, params } = useRoute();
 
-  const handleRemove = useEffectEvent(async (event) => {
+  const handleBack = useEffectEvent(async (event) => {
+    if (!isOn) return;
     const { action } = event.data;
-    if (!isOn || action.type === 'RESET') return;
 
     const isSwipe = action.type === 'POP';
     if (!isSwipe) event.preventDefault();
@@ -26,7 +30,11 @@ export default function useLeaveGuard(isOn, mayLeave, edits) {
   });
 
   useEffect(
-    () => navigation.addListener('beforeRemove', (event) => handleRemove(event)),
+    () =>
+      navigation.addListener(
+        'beforeRemove',
+        whenGoingBack((event) => handleBack(event)),
+      ),
     [navigation],
   );
 }

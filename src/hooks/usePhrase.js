@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import useVisit from './useVisit';
 import { pickPhrase } from '../rules/session/phrases';
 
 const lastDrawn = {};
@@ -10,9 +9,11 @@ function drawPhrase(context) {
   return lastDrawn[context].text;
 }
 
-/** A phrase that stays for one visit to the screen. */
-export default function usePhrase(context) {
-  const visit = useVisit();
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- Each visit draws a new one.
-  return useMemo(() => drawPhrase(context), [context, visit]);
+/**
+ * A phrase that stays while the screen is mounted, or until `key` changes. A new one on each return
+ * would change in view: after an iOS swipe, a screen hears that it is back only on landing.
+ */
+export default function usePhrase(context, key) {
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- Each key draws a new one.
+  return useMemo(() => drawPhrase(context), [context, key]);
 }

@@ -7,9 +7,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { STEP_LISTENERS, followDraft, initialStack } from './draftStack';
+import { followDraft, initialStack, stepListeners } from './draftStack';
 import SessionGate from './SessionGate';
-import StepStatusBar from './StepStatusBar';
+import SystemBars from './SystemBars';
 import TabNavigator from './TabNavigator';
 import useBrowserBack from './useBrowserBack';
 import useLaunch from './useLaunch';
@@ -32,8 +32,11 @@ const Stack = createNativeStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: DAY.ground[0] } };
 const TITLE = { formatter: () => 'Coping Skills' };
-// On iOS, only this sideways animation takes a duration.
-const SLIDE_IN = Platform.OS === 'ios' ? 'simple_push' : 'slide_from_right';
+// Only these take a duration on iOS. Android's other slides last 400 ms, and outlast the tap shield.
+const [SLIDE_UP, SLIDE_IN] =
+  Platform.OS === 'ios'
+    ? ['slide_from_bottom', 'simple_push']
+    : ['ios_from_right', 'ios_from_right'];
 // The swipe would fight taps, strokes and the slider.
 const NO_SWIPE = { gestureEnabled: false };
 // It follows another night screen, so in a browser it fades in from night.
@@ -52,7 +55,7 @@ export default function RootStack() {
   useEffect(() => followDraft(navigation), [navigation]);
 
   const optionsFor = ({ route }) => {
-    const slide = route.name === STEP.STRENGTH ? 'slide_from_bottom' : SLIDE_IN;
+    const slide = route.name === STEP.STRENGTH ? SLIDE_UP : SLIDE_IN;
     return {
       headerShown: false,
       animation: reduceMotion ? 'fade' : slide,
@@ -68,26 +71,22 @@ export default function RootStack() {
       theme={THEME}
       documentTitle={TITLE}
     >
-      <StepStatusBar />
+      <SystemBars />
       <Stack.Navigator screenOptions={optionsFor}>
         <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
         <Stack.Group screenLayout={gateSession}>
           <Stack.Screen
             name={STEP.STRENGTH}
             component={StrengthScreen}
-            listeners={STEP_LISTENERS}
+            listeners={stepListeners}
             options={NO_SWIPE}
           />
-          <Stack.Screen
-            name={STEP.COPING}
-            component={CopingPickScreen}
-            listeners={STEP_LISTENERS}
-          />
-          <Stack.Screen name={STEP.GUIDE} component={GuideScreen} listeners={STEP_LISTENERS} />
+          <Stack.Screen name={STEP.COPING} component={CopingPickScreen} listeners={stepListeners} />
+          <Stack.Screen name={STEP.GUIDE} component={GuideScreen} listeners={stepListeners} />
           <Stack.Screen
             name={STEP.RECHECK}
             component={RecheckScreen}
-            listeners={STEP_LISTENERS}
+            listeners={stepListeners}
             options={NO_SWIPE}
           />
           <Stack.Screen

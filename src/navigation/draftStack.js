@@ -2,6 +2,7 @@
 import { CommonActions } from '@react-navigation/native';
 
 import { ROUTES } from '../data/routes';
+import { whenGoingBack } from '../hooks/useLeaveGuard';
 import { screensOf } from '../rules/session/screens';
 import useDraft, { currentDraft, dispatch } from '../stores/draft';
 
@@ -32,13 +33,18 @@ export function followDraft(navigation) {
   });
 }
 
-/** The header button, Android's back and the iOS swipe all arrive here, and go to the draft. */
-export const STEP_LISTENERS = {
-  beforeRemove(event) {
-    const { type, payload } = event.data.action;
-    if (type === 'RESET') return;
+/**
+ * The header button, Android's back and the iOS swipe all arrive here, and go to the draft. They go
+ * back from the `route` that was left: a swipe can land after the draft has moved on from it.
+ */
+export const stepListeners = ({ route, navigation }) => ({
+  beforeRemove: whenGoingBack((event) => {
     event.preventDefault();
-    // A native dismissal says how many screens have already gone.
-    for (let count = payload?.count ?? 1; count > 0; count -= 1) dispatch({ type: 'back' });
-  },
-};
+    const { routes } = navigation.getState();
+    const place = routes.findIndex(({ key }) => key === route.key);
+    // A native dismissal says how many screens have gone.
+    const depth = place - (event.data.action.payload?.count ?? 1);
+    for (let extra = screensOf(currentDraft()).length - depth; extra > 0; extra -= 1)
+      dispatch({ type: 'back' });
+  }),
+});

@@ -204,11 +204,12 @@ test('screens slide, the swipe is off where it would fight, and an abandoned one
   await press('next', 'next');
 
   const [, ...screens] = nativeScreens().map(({ props }) => props);
-  const sideways = Platform.OS === 'ios' ? 'simple_push' : 'slide_from_right';
-  expect(screens.map(({ stackAnimation }) => stackAnimation)).toEqual([
-    'slide_from_bottom',
-    ...Array(4).fill(sideways),
-  ]);
+  // Android's other slides outlast the tap shield.
+  expect(screens.map(({ stackAnimation }) => stackAnimation)).toEqual(
+    Platform.OS === 'ios'
+      ? ['slide_from_bottom', ...Array(4).fill('simple_push')]
+      : Array(5).fill('ios_from_right'),
+  );
   // Android has no swipe of the navigator's own.
   const canSwipe = Platform.OS === 'ios';
   expect(screens.map(({ gestureEnabled }) => gestureEnabled !== false)).toEqual([

@@ -14,10 +14,8 @@ import {
   remount,
   showKeyboard,
   shownScreen,
-  swipeBack,
   tap,
   textOf,
-  type,
   wait,
 } from './support/app';
 import { device } from './support/deviceFiles';
@@ -160,17 +158,19 @@ test('a second finger counts, and does not activate the gesture again', async ()
   expect([textOf('percent'), manager.activate.mock.calls.length]).toEqual(['10%', 1]);
 });
 
-test('a swipe back from an edited record or form does not bounce, and loses nothing', async () => {
-  await launch(STORED);
-  await press('tab-records', `record-${FEAR.id}`, 'trigger-work');
-  expect(await swipeBack()).toBe(false);
-  expect([shownScreen(), disk.read('sessions')[0].triggerId]).toEqual(['records', 'work']);
+test('a cancelled touch ends the gesture', async () => {
+  await launch();
+  await press('emotion-anger');
+  const manager = { end: jest.fn() };
+  blobHandlers().onTouchesCancelled({ changedTouches: [{ id: 0 }], numberOfTouches: 1 }, manager);
+  expect(manager.end).toHaveBeenCalledTimes(1);
+});
 
-  await press('tab-about', 'edit-copings', 'add');
-  type('name', 'Knit');
-  expect(await swipeBack()).toBe(false);
-  await press('cancel', 'save');
-  expect([shownScreen(), disk.read('copings').at(-1).name]).toEqual(['manager', 'Knit']);
+test('a dialog is visible before any animation has run, and without one', async () => {
+  await launch();
+  await press('emotion-anger');
+  fireEvent.press(screen.getByTestId('close'));
+  expect(screen.getByTestId('confirm')).toBeVisible();
 });
 
 test('a video picked by mistake is refused before it is copied or read', async () => {

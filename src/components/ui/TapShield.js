@@ -5,7 +5,7 @@ import useShield, { lowerShield, raiseShield } from '../../stores/tapShield';
 import { ALMOST_CLEAR } from '../../theme/colors';
 
 const DOUBLE_TAP_MS = 350;
-const PAUSE_MS = 600;
+const PAUSE_MS = 800;
 const REACH = 32;
 
 /** Takes the taps that follow a press, whatever has come to lie under the finger since. */

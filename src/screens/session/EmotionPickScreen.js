@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import BlobStage from './components/BlobStage';
 import EmotionTile from './components/EmotionTile';
 import PokeBlob from './components/PokeBlob';
+import useVisit from './useVisit';
 import Prompt from '../../components/layout/Prompt';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
@@ -19,7 +20,7 @@ import { SPACE } from '../../theme/measures';
 const leaveTab = () => dispatch({ type: 'leaveTab' });
 
 export default function EmotionPickScreen({ navigation }) {
-  const greeting = usePhrase('greet');
+  const greeting = usePhrase('greet', useVisit());
   const chosen = useDraftEmotion();
   const { isShort, isLargeText } = useScreenFit();
 

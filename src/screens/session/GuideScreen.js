@@ -4,7 +4,6 @@ import Button from '../../components/ui/Button';
 import { GUIDE_BY_ID } from '../../data/guides';
 import { STEP } from '../../data/steps';
 import { useCopingsById } from '../../hooks/useSavedData';
-import useVisit from '../../hooks/useVisit';
 import { shownName } from '../../rules/copings/names';
 import { dispatch, useDraftEmotion } from '../../stores/draft';
 import Guide from './components/guides/Guide';
@@ -14,7 +13,6 @@ export default function GuideScreen({ route }) {
   const coping = useCopingsById().get(route.params.copingId);
   const guide = GUIDE_BY_ID[coping.guideType];
   const { color } = useDraftEmotion();
-  const visit = useVisit();
 
   // "See result" comes to lie under this button, so a run of taps must not reach it.
   const footer = (
@@ -30,7 +28,7 @@ export default function GuideScreen({ route }) {
     <StepScreen step={STEP.GUIDE} footer={footer}>
       <ScrollBody endsInField={guide.hasWritingBox}>
         <Prompt title={shownName(coping)} line={guide.line} />
-        <Guide key={visit} guide={guide} coping={coping} color={color} />
+        <Guide guide={guide} coping={coping} color={color} />
       </ScrollBody>
     </StepScreen>
   );

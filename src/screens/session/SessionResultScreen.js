@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import StepScreen from './components/StepScreen';
@@ -7,6 +6,7 @@ import TagAndNote from '../../components/TagAndNote';
 import Button from '../../components/ui/Button';
 import { STEP } from '../../data/steps';
 import useAnnotation from '../../hooks/useAnnotation';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
 import { reliefOf } from '../../rules/records';
 import useDraft from '../../stores/draft';
 import { askToQuit, closeSession, saveDraft, useSaveAttempt } from '../../stores/sessionFlow';
@@ -15,7 +15,7 @@ import Relief from './components/result/Relief';
 import TotalsCard from './components/result/TotalsCard';
 
 /** Result: the session is saved on the way in, and its tag and note on the way out. */
-export default function SessionResultScreen({ navigation }) {
+export default function SessionResultScreen() {
   const draft = useDraft();
   const { isSaved, failure, outcome } = useSaveAttempt();
   const annotation = useAnnotation(draft.id);
@@ -26,10 +26,8 @@ export default function SessionResultScreen({ navigation }) {
   }
 
   const handleClose = hasFailed ? askToQuit : handleFinish;
-  // Only the draft takes this screen away, by a reset. Every way back asks it to.
-  usePreventRemove(true, ({ data: { action } }) =>
-    action.type === 'RESET' ? navigation.dispatch(action) : handleClose(),
-  );
+  // Only the draft takes this screen away. Every way back asks it to.
+  useLeaveGuard(true, () => handleClose().then(() => false));
 
   const footer = (
     <Button

@@ -1,10 +1,11 @@
 // Drives the whole app, through its real navigator.
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { device } from './deviceFiles';
 import { motor } from './deviceHaptics';
 import wait from './wait';
+import { beginSwipe, hardwareBack, nativeScreens, swipeBack } from './waysBack';
 import App from '../../../App';
 import { dropDialogs } from '../../../src/stores/dialogs';
 import { savedData } from '../../../src/stores/savedData';
@@ -15,7 +16,7 @@ import { disk } from '../../support/memoryStorage';
 const MANAGER = { activate() {}, end() {} };
 const appStateListeners = new Set();
 
-export { wait };
+export { beginSwipe, hardwareBack, nativeScreens, swipeBack, wait };
 
 /** Starts the app on what the disk holds now, with nothing left in memory. */
 export async function restart() {
@@ -48,10 +49,17 @@ export function showKeyboard() {
   if (Platform.OS === 'ios') emit('keyboardDidShow');
 }
 
+/** Gives the window a size. Each launch starts with a phone of 390 by 844, with normal text. */
+export function resizeWindow(sizes) {
+  const window = { width: 390, height: 844, scale: 3, fontScale: 1, ...sizes };
+  act(() => Dimensions.set({ window, screen: window }));
+}
+
 export async function launch(stored = { copings: COPINGS }, prepare) {
   disk.reset({ noticeSeen: true, ...stored });
   device.reset();
   motor.reset();
+  resizeWindow();
   prepare?.();
   await restart();
 }
@@ -114,32 +122,12 @@ export function slide(value) {
   );
 }
 
-/** The navigator's native screens, bottom first. */
-export const nativeScreens = () =>
-  screen.UNSAFE_root.findAll(({ type, props }) => type === 'RNSScreen' && props.screenId);
-
-export async function hardwareBack() {
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await wait();
-}
-
-/** Resolves to whether the swipe bounced, as it does on a screen that prevents its dismissal. */
-export async function swipeBack() {
-  const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } =
-    nativeScreens().at(-1).props;
-  act(() =>
-    (preventNativeDismiss ? onNativeDismissCancelled : onDismissed)({
-      nativeEvent: { dismissCount: 1 },
-    }),
-  );
-  await wait();
-  return Boolean(preventNativeDismiss);
-}
+const swipeOrPress = async () => (await swipeBack()) ?? press('back');
 
 export const WAYS_BACK = [
   ['the header button', () => press('back')],
   Platform.OS === 'ios'
-    ? ["the native stack's dismissal", swipeBack]
+    ? ['the swipe, where it is on', swipeOrPress]
     : ["Android's back", hardwareBack],
 ];
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-/** A count that rises each time the user comes back to this screen. */
+/** A count that rises on each return to this screen. Not for one that a swipe can reveal. */
 export default function useVisit() {
   const navigation = useNavigation();
   const [visit, setVisit] = useState(0);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { failureOf } from '../rules/errors';
-import { yieldToUi } from '../services/pacing';
+import { yieldToUi } from '../rules/pacing';
 
 /**
  * Runs an export for a screen, without blocking the app: a share sheet can stay open for long.

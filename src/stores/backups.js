@@ -11,7 +11,6 @@ import { previewImport } from '../rules/backup/preview';
 import { UnreadableFile } from '../rules/errors';
 import { currentStamp, refreshZone } from '../services/clock';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
-import { forEachPaced } from '../services/pacing';
 
 const fileName = (subject, extension) =>
   `${subject}-${currentStamp().slice(0, 19).replace('T', '-').replaceAll(':', '')}.${extension}`;
@@ -34,7 +33,7 @@ export async function exportBackup() {
   await shareFile({
     name: fileName('coping-skills', 'json'),
     mimeType: 'application/json',
-    fill: (append) => writeBackup(contents, append, forEachPaced),
+    fill: (append) => writeBackup(contents, append),
   });
 }
 
@@ -65,7 +64,7 @@ export async function openBackup(file) {
     // A cloud drive may have given the size as 0.
     requireFileSize(bytes.byteLength);
     refreshZone();
-    return await readBackup(bytes, forEachPaced);
+    return await readBackup(bytes);
   } finally {
     discardBackup(file);
   }
@@ -74,7 +73,7 @@ export async function openBackup(file) {
 /** What each way of importing would do, or null if the saved data can't be read. */
 export async function previewBackup(backup) {
   const local = await readSavedData().catch(() => null);
-  return local && previewImport(local, backup, forEachPaced);
+  return local && previewImport(local, backup);
 }
 
 // Both imports resolve to the plan that they stored.
@@ -82,11 +81,11 @@ export async function previewBackup(backup) {
 export async function mergeBackup(backup) {
   // After a failed read this refuses with the cause, where a write would only fail.
   await readSavedData();
-  return changeSavedData((local) => planMerge(local, backup, forEachPaced), requireWithinLimits);
+  return changeSavedData((local) => planMerge(local, backup), requireWithinLimits);
 }
 
 export async function replaceWithBackup(backup) {
-  const plan = await planReplace(backup, forEachPaced);
+  const plan = await planReplace(backup);
   await replaceSavedData(plan, requireWithinLimits);
   return plan;
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { yieldToUi } from '../services/pacing';
+import { yieldToUi } from '../rules/pacing';
 
 /**
  * @typedef {object} Question

@@ -4,7 +4,6 @@ import { readBackup, writeBackup } from '../../src/rules/backup/file';
 import { planReplace } from '../../src/rules/backup/plans';
 import { UnreadableFile } from '../../src/rules/errors';
 import { summarize } from '../../src/rules/stats';
-import { forEachPaced } from '../../src/services/pacing';
 import { SEEDED, anySavedData } from '../support/arbitraries';
 import { REJECTION_CAUSES, fixtureBytes, fixtureJson, fixtureNames } from '../support/fixtures';
 import { COPINGS, aBackup, aCoping, aSession } from '../support/histories';
@@ -12,17 +11,13 @@ import { COPINGS, aBackup, aCoping, aSession } from '../support/histories';
 const AT = '2027-01-06T09:00:00.000+00:00';
 const SMALL = fixtureJson('backups/accept/small.json');
 
-const read = (content) => readBackup(Buffer.from(content), forEachPaced);
+const read = (content) => readBackup(Buffer.from(content));
 async function write({ copings, sessions }) {
   const pieces = [];
   const sessionRuns = [sessions.slice(0, 3), [], sessions.slice(3)].map((run) =>
     JSON.stringify(run),
   );
-  await writeBackup(
-    { copings, sessionRuns, exportedAt: AT },
-    (text) => pieces.push(text),
-    forEachPaced,
-  );
+  await writeBackup({ copings, sessionRuns, exportedAt: AT }, (text) => pieces.push(text));
   return pieces.join('');
 }
 const readAccepted = (name) => read(fixtureBytes(`backups/accept/${name}`));
@@ -97,9 +92,7 @@ describe('reading a file', () => {
   test('export and then import gives the same data', () =>
     fc.assert(
       fc.asyncProperty(anySavedData, async (data) => {
-        expect(dataOf(await planReplace(await read(await write(data)), forEachPaced))).toEqual(
-          data,
-        );
+        expect(dataOf(await planReplace(await read(await write(data))))).toEqual(data);
       }),
       SEEDED,
     ));
@@ -122,7 +115,7 @@ describe('reading a file', () => {
         );
         outcomes.add(result instanceof UnreadableFile);
         if (result instanceof UnreadableFile) return;
-        const data = dataOf(await planReplace(result, forEachPaced));
+        const data = dataOf(await planReplace(result));
         expect(dataOf(await read(await write(data)))).toEqual(data);
         expect(summarize(data.sessions, new Date(AT)).totalSessions).toBe(data.sessions.length);
       }),

@@ -7,7 +7,6 @@ import { importedText, previewText } from '../../src/rules/backup/wording';
 import { activeCopings } from '../../src/rules/copings/list';
 import { withPlaceholders } from '../../src/rules/copings/placeholders';
 import { summarize } from '../../src/rules/stats';
-import { forEachPaced } from '../../src/services/pacing';
 import { mergeBackup, replaceWithBackup } from '../../src/stores/backups';
 import { SEEDED, anySavedData } from '../support/arbitraries';
 import { fixtureJson } from '../support/fixtures';
@@ -16,9 +15,9 @@ import { aLongHistory, launchWith } from '../support/launch';
 import { disk } from '../support/memoryStorage';
 
 const dataOf = ({ copings, sessions }) => ({ copings, sessions });
-const merged = async (local, backup) => dataOf(await planMerge(local, backup, forEachPaced));
+const merged = async (local, backup) => dataOf(await planMerge(local, backup));
 const previewOf = async (local, backup) =>
-  previewText(backup, await previewImport(local, backup, forEachPaced)).split('\n\n');
+  previewText(backup, await previewImport(local, backup)).split('\n\n');
 const inUpperCase = (data) =>
   JSON.parse(JSON.stringify(data).replace(/\w{8}(-\w{4}){3}-\w{12}/g, (id) => id.toUpperCase()));
 
@@ -75,30 +74,20 @@ test('an id in upper case is the same id', async () => {
   expect(await merged(OLD_PHONE, upper)).toEqual(dataOf(OLD_PHONE));
   expect(await merged(upper, OLD_PHONE)).toEqual(dataOf(upper));
   expect((await previewOf(OLD_PHONE, upper))[2]).toMatch('remove or change nothing');
-  const mixed = await planReplace(
-    { copings: upper.copings, sessions: OLD_PHONE.sessions },
-    forEachPaced,
-  );
+  const mixed = await planReplace({ copings: upper.copings, sessions: OLD_PHONE.sessions });
   expect(mixed.copings).toEqual(upper.copings);
 });
 
 test('an unknown coping gets an archived placeholder', async () => {
   const idsOf = (rows) => rows.map(({ id }) => id).sort();
-  const { copings } = await planReplace(
-    fixtureJson('backups/accept/unknown-coping.json'),
-    forEachPaced,
-  );
+  const { copings } = await planReplace(fixtureJson('backups/accept/unknown-coping.json'));
   expect(idsOf(copings)).toEqual(idsOf(fixtureJson('backups/accept/small.json').copings));
   expect(copings.at(-1)).toMatchObject({ name: 'Unknown coping', archived: true });
 });
 
 test("copings over the limit are the file's last ones, and the message says so", async () => {
   const many = Array.from({ length: 25 }, (_, number) => aCoping(100 + number));
-  const plan = await planMerge(
-    { copings: COPINGS, sessions: [] },
-    { copings: many, sessions: [] },
-    forEachPaced,
-  );
+  const plan = await planMerge({ copings: COPINGS, sessions: [] }, { copings: many, sessions: [] });
   expect(activeCopings(plan.copings).map(({ id }) => id)).toEqual(
     [...COPINGS, ...many.slice(0, 23)].map(({ id }) => id),
   );

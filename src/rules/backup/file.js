@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES, MB } from '../../data/limits';
 import { UnreadableFile } from '../errors';
+import { forEachPaced } from '../pacing';
 import { COPING, SESSION, readRow } from '../schema';
 import { readStamp } from '../time/stamps';
 
@@ -21,10 +22,10 @@ export const emptyBackup = (copings, exportedAt) =>
  * @param {{ copings: object[], sessionRuns: string[], exportedAt: string }} contents Each run is a
  *   JSON array of sessions.
  */
-export async function writeBackup({ copings, sessionRuns, exportedAt }, append, forEach) {
+export async function writeBackup({ copings, sessionRuns, exportedAt }, append) {
   append(emptyBackup(copings, exportedAt).slice(0, -END.length));
   const runs = sessionRuns.filter((run) => run !== '[]');
-  await forEach(runs, (run, index) => append((index > 0 ? ',' : '') + run.slice(1, -1)), 1);
+  await forEachPaced(runs, (run, index) => append((index > 0 ? ',' : '') + run.slice(1, -1)), 1);
   append(END);
 }
 
@@ -33,7 +34,7 @@ export function requireFileSize(bytes) {
     throw new UnreadableFile(`It is larger than ${MAX_FILE_BYTES / MB} MB`);
 }
 
-async function decode(bytes, forEach) {
+async function decode(bytes) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const pieces = new Array(Math.ceil(bytes.length / PIECE_BYTES)).fill('');
   const decodePiece = (_, index) => {
@@ -41,7 +42,7 @@ async function decode(bytes, forEach) {
     pieces[index] = decoder.decode(piece, { stream: index < pieces.length - 1 });
   };
   try {
-    await forEach(pieces, decodePiece, 1);
+    await forEachPaced(pieces, decodePiece, 1);
   } catch {
     throw new UnreadableFile(`${NOT_A_BACKUP}, or it is no longer saved as UTF-8 text`);
   }
@@ -61,13 +62,13 @@ function parse(text) {
   }
 }
 
-async function readRows(kind, inputs, forEach) {
+async function readRows(kind, inputs) {
   const noun = kind.noun.toLowerCase();
   if (!Array.isArray(inputs)) throw new UnreadableFile(`Its list of ${noun}s is missing`);
 
   const numberOfId = new Map();
   const rows = [];
-  await forEach(inputs, (input, index) => {
+  await forEachPaced(inputs, (input, index) => {
     const { row, problem } = readRow(kind, input);
     const first = numberOfId.get(row?.id);
     if (problem || first) {
@@ -84,11 +85,10 @@ async function readRows(kind, inputs, forEach) {
 /**
  * Throws an UnreadableFile that names the first fault.
  * @param {Uint8Array} bytes
- * @param {Function} forEach Walks a list as forEachPaced does, and may pause between items.
  * @returns {Promise<Backup>} With its rows tidied.
  */
-export async function readBackup(bytes, forEach) {
-  const file = parse(await decode(bytes, forEach));
+export async function readBackup(bytes) {
+  const file = parse(await decode(bytes));
   if (file?.format !== FORMAT) throw new UnreadableFile(NOT_A_BACKUP);
   if (file.version !== VERSION) {
     const isNewer = typeof file.version === 'number' && file.version > VERSION;
@@ -101,7 +101,7 @@ export async function readBackup(bytes, forEach) {
 
   return {
     exportedAt,
-    copings: await readRows(COPING, file.copings, forEach),
-    sessions: await readRows(SESSION, file.sessions, forEach),
+    copings: await readRows(COPING, file.copings),
+    sessions: await readRows(SESSION, file.sessions),
   };
 }

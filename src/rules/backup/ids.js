@@ -1,3 +1,5 @@
+import { forEachPaced } from '../pacing';
+
 /** Finds rows by id: the exact one if there is one, and otherwise letter case aside. */
 function createIdIndex() {
   const rows = new Map();
@@ -11,9 +13,8 @@ function createIdIndex() {
   };
 }
 
-/** `forEach` walks a list as forEachPaced does. */
-export async function indexById(rows, forEach) {
+export async function indexById(rows) {
   const index = createIdIndex();
-  await forEach(rows, index.add);
+  await forEachPaced(rows, index.add);
   return index;
 }

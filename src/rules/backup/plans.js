@@ -1,12 +1,13 @@
-// What an import would store. `forEach` walks a list as forEachPaced does, and may pause.
+// What an import would store.
+import { emptyBackup } from './file';
+import { indexById } from './ids';
 import { MAX_ACTIVE_COPINGS, MAX_EXPORT_BYTES, MAX_VALUE_BYTES, MB } from '../../data/limits';
 import { activeCopings, appendCopings, inOrder } from '../copings/list';
 import { nameKey } from '../copings/names';
 import { isPlaceholder, withPlaceholders } from '../copings/placeholders';
 import { UnreadableFile } from '../errors';
+import { forEachPaced } from '../pacing';
 import { utf8Size } from '../text';
-import { emptyBackup } from './file';
-import { indexById } from './ids';
 
 /** @typedef {import('../schema').Data & { archivedOverLimit: number }} Plan */
 
@@ -37,8 +38,8 @@ function repointed(session, idOf) {
 const likenessOf = ({ name, guideType }) => `${guideType} ${nameKey(name)}`;
 
 /** The local copings and the file's as one list, and the id there of each id in the file. */
-async function mergeCopings(local, incoming, forEach) {
-  const known = await indexById(local, forEach);
+async function mergeCopings(local, incoming) {
+  const known = await indexById(local);
   const real = local.filter((coping) => !isPlaceholder(coping));
   // The last entry wins, so an active coping wins over an archived one.
   const byLikeness = new Map(
@@ -48,7 +49,7 @@ async function mergeCopings(local, incoming, forEach) {
   const replaced = new Set();
   const added = [];
 
-  await forEach(inOrder(incoming), (coping) => {
+  await forEachPaced(inOrder(incoming), (coping) => {
     const same = known.find(coping.id);
     const alike = !isPlaceholder(coping) && byLikeness.get(likenessOf(coping));
     if (same) {
@@ -76,11 +77,11 @@ async function mergeCopings(local, incoming, forEach) {
   };
 }
 
-export async function planMerge(local, backup, forEach) {
-  const { copings, idOf } = await mergeCopings(local.copings, backup.copings, forEach);
-  const known = await indexById(local.sessions, forEach);
+export async function planMerge(local, backup) {
+  const { copings, idOf } = await mergeCopings(local.copings, backup.copings);
+  const known = await indexById(local.sessions);
   const sessions = local.sessions.slice();
-  await forEach(backup.sessions, (session) => {
+  await forEachPaced(backup.sessions, (session) => {
     if (known.find(session.id)) return;
     known.add(session);
     sessions.push(repointed(session, idOf));
@@ -88,11 +89,11 @@ export async function planMerge(local, backup, forEach) {
   return toPlan(copings, sessions);
 }
 
-export async function planReplace(backup, forEach) {
-  const known = await indexById(backup.copings, forEach);
+export async function planReplace(backup) {
+  const known = await indexById(backup.copings);
   const idOf = (id) => known.find(id)?.id ?? id;
   const sessions = [];
-  await forEach(backup.sessions, (session) => sessions.push(repointed(session, idOf)));
+  await forEachPaced(backup.sessions, (session) => sessions.push(repointed(session, idOf)));
   return toPlan(backup.copings, sessions);
 }
 

@@ -1,3 +1,4 @@
+import { forEachPaced } from '../pacing';
 import { indexById } from './ids';
 import { planMerge, planReplace } from './plans';
 
@@ -24,13 +25,13 @@ const isSame = (a, b) =>
  * @typedef {Record<'added' | 'changed' | 'removed', { copings: number, sessions: number }>} Effect
  * @returns {Promise<Effect>} What storing the plan would do to the local data.
  */
-async function effectOf(plan, local, forEach) {
+async function effectOf(plan, local) {
   const effect = { added: {}, changed: {}, removed: {} };
   for (const [list, fields] of Object.entries(FIELDS)) {
-    const planned = await indexById(plan[list], forEach);
+    const planned = await indexById(plan[list]);
     const kept = new Set();
     let changed = 0;
-    await forEach(local[list], (row) => {
+    await forEachPaced(local[list], (row) => {
       const other = planned.find(row.id);
       if (!other || kept.has(other)) return;
       kept.add(other);
@@ -43,7 +44,7 @@ async function effectOf(plan, local, forEach) {
   return effect;
 }
 
-export const previewImport = async (local, backup, forEach) => ({
-  merge: await effectOf(await planMerge(local, backup, forEach), local, forEach),
-  replace: await effectOf(await planReplace(backup, forEach), local, forEach),
+export const previewImport = async (local, backup) => ({
+  merge: await effectOf(await planMerge(local, backup), local),
+  replace: await effectOf(await planReplace(backup), local),
 });

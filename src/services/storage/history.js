@@ -1,8 +1,8 @@
 // Gathers the sessions from a `sessions` value and the pages behind it.
-import { SESSION } from '../../rules/schema';
-import { forEachPaced } from '../pacing';
 import { readList } from './lists';
 import { listedPages, toPage } from './pages';
+import { forEachPaced } from '../../rules/pacing';
+import { SESSION } from '../../rules/schema';
 
 /** Of two copies of a row the first is kept, so pages that a damaged index still names go first. */
 function bestFirst(pages, indexText) {

@@ -1,8 +1,8 @@
 // Reads one key as a list of rows.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { forEachPaced } from '../../rules/pacing';
 import { readRow } from '../../rules/schema';
-import { forEachPaced } from '../pacing';
 
 /**
  * @typedef {object} List What one key holds.

@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { withPlaceholders } from '../../rules/copings/placeholders';
-import { byId } from '../../rules/records';
-import { COPING, SESSION } from '../../rules/schema';
-import { yieldToUi } from '../pacing';
 import { readHistory } from './history';
 import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS, isPageKey, isSetAsideKey } from './keys';
 import { UNKNOWN } from './ledger';
 import { emptyList, readList } from './lists';
 import { layOut, paginate } from './pages';
 import { entriesToSetAside, readSetAside } from './setAside';
+import { withPlaceholders } from '../../rules/copings/placeholders';
+import { yieldToUi } from '../../rules/pacing';
+import { byId } from '../../rules/records';
+import { COPING, SESSION } from '../../rules/schema';
 
 /**
  * @typedef {object} Found What a launch found in storage.

@@ -1,9 +1,9 @@
 // Lays a history out as values that Android can read back.
+import { PAGE_PREFIX, isPageKey } from './keys';
 import { MAX_VALUE_BYTES } from '../../data/limits';
+import { forEachPaced } from '../../rules/pacing';
 import { utf8Size } from '../../rules/text';
 import { newId } from '../ids';
-import { forEachPaced } from '../pacing';
-import { PAGE_PREFIX, isPageKey } from './keys';
 
 const PAGE_ROWS = 250;
 

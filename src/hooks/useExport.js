@@ -2,10 +2,34 @@ import { useState } from 'react';
 
 import { failureOf } from '../rules/errors';
 import { yieldToUi } from '../rules/pacing';
+import { OFFERS_FOLDER, saveToFolder, shareFile } from '../services/files';
+import { ask } from '../stores/dialogs';
+
+const WHERE = {
+  title: 'Where should the file go?',
+  choices: [
+    { id: 'export-folder', label: 'Save to a folder', kind: 'main' },
+    { id: 'export-share', label: 'Send to an app', kind: 'second' },
+    { id: 'cancel', label: 'Cancel', kind: 'quiet' },
+  ],
+};
+
+/** A share sheet does not tell whether the file was kept, so only a folder gets a message. */
+async function deliver(file) {
+  const way = OFFERS_FOLDER ? await ask(WHERE) : 'export-share';
+  if (way === 'export-share') await shareFile(file);
+  if (way !== 'export-folder' || !(await saveToFolder(file))) return null;
+  return {
+    testID: 'export-done',
+    icon: 'shield-check',
+    title: 'Saved in the folder you chose',
+    detail: file.name,
+  };
+}
 
 /**
- * Runs an export for a screen, without blocking the app: a share sheet can stay open for long.
- * `setOutcome` gets null at the start, and the props of a Banner if it fails.
+ * Runs an export from stores/backups.js, without blocking the app: a share sheet can stay open for
+ * long. `setOutcome` gets null at the start, and then null or the props of a Banner.
  */
 export default function useExport(setOutcome) {
   const [isExporting, setIsExporting] = useState(false);
@@ -14,7 +38,9 @@ export default function useExport(setOutcome) {
     setOutcome(null);
     setIsExporting(true);
     await yieldToUi();
-    await work().catch((error) => setOutcome(failureOf(error, "Couldn't export, try again")));
+    setOutcome(
+      await work(deliver).catch((error) => failureOf(error, "Couldn't export, try again")),
+    );
     setIsExporting(false);
   }
 

@@ -1,5 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+export const OFFERS_FOLDER = false;
+
 let downloadUrl = null;
 
 export function clearCachedFiles() {

@@ -23,23 +23,25 @@ function tryToTidy(removeFiles) {
   }
 }
 
-export async function exportBackup() {
+// Both exports give their file to `deliver`, and resolve to what it does.
+
+export async function exportBackup(deliver = shareFile) {
   const { copings, pages } = await readSavedData();
   const contents = {
     copings,
     sessionRuns: pages.map(({ text }) => text),
     exportedAt: currentStamp(),
   };
-  await shareFile({
+  return deliver({
     name: fileName('coping-skills', 'json'),
     mimeType: 'application/json',
     fill: (append) => writeBackup(contents, append),
   });
 }
 
-export async function exportSetAside() {
+export async function exportSetAside(deliver = shareFile) {
   const text = await readSetAsideText();
-  await shareFile({
+  return deliver({
     name: fileName('coping-skills-damaged', 'txt'),
     mimeType: 'text/plain',
     fill: (append) => append(text),
@@ -78,9 +80,7 @@ export async function previewBackup(backup) {
 
 // Both imports resolve to the plan that they stored.
 
-export async function mergeBackup(backup) {
-  // After a failed read this refuses with the cause, where a write would only fail.
-  await readSavedData();
+export function mergeBackup(backup) {
   return changeSavedData((local) => planMerge(local, backup), requireWithinLimits);
 }
 

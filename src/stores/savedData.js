@@ -1,8 +1,7 @@
 // The copings and sessions in memory. They change only after storage has taken the change.
 import { createStore } from 'zustand/vanilla';
 
-import { UNREADABLE } from '../data/messages';
-import { Refusal, WritesStopped } from '../rules/errors';
+import { WritesStopped } from '../rules/errors';
 import { NOTHING_STORED, UNKNOWN_CONTENTS, load } from '../services/storage/load';
 import { readNoticeSeen, writeNoticeSeen } from '../services/storage/medicalNotice';
 import { setAsideAsText } from '../services/storage/setAside';
@@ -86,7 +85,7 @@ function currentData() {
  */
 export const readSavedData = () =>
   enqueue(() => {
-    if (!writer) throw new Refusal(UNREADABLE);
+    if (!writer) throw new WritesStopped();
     return { ...currentData(), pages: writer.currentPages() };
   });
 

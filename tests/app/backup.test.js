@@ -1,19 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { version } from '../../package.json';
 import { REJECTION_CAUSES, fixtureBytes, fixtureNames } from '../support/fixtures';
 import { COPINGS, aBackup, aHistory } from '../support/histories';
 import { disk } from '../support/memoryStorage';
-import {
-  hardwareBack,
-  launch,
-  press,
-  reach,
-  restart,
-  shownScreen,
-  textOf,
-  wait,
-} from './support/app';
+import { hardwareBack, launch, press, reach, shownScreen, textOf, wait } from './support/app';
 import { device } from './support/deviceFiles';
+import { share } from './support/exporting';
 
 const DATA = { copings: COPINGS, sessions: aHistory(5) };
 const OTHER = Buffer.from(JSON.stringify(aBackup({ sessions: aHistory(2, { seed: 2 }) })));
@@ -33,8 +26,8 @@ function pick(bytes, size) {
 
 test('export, wipe and Replace bring back the same data, and leave no file behind', async () => {
   await openAbout();
-  expect(screen.getByText('Coping Skills, version 1.1.0')).toBeOnTheScreen();
-  await press('export');
+  expect(screen.getByText(`Coping Skills, version ${version}`)).toBeOnTheScreen();
+  await share('export');
   expect(JSON.parse(device.shared[0])).toEqual({
     ...aBackup(DATA),
     exportedAt: expect.any(String),
@@ -51,23 +44,6 @@ test('export, wipe and Replace bring back the same data, and leave no file behin
   expect(textOf('import-done')).toContain('5 records and 7 copings');
   expect({ copings: disk.read('copings'), sessions: disk.read('sessions') }).toEqual(DATA);
   expect(device.files.size).toBe(0);
-});
-
-test('an export stays for the app that receives it, until the next launch', async () => {
-  await openAbout();
-  await press('export');
-  expect(device.files.size).toBe(1);
-  await restart();
-  expect(device.files.size).toBe(0);
-});
-
-test('without sharing, Export says where the file is', async () => {
-  await openAbout();
-  device.canShare = false;
-  await press('export');
-  expect(screen.getByRole('alert')).toHaveTextContent(
-    `Sharing isn't available on this device. Until the app restarts, the file is at ${[...device.files.keys()][0]}`,
-  );
 });
 
 test('a cancelled pick and a cancelled preview change nothing', async () => {
@@ -135,7 +111,8 @@ test('a file that arrives after a session has begun opens no dialog over it', as
 test("the wipe page exports, and About's last message is gone afterwards", async () => {
   await openAbout();
   await pick(OTHER);
-  await press('import-merge', 'tab-records', 'wipe', 'export-first');
+  await press('import-merge', 'tab-records', 'wipe');
+  await share('export-first');
   expect(JSON.parse(device.shared[0]).sessions).toHaveLength(7);
   await press('confirm', 'confirm', 'tab-about');
   expect(screen.queryByRole('alert')).toBeNull();
@@ -168,7 +145,7 @@ test('every other file is refused with its cause, and an oversized one unread', 
 test('corrupt data gets a notice, and About exports its text', async () => {
   await openAbout({ copings: COPINGS, sessions: '[{"cut' });
   expect(textOf('storage-notice')).toContain("Some saved data couldn't be read");
-  await press('export-set-aside');
+  await share('export-set-aside');
   expect(device.shared[0]).toContain('[{"cut');
 
   await press('edit-copings');

@@ -1,13 +1,11 @@
 import Constants from 'expo-constants';
-import { useEffect, useRef, useState } from 'react';
 
 import importBackup from './importBackup';
+import OutcomeBody from '../../components/layout/OutcomeBody';
 import Screen from '../../components/layout/Screen';
-import ScrollBody from '../../components/layout/ScrollBody';
 import TabTitle from '../../components/layout/TabTitle';
 import StorageBanner from '../../components/StorageBanner';
 import AppText from '../../components/ui/AppText';
-import Banner from '../../components/ui/Banner';
 import Busy from '../../components/ui/Busy';
 import Card from '../../components/ui/Card';
 import Heading from '../../components/ui/Heading';
@@ -17,23 +15,16 @@ import { MEDICAL_NOTICE } from '../../data/messages';
 import { ROUTES } from '../../data/routes';
 import useExport from '../../hooks/useExport';
 import useGoTo from '../../hooks/useGoTo';
+import useOutcome from '../../hooks/useOutcome';
 import useSavedData from '../../hooks/useSavedData';
 import { exportBackup, exportSetAside } from '../../stores/backups';
 import { PASTELS } from '../../theme/colors';
 
 export default function AboutScreen({ navigation }) {
   const goTo = useGoTo();
-  const body = useRef(null);
-  // The props of a Banner about the last import or export.
-  const [outcome, setOutcome] = useState(null);
+  const [outcome, setOutcome] = useOutcome();
   const { runExport, isExporting } = useExport(setOutcome);
   const hasSetAside = useSavedData((saved) => saved.hasSetAside);
-
-  // On another screen, what it says could stop being true.
-  useEffect(() => navigation.addListener('blur', () => setOutcome(null)), [navigation]);
-  useEffect(() => {
-    if (outcome) body.current.scrollTo({ y: 0, animated: false });
-  }, [outcome]);
 
   async function handleImport() {
     setOutcome(null);
@@ -42,9 +33,7 @@ export default function AboutScreen({ navigation }) {
 
   return (
     <Screen testID="screen-about">
-      <ScrollBody ref={body}>
-        <TabTitle title="About" />
-        <Banner {...outcome} />
+      <OutcomeBody title={<TabTitle title="About" />} outcome={outcome}>
         <StorageBanner />
         <AppText variant="small" shade="muted">
           Your data stays on this device, so Export is the way to keep your records or move them to
@@ -91,7 +80,7 @@ export default function AboutScreen({ navigation }) {
         <AppText variant="small" shade="muted" centered>
           Coping Skills, version {Constants.expoConfig.version}
         </AppText>
-      </ScrollBody>
+      </OutcomeBody>
     </Screen>
   );
 }

@@ -1,18 +1,20 @@
 import { useState } from 'react';
 
 import OnceLoaded from '../../components/layout/OnceLoaded';
+import OutcomeBody from '../../components/layout/OutcomeBody';
 import Screen from '../../components/layout/Screen';
-import ScrollBody from '../../components/layout/ScrollBody';
 import TopBar from '../../components/layout/TopBar';
 import AppText from '../../components/ui/AppText';
+import Busy from '../../components/ui/Busy';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Heading from '../../components/ui/Heading';
 import useExport from '../../hooks/useExport';
 import useGoBack from '../../hooks/useGoBack';
 import useSavedData from '../../hooks/useSavedData';
+import { failureOf } from '../../rules/errors';
 import { countOf } from '../../rules/wording';
-import { deleteAllData, exportBackup } from '../../stores/backups';
+import { deleteAllData, exportBackup, exportSetAside } from '../../stores/backups';
 import { confirmLoss, useIsCovered, whileBusy } from '../../stores/dialogs';
 
 const LAST_CHECK = {
@@ -32,22 +34,22 @@ function lossesOf({ sessions, copings, problem, hasSetAside }) {
       ? ["All your records and copings, which can't be read right now"]
       : known),
     'All your stats and streaks',
-    ...(hasSetAside ? ['The damaged data that was set aside'] : []),
+    ...(hasSetAside ? ["The damaged data, which a backup doesn't include"] : []),
   ];
 }
 
 export default function WipeScreen() {
-  const losses = lossesOf(useSavedData((saved) => saved));
+  const saved = useSavedData((state) => state);
   const goBack = useGoBack();
-  const [failure, setFailure] = useState(null);
-  const { runExport, isExporting } = useExport(setFailure);
+  const [outcome, setOutcome] = useState(null);
+  const { runExport, isExporting } = useExport(setOutcome);
   const isCovered = useIsCovered();
 
   async function handleContinue() {
-    setFailure(null);
+    setOutcome(null);
     if (!(await confirmLoss(LAST_CHECK))) return;
-    await whileBusy('Deleting…', deleteAllData).then(goBack, () =>
-      setFailure({ title: "Couldn't delete everything, try again" }),
+    await whileBusy('Deleting…', deleteAllData).then(goBack, (error) =>
+      setOutcome(failureOf(error, "Couldn't delete everything, try again")),
     );
   }
 
@@ -66,13 +68,13 @@ export default function WipeScreen() {
   );
 
   return (
-    <Screen testID="screen-wipe" error={failure} footer={footer}>
+    <Screen testID="screen-wipe" footer={footer}>
       <TopBar title="Delete all data" />
-      <ScrollBody>
+      <OutcomeBody outcome={outcome}>
         <OnceLoaded>
           <Card>
             <Heading level={2}>You will lose</Heading>
-            {losses.map((loss) => (
+            {lossesOf(saved).map((loss) => (
               <AppText key={loss}>• {loss}</AppText>
             ))}
           </Card>
@@ -84,11 +86,22 @@ export default function WipeScreen() {
           testID="export-first"
           kind="second"
           icon="upload"
-          label={isExporting ? 'Exporting…' : 'Export a backup'}
+          label="Export a backup"
           disabled={isExporting}
           onPress={() => runExport(exportBackup)}
         />
-      </ScrollBody>
+        {saved.hasSetAside && (
+          <Button
+            testID="export-set-aside"
+            kind="second"
+            icon="archive"
+            label="Export damaged data"
+            disabled={isExporting}
+            onPress={() => runExport(exportSetAside)}
+          />
+        )}
+        {isExporting && <Busy label="Exporting…" />}
+      </OutcomeBody>
     </Screen>
   );
 }

@@ -1,9 +1,16 @@
-// Stand-ins for the file system, the share sheet and the picker.
+// Stand-ins for the file system, the share sheet and the two pickers.
 export const device = {
   reset() {
     this.files = new Map();
     this.shared = [];
     this.canShare = true;
+    this.isSharing = false;
+    // Writes under this URI find no room.
+    this.fullAt = null;
+    this.hasCrashed = false;
+    this.openHandles = 0;
+    // The folder that the user will pick on Android. Null cancels.
+    this.folderToPick = null;
     // What the user will pick: its bytes and, to pretend, its size. Null cancels.
     this.toPick = null;
     this.reads = 0;
@@ -16,6 +23,12 @@ export const device = {
 device.reset();
 
 const DOCUMENT = 'content://documents/picked';
+
+function store(uri, content, append) {
+  if (device.fullAt && uri.startsWith(device.fullAt)) throw new Error('No space left on device');
+  const kept = append ? [device.files.get(uri)] : [];
+  device.files.set(uri, Buffer.concat([...kept, Buffer.from(content)]));
+}
 
 class Entry {
   constructor(...parts) {
@@ -54,7 +67,22 @@ class File extends Entry {
   }
 
   write(text, { append } = {}) {
-    device.files.set(this.uri, Buffer.from(`${append ? device.files.get(this.uri) : ''}${text}`));
+    try {
+      store(this.uri, text, append);
+    } catch (error) {
+      // FileSystemFile.swift appends with a call that raises an exception, which Swift can't catch.
+      device.hasCrashed ||= Boolean(append) && process.env.EXPO_OS === 'ios';
+      throw error;
+    }
+  }
+
+  open() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    device.openHandles += 1;
+    return {
+      writeBytes: (bytes) => store(this.uri, bytes, true),
+      close: () => void (device.openHandles -= 1),
+    };
   }
 
   async bytes() {
@@ -64,13 +92,31 @@ class File extends Entry {
   }
 }
 
+class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (device.folderToPick) return new Directory(device.folderToPick);
+    throw Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED',
+    });
+  }
+
+  createFile(name) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
+}
+
 const CACHE = 'file:///app/Library/Caches';
 
-export const fileSystem = { File, Directory: Entry, Paths: { cache: new Entry(CACHE) } };
+export const fileSystem = { File, Directory, Paths: { cache: new Entry(CACHE) } };
 
 export const sharing = {
   isAvailableAsync: async () => device.canShare,
-  shareAsync: async (uri) => void device.shared.push(String(device.files.get(uri))),
+  async shareAsync(uri) {
+    if (device.isSharing) throw new Error('Another share request is being processed now.');
+    device.shared.push(String(device.files.get(uri)));
+  },
 };
 
 export const picker = {

@@ -4,19 +4,23 @@ import { recentChange, recentWindows } from './recentChange';
 import { currentStreak, longestStreak } from './streaks';
 import { tally } from './tally';
 import { totals } from './totals';
-import { dayOfDate } from '../time/days';
+import { overTime } from './trend';
+import { dayOfDate, latestDay } from '../time/days';
 import { dayOf } from '../time/stamps';
 
 /** @typedef {Record<'averageBefore' | 'averageAfter' | 'averageRelief', number | null>} Averages */
 /** @typedef {Averages & { sessions: number }} Period */
 /** @typedef {'thisMonth' | 'lastMonth' | 'last7Days' | 'previous7Days'} PeriodName */
+/** @typedef {import('./ranking').Rank} Rank */
 
 /**
  * @typedef {Averages & Record<PeriodName, Period> & {
  *   totalSessions: number, totalDays: number, totalTaps: number, totalRelief: number,
  *   clearedWorries: number, calmSessions: number, calmRate: number | null,
- *   windows: Record<PeriodName, { from: number, to: number }>,
- *   ranking: { copingId: string, uses: number, averageRelief: number }[],
+ *   windows: Record<PeriodName, import('../time/days').Range>, today: number,
+ *   weeks: Period[], timeline: import('./trend').Timeline | null,
+ *   trend: { direction: 'milder' | 'stronger' | 'unclear', earlier: Period, later: Period } | null,
+ *   ranking: Rank[], rankingByEmotion: Record<string, Rank[]>,
  *   unranked: { copingId: string, uses: number }[],
  *   emotions: { emotionId: string, count: number }[],
  *   triggers: { triggerId: string, count: number }[],
@@ -51,16 +55,17 @@ export function prepareStats(sessions) {
     hours: counts.hours,
     longestStreak: longestStreak(days),
   };
-  let lastDay = 0;
-  days.forEach((_, day) => (lastDay = day > lastDay ? day : lastDay));
+  const lastDay = latestDay(days) ?? 0;
 
   return (now) => {
     const today = todayOf(sessions, lastDay, now);
     const windows = recentWindows(today);
     return {
       ...timeless,
+      today,
       windows,
       ...recentChange(days, windows),
+      ...overTime(days, today),
       currentStreak: currentStreak(days, today),
     };
   };

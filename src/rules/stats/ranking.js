@@ -1,23 +1,49 @@
-import { meanOf } from './tally';
+import { noUses } from './tally';
+import { EMOTION_IDS } from '../../data/emotions';
 
 export const USES_TO_RANK = 3;
 
+/** @typedef {{ copingId: string, uses: number, eased: number, averageRelief: number }} Rank */
+
 const byUsesThenId = (a, b) => b.uses - a.uses || (a.copingId < b.copingId ? -1 : 1);
 
-export function rankCopings(copings) {
-  const all = [...copings].map(([copingId, sum]) => ({
-    copingId,
-    uses: sum.sessions,
-    averageRelief: meanOf(sum, 'relief'),
-  }));
+/** @returns {Rank[]} */
+const ranked = (copings) =>
+  [...copings]
+    .filter(([, { uses }]) => uses >= USES_TO_RANK)
+    .map(([copingId, { uses, eased, relief }]) => ({
+      copingId,
+      uses,
+      eased,
+      averageRelief: relief / uses,
+    }))
+    .sort((a, b) => b.averageRelief - a.averageRelief || byUsesThenId(a, b));
+
+function overAllFeelings(byEmotion) {
+  const all = new Map();
+  for (const copings of byEmotion) {
+    copings.forEach(({ uses, eased, relief }, id) => {
+      const total = all.get(id) ?? noUses();
+      all.set(id, {
+        uses: total.uses + uses,
+        eased: total.eased + eased,
+        relief: total.relief + relief,
+      });
+    });
+  }
+  return all;
+}
+
+/** @param {Map<string, import('./tally').Uses>[]} byEmotion In the order of the emotion list. */
+export function rankCopings(byEmotion) {
+  const all = overAllFeelings(byEmotion);
   return {
-    ranking: all
-      .filter(({ uses }) => uses >= USES_TO_RANK)
-      .sort((a, b) => b.averageRelief - a.averageRelief || byUsesThenId(a, b)),
-    unranked: all
+    ranking: ranked(all),
+    rankingByEmotion: Object.fromEntries(EMOTION_IDS.map((id, at) => [id, ranked(byEmotion[at])])),
+    unranked: [...all]
+      .map(([copingId, { uses }]) => ({ copingId, uses }))
       .filter(({ uses }) => uses < USES_TO_RANK)
-      .sort(byUsesThenId)
-      .map(({ copingId, uses }) => ({ copingId, uses })),
+      .sort(byUsesThenId),
   };
 }
 

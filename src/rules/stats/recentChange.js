@@ -1,4 +1,4 @@
-import { addSum, averagesOf, emptySum } from './tally';
+import { periodOf, sumOver } from './sums';
 import { firstOfMonth, shiftDay } from '../time/days';
 
 export function recentWindows(today) {
@@ -12,15 +12,7 @@ export function recentWindows(today) {
   };
 }
 
-function summarizeWindow(days, { from, to }) {
-  const sum = emptySum();
-  for (let day = from; day <= to; day = shiftDay(day, 1)) {
-    if (days.has(day)) addSum(sum, days.get(day));
-  }
-  return { sessions: sum.sessions, ...averagesOf(sum) };
-}
-
 export const recentChange = (days, windows) =>
   Object.fromEntries(
-    Object.entries(windows).map(([name, range]) => [name, summarizeWindow(days, range)]),
+    Object.entries(windows).map(([name, range]) => [name, periodOf(sumOver(days, range))]),
   );

@@ -1,4 +1,4 @@
-import { addSum, averagesOf, emptySum } from './tally';
+import { addSum, averagesOf, emptySum } from './sums';
 
 export const RELIEF_PER_WORRY = 100;
 

@@ -1,7 +1,10 @@
 // A day is a number such as 20270105, so days sort and compare as numbers. They are counted in
 // UTC, which has no clock changes and has never skipped a day.
 
+/** @typedef {{ from: number, to: number }} Range Some days, with both ends. */
+
 const SHORTEST_MONTH = 28;
+const DAY_MS = 86_400_000;
 
 export const yearOf = (day) => Math.floor(day / 10000);
 export const monthOf = (day) => Math.floor(day / 100) % 100;
@@ -19,6 +22,16 @@ export function shiftDay(day, amount) {
   if (landing >= 1 && landing <= SHORTEST_MONTH) return day + amount;
   const date = inUtc(day, amount);
   return toDay(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
+}
+
+/** @param {Range} range */
+export const daysIn = ({ from, to }) => (inUtc(to, 1) - inUtc(from, 0)) / DAY_MS;
+
+/** The latest of a map's days that is not after `limit`, or null. */
+export function latestDay(days, limit = Infinity) {
+  let latest = 0;
+  days.forEach((_, day) => (latest = day > latest && day <= limit ? day : latest));
+  return latest || null;
 }
 
 export const firstOfMonth = (day) => day - dayOfMonth(day) + 1;

@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const standIns = require('./tests/support/standIns');
 
 const onPhone = (platform) => ({
@@ -6,6 +8,10 @@ const onPhone = (platform) => ({
   testMatch: ['<rootDir>/tests/app/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
+  // Yoga comes only as an ES module, so Babel has to see it too.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(yoga-layout|'),
+  ),
   fakeTimers: { enableGlobally: true },
   moduleNameMapper: {
     '^@react-native-async-storage/async-storage$': '<rootDir>/tests/support/memoryStorage.js',

@@ -9,6 +9,7 @@ import Button from '../../components/ui/Button';
 import useAnnotation from '../../hooks/useAnnotation';
 import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
+import { failureOf } from '../../rules/errors';
 import { confirmLoss } from '../../stores/dialogs';
 import { findSession, removeSession } from '../../stores/savedSessions';
 
@@ -19,12 +20,10 @@ const DELETE = {
   cancel: 'Keep it',
 };
 
-const DELETE_FAILED = {
-  title: "Couldn't delete this record",
-  message: 'It is still here, unchanged.',
-  confirm: 'Try again',
-  cancel: 'Keep it',
-};
+function retryQuestion(error) {
+  const { title, detail = '' } = failureOf(error, "Couldn't delete this record");
+  return { title, message: `It is still here. ${detail}`, confirm: 'Try again', cancel: 'Keep it' };
+}
 
 export default function RecordScreen({ route }) {
   const { id, edits } = route.params;
@@ -46,8 +45,8 @@ export default function RecordScreen({ route }) {
         await removeSession(id);
         setIsDeleted(true);
         return;
-      } catch {
-        isSure = await confirmLoss(DELETE_FAILED);
+      } catch (error) {
+        isSure = await confirmLoss(retryQuestion(error));
       }
     }
   }

@@ -16,8 +16,7 @@ import { nameProblem, namesakeOf } from '../../rules/copings/names';
 import { lengthProblem } from '../../rules/text';
 import { newId } from '../../services/ids';
 import { confirmLoss } from '../../stores/dialogs';
-import { currentDraft } from '../../stores/draft';
-import { archiveCoping, deleteCoping, restoreCoping, saveCoping } from '../../stores/savedCopings';
+import { restoreCoping, saveCoping } from '../../stores/savedCopings';
 
 const DISCARD = {
   title: 'Leave without saving?',
@@ -31,6 +30,7 @@ const blankCoping = () => ({
   name: '',
   icon: GUIDE_BY_ID.generic.icon,
   guideType: 'generic',
+  followsGuide: true,
 });
 
 /** Edits the coping in the route's params, or adds one if there is none. */
@@ -57,19 +57,19 @@ export default function CopingFormScreen({ route }) {
 
   const finishWith = async (task) => (await run(task)) && setIsDone(true);
 
-  function saveThen(afterwards) {
+  function handleSave() {
     setIsChecked(true);
     if (problem) body.current.scrollTo({ y: 0 });
-    else finishWith(() => saveCoping(fields).then(afterwards));
+    else finishWith(() => saveCoping(fields));
   }
 
-  const footer = <Button testID="save" label="Save" onPress={() => saveThen()} />;
+  const footer = <Button testID="save" label="Save" onPress={handleSave} />;
 
   return (
     <Screen testID="screen-form" error={error} footer={footer}>
       <CopingsTopBar title={coping ? 'Edit coping' : 'New coping'} />
       <ScrollBody ref={body}>
-        <CopingFields fields={fields} isNew={!coping} nameError={nameError} onChange={setFields}>
+        <CopingFields fields={fields} nameError={nameError} onChange={setFields}>
           {namesake?.archived && (
             <Button
               testID="restore"
@@ -80,13 +80,7 @@ export default function CopingFormScreen({ route }) {
             />
           )}
         </CopingFields>
-        {coping && (
-          <CopingRemoval
-            coping={coping}
-            onArchive={() => saveThen(() => archiveCoping(coping.id))}
-            onDelete={() => finishWith(() => deleteCoping(coping.id, currentDraft()))}
-          />
-        )}
+        {coping && <CopingRemoval coping={coping} isEdited={isEdited} finishWith={finishWith} />}
       </ScrollBody>
     </Screen>
   );

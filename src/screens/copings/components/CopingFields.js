@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import Chip from '../../../components/ui/Chip';
 import ChipGroup from '../../../components/ui/ChipGroup';
 import TextField from '../../../components/ui/TextField';
@@ -7,16 +5,9 @@ import { COPING_ICONS } from '../../../data/copingIcons';
 import { GUIDES } from '../../../data/guides';
 import { MAX_NAME_LENGTH } from '../../../data/limits';
 
-/** `children` go under the name. */
-export default function CopingFields({ fields, isNew, nameError, onChange, children }) {
-  const { name, icon, guideType } = fields;
-  // A new coping's icon follows its guide until the user picks one.
-  const [followsGuide, setFollowsGuide] = useState(isNew);
-
-  function handleIcon(picked) {
-    setFollowsGuide(false);
-    onChange({ ...fields, icon: picked });
-  }
+/** While `fields.followsGuide`, picking a guide picks its icon too. `children` go under the name. */
+export default function CopingFields({ fields, nameError, onChange, children }) {
+  const { name, icon, guideType, followsGuide } = fields;
 
   return (
     <>
@@ -52,7 +43,7 @@ export default function CopingFields({ fields, isNew, nameError, onChange, child
             aria-label={choice.label}
             icon={choice.name}
             isChosen={choice.name === icon}
-            onPress={() => handleIcon(choice.name)}
+            onPress={() => onChange({ ...fields, icon: choice.name, followsGuide: false })}
           />
         ))}
       </ChipGroup>

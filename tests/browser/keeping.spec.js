@@ -38,21 +38,20 @@ test('the manager renames, reorders, archives, restores and deletes', async ({ p
   await expect(phone.find(/^record-/)).toContainText('Deep breath');
 });
 
-test('a name too long or a 31st coping gets a message, and nothing typed is lost', async ({
+test('a name too long gets a message and stays typed, and a 31st coping is refused at once', async ({
   phone,
   page,
 }) => {
-  await phone.open({ copings: Array.from({ length: 30 }, (_, number) => aCoping(number)) });
+  await phone.open({ copings: Array.from({ length: 29 }, (_, number) => aCoping(number)) });
   await phone.press('tab-about', 'edit-copings', 'add');
-  for (const [name, message] of [
-    ['😀'.repeat(21), '1 character too long'],
-    ['😀'.repeat(20), 'up to 30 copings'],
-  ]) {
-    await page.getByLabel('Name').fill(name);
-    await phone.press('save');
-    await expect(page.getByRole('alert')).toContainText(message);
-    await expect(page.getByLabel('Name')).toHaveValue(name);
-  }
+  await page.getByLabel('Name').fill('😀'.repeat(21));
+  await phone.press('save');
+  await expect(page.getByRole('alert')).toContainText('1 character too long');
+  await expect(page.getByLabel('Name')).toHaveValue('😀'.repeat(21));
+
+  await page.getByLabel('Name').fill('😀'.repeat(20));
+  await phone.press('save', 'add');
+  await expect(page.getByRole('dialog')).toContainText('up to 30 copings');
 });
 
 test('Records groups by the recorded day, and Record detail edits and deletes', async ({

@@ -13,6 +13,7 @@ import { MAX_ACTIVE_COPINGS } from '../../data/limits';
 import useCopingTask from '../../hooks/useCopingTask';
 import useSavedData from '../../hooks/useSavedData';
 import { activeCopings, inOrder } from '../../rules/copings/list';
+import { roomText } from '../../rules/copings/room';
 import { openSuggestions } from '../../rules/copings/suggestions';
 import { SPACE } from '../../theme/measures';
 
@@ -34,7 +35,7 @@ export default function CopingManagerScreen() {
             <>
               <StorageBanner />
               <AppText variant="small" shade="muted" centered>
-                {active.length} of {MAX_ACTIVE_COPINGS} in use. Tap one to edit it.
+                {roomText(copings)}
               </AppText>
             </>
           }

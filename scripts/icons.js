@@ -2,9 +2,9 @@
 import { chromium } from '@playwright/test';
 
 import { launchOptions } from './chromium';
-import { BLOB_BODY, BLOB_CHEEKS, BLOB_SHINE } from '../src/data/drawings/body';
+import { bodyIn, withCheeks } from '../src/data/drawings/body';
 import { FACES } from '../src/data/drawings/faces';
-import { BLUSH, DAY, PASTELS, WHITE } from '../src/theme/colors';
+import { DAY, PASTELS } from '../src/theme/colors';
 
 const SIDE = 1024;
 
@@ -12,14 +12,12 @@ const tag = (name, attributes) =>
   `<${name} ${Object.entries(attributes)
     .map(([key, value]) => `${key.replace('strokeWidth', 'stroke-width')}="${value}"`)
     .join(' ')}/>`;
-const ellipse = (shape, fill) => tag('ellipse', { ...shape, fill, opacity: 0.55 });
+const POFU = [...bodyIn(PASTELS.coral), ...withCheeks(FACES.smile)];
 
 const picture = (share, background) => `
   <body style="margin:0;height:${SIDE}px;display:grid;place-items:center;background:${background}">
     <svg viewBox="0 0 200 180" width="${SIDE * share}">
-      <path d="${BLOB_BODY}" fill="${PASTELS.coral}"/>
-      ${ellipse(BLOB_SHINE, WHITE)} ${BLOB_CHEEKS.map((cheek) => ellipse(cheek, BLUSH)).join('')}
-      <g stroke-linecap="round">${FACES.smile.map((part) => tag('path', part)).join('')}</g>
+      <g stroke-linecap="round">${POFU.map((part) => tag('path', part)).join('')}</g>
     </svg>
   </body>`;
 

@@ -1,6 +1,8 @@
 export const MB = 1_000_000;
 
 export const MAX_LEVEL = 100;
+// From this level on, Result speaks of support.
+export const STILL_STRONG = 80;
 export const MAX_NAME_LENGTH = 20;
 export const MAX_NOTE_LENGTH = 100;
 export const MAX_ICON_LENGTH = 50;

@@ -7,6 +7,8 @@ export default function useScreenFit() {
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
   return {
+    // Half of a split screen.
+    isCramped: height < 480,
     isShort: height / textScale < 700,
     isNarrow: width / textScale < 360,
     isLargeText: width / textScale < 310,

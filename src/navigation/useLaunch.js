@@ -7,8 +7,7 @@ import { ask, dropDialogs } from '../stores/dialogs';
 import { watchReduceMotion } from '../stores/reduceMotion';
 import { dismissMedicalNotice, needsOpening, openSavedData } from '../stores/savedData';
 
-const WELCOME =
-  'Pofu is a soft blob to tap when a feeling is too much. Everything stays on this phone.';
+const WELCOME = 'Pofu is a blob to tap in a bad moment. Everything stays on this phone.';
 
 const MEDICAL_QUESTION = {
   title: 'Before you start',

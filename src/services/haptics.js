@@ -24,10 +24,14 @@ const click = (androidClick, impact) =>
     : impactAsync(impact)
   ).catch(skip);
 
-export function feelTap() {
+/** A blow is firmer than a tap that lets something out. */
+export function feelTap(isBlow) {
   // iOS plays both. Elsewhere there is one motor, and the tap would cut the burst off.
   if (!isBursting || Platform.OS === 'ios')
-    click(AndroidHaptics.Virtual_Key, ImpactFeedbackStyle.Medium);
+    click(
+      AndroidHaptics.Virtual_Key,
+      isBlow ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Soft,
+    );
 }
 
 export function feelBurst() {

@@ -1,6 +1,7 @@
 import {
   Easing,
   ReduceMotion,
+  withDelay,
   withRepeat,
   withSequence,
   withSpring,
@@ -14,6 +15,7 @@ const reduceMotion = ReduceMotion.Never;
 export const SPRINGS = {
   press: { stiffness: 500, damping: 22, mass: 0.6 },
   jelly: { stiffness: 320, damping: 9, mass: 0.7 },
+  sigh: { stiffness: 150, damping: 15, mass: 1 },
   soothe: { stiffness: 90, damping: 14, mass: 1 },
 };
 
@@ -40,6 +42,8 @@ export function sequence(first, second) {
   'worklet';
   return withSequence(reduceMotion, first, second);
 }
+
+export const later = (delay, animation) => withDelay(delay, animation, reduceMotion);
 
 /** Runs a shared value from 0 to 1, wherever it stood. */
 export function replay(progress, duration) {

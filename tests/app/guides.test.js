@@ -1,16 +1,21 @@
-import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { GUIDES } from '../../src/data/guides';
 import { aCoping } from '../support/histories';
-import { coping, launch, press, reach, setAppState, textOf, wait } from './support/app';
+import {
+  coping,
+  launch,
+  press,
+  reach,
+  reduceMotion,
+  resizeWindow,
+  setAppState,
+  textOf,
+  wait,
+} from './support/app';
 import { display } from './support/deviceDisplay';
 import { motor } from './support/deviceHaptics';
-
-function reduceMotion() {
-  const [, onChange] = AccessibilityInfo.addEventListener.mock.calls.at(-1);
-  act(() => onChange(true));
-}
 
 test.each(GUIDES)(
   '$id renders, and goes through three or more cues of its own',
@@ -25,9 +30,13 @@ test.each(GUIDES)(
       seen.push(textOf('cue'));
       await wait(ms);
     }
-    expect([...seen, textOf('cue')]).toEqual([...cues, cues[0]].map(({ text }) => text));
+    // Only stretching has no opening cue.
+    const again = cues[id === 'stretch' ? 0 : 1];
+    expect([...seen, textOf('cue')]).toEqual([...cues, again].map(({ text }) => text));
     expect(new Set(seen).size).toBeGreaterThanOrEqual(3);
-    expect(screen.getByTestId('cue')).toHaveStyle({ fontSize: 24 });
+    expect(screen.queryAllByTestId('held-icon', { includeHiddenElements: true })).toHaveLength(
+      id === 'generic' ? 1 : 0,
+    );
   },
 );
 
@@ -37,19 +46,75 @@ test('no two guides share a cue or a movement', () => {
   expect(new Set(GUIDES.map(({ motion }) => JSON.stringify(motion))).size).toBe(GUIDES.length);
 });
 
-test('breathing is 4 seconds in and 6 out, with two pulses in and one out, under reduce motion too', async () => {
+const breathNow = () =>
+  screen.queryByTestId('breath')
+    ? `${textOf('breath')} ${screen.getAllByTestId('beat').length}`
+    : 'settle';
+
+test('after a moment to settle, breathing counts 4 in and 6 out, under reduce motion too', async () => {
   await launch();
   await reach('coping');
   reduceMotion();
   motor.reset();
   await press(coping(0));
 
-  const turns = [];
-  for (const ms of [3900, 100, 5900, 100, 200]) {
-    await wait(ms);
-    turns.push(`${textOf('cue').match(/in|out/)} ${motor.played.length}`);
+  const seconds = [];
+  for (let second = 0; second < 14; second += 1) {
+    seconds.push(breathNow());
+    await wait(500);
+    await wait(500);
   }
-  expect(turns).toEqual(['in 2', 'out 3', 'out 3', 'in 4', 'in 5']);
+  expect(seconds.join()).toBe(
+    'settle,settle,settle,In 1,In 2,In 3,In 4,Out 1,Out 2,Out 3,Out 4,Out 5,Out 6,In 1',
+  );
+  // On Android an impact is too faint, and may be dropped.
+  expect(motor.played.map(({ style }) => style)).toEqual(
+    Platform.OS === 'ios' ? Array(5).fill('soft') : ['success', 'error', 'success'],
+  );
+});
+
+describe.each([
+  ['a dialog', () => press('close', 'cancel')],
+  ['another app', () => setAppState('background').then(() => setAppState('active'))],
+  ['Recheck', () => press('next', 'back')],
+])('after %s', (name, interrupt) => {
+  test('breathing starts again from empty', async () => {
+    await launch();
+    await reach('guide');
+    await wait(2500);
+    await wait(3000);
+    expect(breathNow()).toBe('In 4');
+    await interrupt();
+    expect(breathNow()).toBe('settle');
+    await wait(2500);
+    expect(breathNow()).toBe('In 1');
+  });
+
+  test('nobody is sent off a second time', async () => {
+    await launch();
+    await reach('guide', 2);
+    expect(textOf('cue')).toMatch(/^Go for a walk/);
+    await interrupt();
+    expect(textOf('cue')).toBe('Any pace is fine.');
+  });
+});
+
+test('the three stretches have three poses', () => {
+  const lefts = GUIDES[1].cues.filter(({ to }) => to < 0);
+  for (const partOf of [
+    ({ motion }) => motion,
+    ({ faceMotion }) => faceMotion,
+    ({ props }) => props,
+  ])
+    expect(new Set(lefts.map((cue) => JSON.stringify(partOf(cue)))).size).toBe(3);
+});
+
+test('with large text, the picture leaves its room to the writing box', async () => {
+  await launch();
+  await reach('guide', 6);
+  expect(screen.getByTestId('stage')).toBeOnTheScreen();
+  resizeWindow({ width: 360, height: 640, fontScale: 2 });
+  expect([screen.queryByTestId('stage'), screen.queryByTestId('line')]).toEqual([null, null]);
 });
 
 test('stretching says what to stretch, left and then right', async () => {

@@ -21,7 +21,9 @@ import {
 
 test('a whole session on a fresh install is in Records and Stats after a restart', async () => {
   await launch({}, () => disk.reset());
-  expect(screen.getByText(/not a crisis service/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Pofu is .* stays on this phone.*not a crisis service/s),
+  ).toBeOnTheScreen();
   await press('confirm', 'emotion-worry');
   expect(screen.getByTestId('next')).toBeDisabled();
   await tap(8, 2);
@@ -169,10 +171,11 @@ test('a screen reader can tap, stroke and slide', async () => {
   expect(screen.getByTestId('slider')).toHaveAccessibilityValue({ now: 3 });
 });
 
-test('a phrase stays for a visit, and is another on the next', async () => {
+test('a phrase stays for a visit, and the greeting is another on the next', async () => {
   await launch();
   const greeting = textOf('line');
   await press('emotion-anger');
+  await tap();
   const prompt = textOf('line');
   await tap(3);
   expect(textOf('line')).toBe(prompt);

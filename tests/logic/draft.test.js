@@ -13,6 +13,7 @@ const ACTION_STEPS = {
   pickEmotion: 'emotion',
   leaveTab: 'emotion',
   tap: 'strength',
+  less: 'strength',
   reset: 'strength',
   confirmStrength: 'strength',
   pickCoping: 'coping',

@@ -1,12 +1,11 @@
-import { FACES } from '../../src/data/drawings/faces';
+import { EASING_FACES, FACES } from '../../src/data/drawings/faces';
+import { ringOf } from '../../src/data/drawings/particles';
 import { EMOTION_IDS } from '../../src/data/emotions';
-import { faceAt, faceOnResult } from '../../src/rules/session/faces';
-import {
-  clearedText,
-  copingDetail,
-  pickPrompt,
-  supportText,
-} from '../../src/rules/session/wording';
+import { VENTING } from '../../src/data/venting';
+import { faceAt, faceOnRecheck, faceOnResult, sizeOnResult } from '../../src/rules/session/faces';
+import { copingDetail, pickPrompt, supportText } from '../../src/rules/session/wording';
+import { summarize } from '../../src/rules/stats';
+import { COPINGS, aSession } from '../support/histories';
 
 test('each feeling has three faces that no other has', () => {
   const faces = EMOTION_IDS.flatMap((id) =>
@@ -16,49 +15,63 @@ test('each feeling has three faces that no other has', () => {
   expect(faces.join()).not.toMatch(/NaN|undefined/);
 });
 
+test('each feeling has particles of its own, and only anger and irritation hurt', () => {
+  const rings = EMOTION_IDS.map((id) => ringOf(VENTING[id].shape, VENTING[id].ink, 7, 0.5)[0]);
+  expect(new Set(rings.map(({ d }) => d)).size).toBe(8);
+  expect(new Set(rings.map(({ fill, stroke }) => stroke ?? fill)).size).toBe(8);
+  expect(rings.map(({ d }) => d).join()).not.toMatch(/NaN|undefined/);
+  expect(EMOTION_IDS.filter((id) => VENTING[id].face === FACES.hit)).toEqual([
+    'irritation',
+    'anger',
+  ]);
+});
+
+test("Recheck's face eases with the number", () => {
+  const steps = [100, 74, 49, 16, 0].map((after) => EASING_FACES.indexOf(faceOnRecheck({ after })));
+  expect(steps).toEqual([4, 3, 2, 1, 0]);
+  expect(faceOnRecheck({ after: 16 })).toBe(FACES.smile);
+});
+
 test.each([
   [100, 98, FACES.gentle],
   [30, 30, FACES.gentle],
   [80, 50, FACES.smile],
+  [40, 37, FACES.smile],
   [80, 20, FACES.happy],
 ])('from %i to %i, Pofu is only as glad as the numbers allow', (before, after, face) => {
   expect(faceOnResult({ before, after })).toBe(face);
 });
 
+test('Pofu shrinks by as much as the feeling eased, and never grows', () => {
+  const sizes = [100, 90, 87, 16, 0].map((after) => sizeOnResult({ before: 90, after }).toFixed(2));
+  expect(sizes).toEqual(['1.00', '1.00', '0.98', '0.49', '0.38']);
+});
+
 test('a later pick says where the feeling stands', () => {
-  expect([48, 65, 70].map((after) => pickPrompt({ before: 65, after, round: 1 }).line)).toEqual([
+  expect([48, 65, 70].map((after) => pickPrompt({ before: 65, after }, 1).line)).toEqual([
     'You are at 48%, down from 65%.',
     'You are still at 65%.',
     'You are at 70%, up from 65%.',
   ]);
 });
 
-test('a coping shows its average only if it is ranked and has helped', () => {
-  const ranking = [
-    { copingId: 'a', averageRelief: 28.46 },
-    { copingId: 'b', averageRelief: 0.04 },
-  ];
-  expect(['a', 'b', 'c', 'd'].map((id) => copingDetail(id, ranking, ['a', 'c']))).toEqual([
-    'Tried in this session\n28.5 points lighter on average',
-    null,
-    'Just tried',
-    null,
-  ]);
-});
-
-test('talking to someone is suggested from 80', () => {
-  expect([79, 80].map((after) => supportText({ after }))).toEqual([
-    null,
-    expect.stringContaining('professional'),
-  ]);
+test('a row says what this session tried, and how often the feeling eased', () => {
+  const [first, second, third] = COPINGS.map(({ id }) => id);
+  const sessions = [80, 90, 25].map((after, index) =>
+    aSession(index, { emotionId: 'sadness', before: 40, after, copingIds: [first] }),
+  );
+  const stats = summarize(sessions, new Date(2027, 0, 6));
+  expect(
+    [first, second, third].map((id) => copingDetail(stats, id, 'sadness', [first, third])),
+  ).toEqual(['Tried in this session\nSadness eased 1 of 3 times', null, 'Just tried']);
 });
 
 test.each([
-  [40, 40, /^Every 100 points/],
-  [100, 1, /^That cleared your first worry/],
-  [199, 99, /^Every 100 points/],
-  [200, 1, /^That cleared another worry/],
-  [200, 0, /^Every 100 points/],
-])('at %i points, %i of them new, the totals say %s', (total, relief, text) => {
-  expect(clearedText(total, relief).text).toMatch(text);
+  [100, 79, null],
+  [100, 80, /stays this strong.*professional/],
+  [30, 95, /stays this strong.*professional/],
+  [30, 75, /keeps growing/],
+  [5, 5, null],
+])('from %i to %i, the line of support is %s', (before, after, text) => {
+  expect(supportText({ before, after })).toEqual(text && expect.stringMatching(text));
 });

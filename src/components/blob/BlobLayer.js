@@ -1,32 +1,27 @@
-import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 
+import Sheet from './Sheet';
 import { BLOB_BOX } from '../../data/drawings/body';
 
-const { width, height } = BLOB_BOX;
-const VIEW_BOX = `0 0 ${width} ${height}`;
-// A phone clips a drawing to its sheet, so one that reaches past the body needs a larger sheet.
-const WIDE_VIEW_BOX = `${-width / 4} ${-height / 4} ${width * 1.5} ${height * 1.5}`;
+const across = (length) => `${(100 * length) / BLOB_BOX.width}%`;
+const down = (length) => `${(100 * length) / BLOB_BOX.height}%`;
 
 /**
- * One sheet of the blob's picture. Sheets move and fade as views, so no path is redrawn in an
- * animation.
- * @param {{ drawing?: import('../../data/drawings/parts').Drawing }} props
+ * One sheet of the blob's picture, in its place. Layers move and fade as views, so no path is
+ * redrawn in an animation. A phone clips the drawing to its `box`.
  */
-export default function BlobLayer({ drawing, isWide, style, children }) {
+export default function BlobLayer({ box = BLOB_BOX, style, testID, ...sheet }) {
+  const place = {
+    position: 'absolute',
+    left: across(box.x),
+    top: down(box.y),
+    width: across(box.width),
+    height: down(box.height),
+  };
+
   return (
-    <Animated.View style={[isWide ? styles.wide : StyleSheet.absoluteFill, style]}>
-      <Svg width="100%" height="100%" viewBox={isWide ? WIDE_VIEW_BOX : VIEW_BOX}>
-        {drawing?.map((part, index) => (
-          <Path key={index} strokeLinecap="round" strokeLinejoin="round" {...part} />
-        ))}
-        {children}
-      </Svg>
+    <Animated.View testID={testID} style={[place, style]}>
+      <Sheet box={box} {...sheet} />
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  wide: { position: 'absolute', left: '-25%', top: '-25%', width: '150%', height: '150%' },
-});

@@ -5,15 +5,18 @@ import { SPACE } from '../../theme/measures';
 import AppText from '../ui/AppText';
 import Heading from '../ui/Heading';
 
-/** A centred title over a muted line. */
+/** A centred title over a muted line. Either may be left out. */
 export default function Prompt({ title, line }) {
   const { isNarrow } = useScreenFit();
+  if (!title && !line) return null;
 
   return (
     <View style={styles.prompt}>
-      <Heading variant={isNarrow ? 'heading' : 'title'} centered>
-        {title}
-      </Heading>
+      {title && (
+        <Heading variant={isNarrow ? 'heading' : 'title'} centered>
+          {title}
+        </Heading>
+      )}
       {line && (
         <AppText testID="line" shade="muted" centered>
           {line}
@@ -24,5 +27,5 @@ export default function Prompt({ title, line }) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: SPACE.xs, marginBottom: SPACE.sm },
+  prompt: { gap: SPACE.xs },
 });

@@ -9,10 +9,10 @@ import { INK } from '../../theme/colors';
 import { ICON, RADIUS, SPACE, TARGET } from '../../theme/measures';
 
 /** A button, or with `isChosen` and a `role`, one choice among several. */
-export default function Chip({ label, icon, iconFill, isChosen, ...props }) {
+export default function Chip({ label, icon, iconFill, isChosen, isFilled = isChosen, ...props }) {
   const tone = useTone();
-  const color = isChosen ? INK : tone.text;
-  const fill = isChosen
+  const color = isFilled ? INK : tone.text;
+  const fill = isFilled
     ? { backgroundColor: tone.chosen, borderColor: tone.accent }
     : { backgroundColor: tone.surface, borderColor: tone.line };
 

@@ -26,7 +26,6 @@ import Ghost from 'lucide-react-native/icons/ghost';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import Leaf from 'lucide-react-native/icons/leaf';
-import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Music from 'lucide-react-native/icons/music';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
@@ -77,7 +76,6 @@ export const ICONS = new Map([
   ['heart', Heart],
   ['info', Info],
   ['leaf', Leaf],
-  ['minus', Minus],
   ['moon', Moon],
   ['music', Music],
   ['notebook-text', NotebookText],

@@ -18,6 +18,9 @@ const lowerHalves = (y, depth) =>
 
 const OPEN_EYES = solid(eyes(7.5));
 const SHUT_EYES = line('M63 97Q74 108 85 97M115 97Q126 108 137 97');
+const EASY_BROWS = line('M63 83Q73 79 83 81M137 83Q127 79 117 81', undefined, 3.5);
+const SOFT_BROWS = line('M61 85Q74 84 84 78M139 85Q126 84 116 78', undefined, 4);
+const SIGHING = [SHUT_EYES, SOFT_BROWS, solid(oval(100, 123, 5.5, 5))];
 
 /** @type {Record<string, import('./parts').Drawing>} */
 export const FACES = {
@@ -26,18 +29,33 @@ export const FACES = {
     line('M63 101Q74 86 85 101M115 101Q126 86 137 101'),
     solid('M87 113h26a13 14 0 0 1 -26 0z'),
   ],
-  gentle: [OPEN_EYES, brows(85, 79), line('M92 117Q100 123 108 117')],
+  gentle: [OPEN_EYES, SOFT_BROWS, line('M92 117Q100 123 108 117')],
   neutral: [OPEN_EYES, line('M91 119H109')],
   hit: [solid(oval(100, 122, 10)), line('M64 88L82 98L64 106M136 88L118 98L136 106')],
   calm: [SHUT_EYES, line('M93 117Q100 124 107 117')],
-  resting: [SHUT_EYES, line('M93 120H107')],
   breathingIn: [
     line('M63 100Q74 89 85 100M115 100Q126 89 137 100'),
     line('M91 114Q100 122 109 114'),
   ],
   breathingOut: [SHUT_EYES, solid(oval(100, 122, 6, 7.5))],
-  thinking: [solid(eyes(7, 5, 4)), brows(84, 80), line('M97 121H111')],
+  listening: [solid(eyes(7.5, 0, 2)), EASY_BROWS, line('M92 117Q100 125 108 117')],
+  sighing: SIGHING,
+  weeping: [...SIGHING, drop(68, 126, 7), drop(132, 126, 7)],
+  nestling: [SHUT_EYES, SOFT_BROWS, line('M94 120Q100 123 106 120')],
 };
+
+/** Recheck's faces, from a feeling that has gone to one that is still strong. None is upset. */
+export const EASING_FACES = [
+  [SHUT_EYES, line('M89 114Q100 127 111 114')],
+  FACES.smile,
+  [OPEN_EYES, EASY_BROWS, line('M91 116Q100 124 109 116')],
+  FACES.gentle,
+  [
+    OPEN_EYES,
+    line('M60 87Q75 85 85 76M140 87Q125 85 115 76', undefined, 4),
+    line('M94 120Q100 122 106 120'),
+  ],
+];
 
 // Each takes how strongly it is felt, from 0 to 1.
 const FEELINGS = {

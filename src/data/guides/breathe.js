@@ -7,8 +7,31 @@ const PUFF = {
   isWorn: true,
 };
 
-const breatheIn = (text) => ({ text, ms: 4000, to: 1, face: FACES.breathingIn, breath: 'in' });
-const breatheOut = (text) => ({ text, ms: 6000, to: -1, props: [PUFF], breath: 'out' });
+const SETTLE = {
+  word: 'Settle',
+  text: 'Get comfortable first.',
+  opens: true,
+  ms: 2500,
+  to: -1,
+  face: FACES.calm,
+};
+
+const breatheIn = (text) => ({
+  word: 'In',
+  text,
+  ms: 4000,
+  to: 1,
+  face: FACES.breathingIn,
+  breath: 'in',
+});
+const breatheOut = (text) => ({
+  word: 'Out',
+  text,
+  ms: 6000,
+  to: -1,
+  props: [PUFF],
+  breath: 'out',
+});
 
 /** @type {import('.').Guide} */
 export default {
@@ -16,14 +39,15 @@ export default {
   label: 'Breathe',
   icon: 'wind',
   color: PASTELS.mint,
-  line: 'In for 4, out for 6. You can shut your eyes.',
+  line: 'In for 4, out for 6.',
   cues: [
-    breatheIn('Breathe in through your nose…'),
-    breatheOut('Breathe out, slowly…'),
-    breatheIn('Breathe in, down to your belly…'),
-    breatheOut('Breathe out through your mouth…'),
-    breatheIn('Breathe in, gently…'),
-    breatheOut('Breathe out. Let your jaw go soft…'),
+    SETTLE,
+    breatheIn('Breathe in through your nose.'),
+    breatheOut('Breathe out, slowly.'),
+    breatheIn('Breathe in, down to your belly.'),
+    breatheOut('Breathe out through your mouth.'),
+    breatheIn('Breathe in, gently.'),
+    breatheOut('Breathe out. Let your jaw go soft.'),
   ],
   face: FACES.breathingOut,
   periodMs: 10_000,

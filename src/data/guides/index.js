@@ -25,7 +25,7 @@ import write from './write';
 
 /**
  * @typedef {object} Prop
- * @property {import('../drawings/parts').Drawing} drawing
+ * @property {import('../drawings/parts').Drawing} drawing Its 'currentColor' is Pofu's.
  * @property {Motion} [motion]
  * @property {boolean} [isWorn] It moves with Pofu's body.
  */
@@ -33,12 +33,17 @@ import write from './write';
 /**
  * @typedef {object} Cue
  * @property {string} text
+ * @property {string} [word] Shown large, over the text.
+ * @property {boolean} [opens] For a first cue: it is left out when the cues go round.
  * @property {number} [ms] How long it stays.
  * @property {number} [to] Where the swing glides to, over `moveMs` or else `ms`.
  * @property {number} [moveMs]
+ * @property {number} [backMs] The swing returns to 0 over this last part of the cue.
+ * @property {Motion} [motion] Pofu's, in place of the guide's.
+ * @property {Motion} [faceMotion]
  * @property {import('../drawings/parts').Drawing} [face] In place of the guide's.
  * @property {Prop[]} [props] Beside the guide's.
- * @property {'in' | 'out'} [breath] Felt as the cue begins.
+ * @property {'in' | 'out'} [breath] Felt as the cue begins, and counted.
  */
 
 /**
@@ -51,7 +56,7 @@ import write from './write';
  * @property {Cue[]} cues Shown in turn, again and again. The first says what to do first.
  * @property {import('../drawings/parts').Drawing} face
  * @property {number} periodMs
- * @property {Motion} motion Pofu's own.
+ * @property {Motion} [motion] Pofu's own.
  * @property {Prop[]} props
  * @property {boolean} [hasHalo] Rings that swell with the swing.
  * @property {boolean} [holdsIcon] Pofu holds the coping's own icon.

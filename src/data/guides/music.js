@@ -20,10 +20,10 @@ export default {
   color: PASTELS.orchid,
   line: 'Play it in your music app, then come back here.',
   cues: [
-    { text: 'Put on a song you love.' },
-    { text: 'Follow just one instrument.' },
+    { text: 'Put on a song you love.', opens: true },
+    { text: 'Listening is all there is to do.' },
     { text: 'Hum or sway, if you like.' },
-    { text: 'Stay until the song ends.' },
+    { text: 'One song is enough.' },
   ],
   face: FACES.calm,
   periodMs: 3200,

@@ -5,7 +5,15 @@ import praise from './praise';
 import recheck from './recheck';
 import tap from './tap';
 
+/**
+ * @type {{ id: string, context: string, text: string,
+ *   isTrueOf?: (session: { before: number, after: number }) => boolean }[]}
+ */
 export const PHRASES = Object.entries({ greet, tap, recheck, praise, noRelief, empty }).flatMap(
-  ([context, texts]) =>
-    texts.map((text, index) => ({ id: `${context}-${index + 1}`, context, text })),
+  ([context, entries]) =>
+    entries.map((entry, index) => ({
+      id: `${context}-${index + 1}`,
+      context,
+      ...(typeof entry === 'string' ? { text: entry } : entry),
+    })),
 );

@@ -2,11 +2,13 @@ import { activeCopings, putCoping, restoreCoping } from './list';
 import { namesakeOf } from './names';
 import { SUGGESTIONS } from '../../data/suggestions';
 
+/** @typedef {import('../schema').Coping} Coping */
+
 // With fewer active copings than this, Coping pick offers ideas.
 const ENOUGH_COPINGS = 5;
 
 /** An idea is taken while an active coping has its guide or its name. */
-export function isTaken(suggestion, copings) {
+function isTaken(suggestion, copings) {
   const active = activeCopings(copings);
   return (
     active.some(({ guideType }) => guideType === suggestion.guideType) ||
@@ -17,8 +19,25 @@ export function isTaken(suggestion, copings) {
 export const openSuggestions = (copings) =>
   SUGGESTIONS.filter((suggestion) => !isTaken(suggestion, copings));
 
-export const suggestionsOnPick = (copings) =>
-  activeCopings(copings).length < ENOUGH_COPINGS ? openSuggestions(copings) : [];
+/**
+ * What Coping pick offers once the ideas in `pressed` have been taken on it. Those stay among the
+ * ideas, so that nothing moves under a finger.
+ * @returns {{ rows: Coping[], ideas: { suggestion: object, coping?: Coping }[], main?: object }}
+ *   `main` is the idea that the main button starts: the last one taken, or the first of an empty list.
+ */
+export function choicesOnPick(copings, pressed) {
+  const active = activeCopings(copings);
+  const copingOf = (suggestion) =>
+    pressed.includes(suggestion) ? namesakeOf(suggestion, active) : undefined;
+  const taken = pressed.map(copingOf);
+  const earlier = active.filter((coping) => !taken.includes(coping));
+  const offered = earlier.length < ENOUGH_COPINGS ? openSuggestions(earlier) : [];
+
+  const ideas = offered.map((suggestion) => ({ suggestion, coping: copingOf(suggestion) }));
+  const rows = active.filter((coping) => !ideas.some((idea) => idea.coping === coping));
+  const latest = pressed.findLast((suggestion) => offered.includes(suggestion));
+  return { rows, ideas, main: latest ?? (rows.length === 0 ? offered[0] : undefined) };
+}
 
 /** Brings back an archived coping of the same name, so that its history stays in one place. */
 export function takeSuggestion(copings, suggestion) {

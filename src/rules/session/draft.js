@@ -15,7 +15,7 @@ export const STROKE_POINTS = 2;
  *   | { type: 'pickCoping', copingId: string }
  *   | { type: 'slide', level: number }
  *   | { type: 'seeResult', at: string }
- *   | { type: 'tap' | 'reset' | 'confirmStrength' | 'finishGuide' | 'stroke' | 'tryAnother' }
+ *   | { type: 'tap' | 'less' | 'reset' | 'confirmStrength' | 'finishGuide' | 'stroke' | 'tryAnother' }
  *   | { type: 'back' | 'leaveTab' | 'close' }} DraftAction
  */
 
@@ -49,6 +49,7 @@ const ACTIONS = {
   },
   [STEP.STRENGTH]: {
     tap: ({ before, tapCount }) => ({ before: clamp(before + TAP_POINTS), tapCount: tapCount + 1 }),
+    less: ({ before }) => ({ before: clamp(before - TAP_POINTS) }),
     reset: () => ({ before: 0 }),
     confirmStrength: (draft) =>
       canLeaveStrength(draft) ? { step: STEP.COPING, after: draft.before } : {},

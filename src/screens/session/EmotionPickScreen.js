@@ -20,7 +20,7 @@ import { SPACE } from '../../theme/measures';
 const leaveTab = () => dispatch({ type: 'leaveTab' });
 
 export default function EmotionPickScreen({ navigation }) {
-  const greeting = usePhrase('greet', useVisit());
+  const greeting = usePhrase('greet', { visit: useVisit() });
   const chosen = useDraftEmotion();
   const { isShort, isLargeText } = useScreenFit();
 

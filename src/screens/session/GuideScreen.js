@@ -1,9 +1,8 @@
-import Prompt from '../../components/layout/Prompt';
-import ScrollBody from '../../components/layout/ScrollBody';
 import Button from '../../components/ui/Button';
 import { GUIDE_BY_ID } from '../../data/guides';
 import { STEP } from '../../data/steps';
 import { useCopingsById } from '../../hooks/useSavedData';
+import useScreenFit from '../../hooks/useScreenFit';
 import { shownName } from '../../rules/copings/names';
 import { dispatch, useDraftEmotion } from '../../stores/draft';
 import Guide from './components/guides/Guide';
@@ -13,6 +12,9 @@ export default function GuideScreen({ route }) {
   const coping = useCopingsById().get(route.params.copingId);
   const guide = GUIDE_BY_ID[coping.guideType];
   const { color } = useDraftEmotion();
+  const { isCramped, isLargeText } = useScreenFit();
+  // The box has to start in view.
+  const hasLine = !(guide.hasWritingBox && (isCramped || isLargeText));
 
   // "See result" comes to lie under this button, so a run of taps must not reach it.
   const footer = (
@@ -25,11 +27,14 @@ export default function GuideScreen({ route }) {
   );
 
   return (
-    <StepScreen step={STEP.GUIDE} footer={footer}>
-      <ScrollBody endsInField={guide.hasWritingBox}>
-        <Prompt title={shownName(coping)} line={guide.line} />
-        <Guide guide={guide} coping={coping} color={color} />
-      </ScrollBody>
+    <StepScreen
+      step={STEP.GUIDE}
+      title={shownName(coping)}
+      line={hasLine && guide.line}
+      footer={footer}
+      endsInField={guide.hasWritingBox}
+    >
+      <Guide guide={guide} coping={coping} color={color} />
     </StepScreen>
   );
 }

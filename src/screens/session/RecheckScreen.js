@@ -1,14 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import BigPercent from './components/BigPercent';
 import BlobStage from './components/BlobStage';
 import { STEP } from '../../data/steps';
 import LevelSlider from './components/recheck/LevelSlider';
 import StrokeBlob from './components/recheck/StrokeBlob';
+import Showcase from './components/Showcase';
 import Stars from './components/Stars';
 import StepScreen from './components/StepScreen';
-import Prompt from '../../components/layout/Prompt';
-import ScrollBody from '../../components/layout/ScrollBody';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import usePhrase from '../../hooks/usePhrase';
@@ -27,30 +26,43 @@ const HINT = (
 export default function RecheckScreen() {
   const emotion = useDraftEmotion();
   const phrase = usePhrase('recheck');
-  const { isShort, isLargeText } = useScreenFit();
+  const { isCramped, isShort, isLargeText } = useScreenFit();
   const canAddCoping = useDraft(canTryAnother);
 
   const footer = (
-    <>
+    <View style={[styles.buttons, isCramped && styles.row]}>
       <Button
         testID="another"
         kind="second"
         label="Try another coping"
         disabled={!canAddCoping}
+        style={isCramped && styles.half}
         onPress={() => dispatch({ type: 'tryAnother' })}
       />
-      <Button testID="next" label="See result" onPress={seeResult} />
-    </>
+      {/* Finish comes to lie under this button. */}
+      <Button
+        testID="next"
+        label="See result"
+        shieldsUntilPause
+        style={isCramped && styles.half}
+        onPress={seeResult}
+      />
+    </View>
   );
 
   return (
-    <StepScreen step={STEP.RECHECK} footer={footer}>
-      <ScrollBody style={styles.body}>
-        <Prompt title="How about now?" line={!isShort && phrase} />
-        {/* With large text the hint goes first, so that the number stays in view of the slider. */}
-        {isLargeText && HINT}
+    <StepScreen
+      step={STEP.RECHECK}
+      title="How about now?"
+      line={!isShort && phrase}
+      footer={footer}
+      style={styles.body}
+    >
+      {/* With large text the hint goes first, so that the number stays in view of the slider. */}
+      {isLargeText && HINT}
+      <Showcase>
         <BigPercent field="after" />
-        <BlobStage largest={230} scale={1.15} smallest={100}>
+        <BlobStage largest={230} scale={1.15}>
           {(size) => (
             <>
               <Stars />
@@ -58,9 +70,9 @@ export default function RecheckScreen() {
             </>
           )}
         </BlobStage>
-        {!isLargeText && HINT}
-        <LevelSlider />
-      </ScrollBody>
+      </Showcase>
+      {!isLargeText && HINT}
+      <LevelSlider />
     </StepScreen>
   );
 }
@@ -73,4 +85,7 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
     overflow: 'hidden',
   },
+  buttons: { gap: SPACE.sm },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
 });

@@ -1,27 +1,25 @@
 import { StyleSheet } from 'react-native';
 
 import StepScreen from './components/StepScreen';
-import ScrollBody from '../../components/layout/ScrollBody';
 import TagAndNote from '../../components/TagAndNote';
 import Button from '../../components/ui/Button';
 import { STEP } from '../../data/steps';
 import useAnnotation from '../../hooks/useAnnotation';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
-import { reliefOf } from '../../rules/records';
 import useDraft from '../../stores/draft';
 import { askToQuit, closeSession, saveDraft, useSaveAttempt } from '../../stores/sessionFlow';
 import { SPACE } from '../../theme/measures';
-import Relief from './components/result/Relief';
-import TotalsCard from './components/result/TotalsCard';
+import Outcome from './components/result/Outcome';
 
 /** Result: the session is saved on the way in, and its tag and note on the way out. */
 export default function SessionResultScreen() {
   const draft = useDraft();
-  const { isSaved, failure, outcome } = useSaveAttempt();
+  const failure = useSaveAttempt((attempt) => attempt.failure);
   const annotation = useAnnotation(draft.id);
   const hasFailed = Boolean(failure);
 
   async function handleFinish() {
+    const { outcome } = useSaveAttempt.getState();
     if ((await outcome) && (await annotation.saveBeforeLeaving())) closeSession();
   }
 
@@ -33,6 +31,7 @@ export default function SessionResultScreen() {
     <Button
       testID="next"
       label={hasFailed ? 'Try again' : 'Finish'}
+      shieldsUntilPause
       onPress={hasFailed ? saveDraft : handleFinish}
     />
   );
@@ -44,16 +43,15 @@ export default function SessionResultScreen() {
       onClose={handleClose}
       error={failure}
       footer={footer}
+      endsInField
+      style={styles.body}
     >
-      <ScrollBody endsInField style={styles.body}>
-        <Relief session={draft} />
-        <TotalsCard isSaved={isSaved} relief={reliefOf(draft)} />
-        <TagAndNote annotation={annotation} />
-      </ScrollBody>
+      <Outcome session={draft} />
+      <TagAndNote annotation={annotation} />
     </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: 0, paddingHorizontal: SPACE.xxl, gap: SPACE.md },
+  body: { paddingTop: 0, paddingHorizontal: SPACE.xxl, gap: SPACE.sm },
 });

@@ -1,10 +1,16 @@
 // Drives the whole app, through its real navigator.
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Dimensions,
+  Platform,
+} from 'react-native';
 
 import { device } from './deviceFiles';
 import { motor } from './deviceHaptics';
-import wait from './wait';
+import wait from './settle';
 import { beginSwipe, hardwareBack, nativeScreens, swipeBack } from './waysBack';
 import App from '../../../App';
 import { dropDialogs } from '../../../src/stores/dialogs';
@@ -62,6 +68,11 @@ export async function launch(stored = { copings: COPINGS }, prepare) {
   resizeWindow();
   prepare?.();
   await restart();
+}
+
+export function reduceMotion() {
+  const [, onChange] = AccessibilityInfo.addEventListener.mock.calls.at(-1);
+  act(() => onChange(true));
 }
 
 export async function setAppState(state) {

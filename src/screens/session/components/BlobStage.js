@@ -1,15 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import useScreenFit from '../../../hooks/useScreenFit';
+
 const MOST_OF_WIDTH = 0.72;
+// Pofu gives way before anything else does. With large text the screen scrolls anyway.
+const SMALLEST = 52;
+const SMALLEST_WHEN_SCROLLING = 96;
 
 /**
- * Takes the screen's spare height, and calls `children` with the width of the largest blob that
- * fits there. `scale` is the height that the scene needs, in blob widths. With `isSnug` it takes no
- * more height than the largest blob needs.
+ * Takes the screen's spare room, and calls `children` with the width of the largest blob that fits
+ * there, once that is known. `scale` is the height that the scene needs, in blob widths. With
+ * `isSnug` it takes no more height than the largest blob needs.
  */
-export default function BlobStage({ largest, smallest = 110, scale = 1, isSnug, children }) {
+export default function BlobStage({ largest, smallest, scale = 1, isSnug, children }) {
   const [size, setSize] = useState(null);
+  const { isLargeText } = useScreenFit();
+  const least = smallest ?? (isLargeText ? SMALLEST_WHEN_SCROLLING : SMALLEST);
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A browser gives a hidden screen no size.
@@ -19,16 +26,13 @@ export default function BlobStage({ largest, smallest = 110, scale = 1, isSnug, 
 
   return (
     <View
+      testID="stage"
       onLayout={handleLayout}
-      style={[
-        styles.stage,
-        { minHeight: smallest * scale },
-        isSnug && { maxHeight: largest * scale },
-      ]}
+      style={[styles.stage, { minHeight: least * scale }, isSnug && { maxHeight: largest * scale }]}
     >
-      <View style={[StyleSheet.absoluteFill, styles.scene, size === null && styles.unmeasured]}>
-        {children(size ?? smallest)}
-      </View>
+      {size !== null && (
+        <View style={[StyleSheet.absoluteFill, styles.scene]}>{children(size)}</View>
+      )}
     </View>
   );
 }
@@ -36,5 +40,4 @@ export default function BlobStage({ largest, smallest = 110, scale = 1, isSnug, 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignSelf: 'stretch' },
   scene: { alignItems: 'center', justifyContent: 'center' },
-  unmeasured: { opacity: 0 },
 });

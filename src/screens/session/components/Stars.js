@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { NIGHT } from '../../../theme/colors';
+import { RADIUS } from '../../../theme/measures';
 
 // Irrational steps scatter the stars evenly, and the same way each time.
-const STARS = Array.from({ length: 26 }, (_, index) => ({
-  cx: `${2 + ((index * 75.4878) % 96)}%`,
-  cy: `${4 + ((index * 56.984) % 92)}%`,
-  r: 0.8 + (index % 3) * 0.45,
+const STARS = Array.from({ length: 18 }, (_, index) => ({
+  left: `${2 + ((index * 75.4878) % 96)}%`,
+  top: `${4 + ((index * 56.984) % 92)}%`,
+  width: 2 + (index % 2),
   opacity: 0.3 + (index % 4) * 0.15,
 }));
 
@@ -15,15 +15,19 @@ const STARS = Array.from({ length: 26 }, (_, index) => ({
 export default function Stars() {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
-      <Svg width="100%" height="100%">
-        {STARS.map((star) => (
-          <Circle key={star.cx} {...star} fill={NIGHT.text} />
-        ))}
-      </Svg>
+      {STARS.map((star) => (
+        <View key={star.left} style={[styles.star, star]} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   sky: { pointerEvents: 'none' },
+  star: {
+    position: 'absolute',
+    aspectRatio: 1,
+    borderRadius: RADIUS.pill,
+    backgroundColor: NIGHT.text,
+  },
 });

@@ -1,56 +1,30 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pickCoping } from './useChoices';
+import { SuggestionChip } from '../../../../components/SuggestionChips';
+import Chip from '../../../../components/ui/Chip';
+import ChipGroup from '../../../../components/ui/ChipGroup';
 
-import ManageButton from './ManageButton';
-import AddCopingButton from '../../../../components/AddCopingButton';
-import SuggestionChips from '../../../../components/SuggestionChips';
-import Button from '../../../../components/ui/Button';
-import useScreenFit from '../../../../hooks/useScreenFit';
-import { SPACE } from '../../../../theme/measures';
-
-/**
- * The ideas, pinned under the list so that they stay put as it grows. With `onAddAll` they are the
- * whole lower part of a first visit, buttons included.
- */
-export default function Ideas({ suggestions, openCount, run, onAddAll }) {
-  const { isLargeText } = useScreenFit();
-  const { bottom } = useSafeAreaInsets();
-  // Once an idea is taken, picking it is the main thing to do.
-  const addAll =
-    openCount === suggestions.length
-      ? { label: 'Add all seven' }
-      : { label: 'Add the rest', kind: 'second' };
+/** A taken idea keeps its place, with a tick, and is then a coping to pick like any other. */
+export default function Ideas({ choices: { rows, ideas, take, takeAll } }) {
+  const isWholeList = rows.length === 0;
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={[styles.panel, { maxHeight: onAddAll && !isLargeText ? '70%' : '42%' }]}
-      contentContainerStyle={[styles.content, onAddAll && { paddingBottom: bottom + SPACE.sm }]}
-    >
-      <SuggestionChips
-        title={onAddAll ? undefined : 'More ideas'}
-        suggestions={suggestions}
-        run={run}
-      />
-      {onAddAll && (
-        <>
-          <Button
-            testID="add-all"
-            {...addAll}
-            disabled={openCount === 0}
-            style={styles.addAll}
-            onPress={onAddAll}
-          />
-          <AddCopingButton kind="second" />
-          <ManageButton kind="quiet" />
-        </>
+    <ChipGroup title={isWholeList ? 'Ideas for your list' : 'More ideas to add'}>
+      {ideas.map(({ suggestion, coping }) => (
+        <SuggestionChip
+          key={suggestion.guideType}
+          suggestion={suggestion}
+          onPress={() => (coping ? pickCoping(coping) : take(suggestion))}
+          {...(coping && {
+            testID: `coping-${coping.id}`,
+            'aria-label': `${suggestion.name}, added. Start it`,
+            icon: 'check',
+            isFilled: true,
+          })}
+        />
+      ))}
+      {isWholeList && (
+        <Chip testID="add-all" label="All seven" aria-label="Add all seven" onPress={takeAll} />
       )}
-    </ScrollView>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.sm, gap: SPACE.sm },
-  addAll: { marginTop: SPACE.xs },
-});

@@ -1,24 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import AppText from '../../../../components/ui/AppText';
-import { useIsAppActive } from '../../../../hooks/useAppState';
-import useIsInView from '../../../../hooks/useIsInView';
-import useScreenFit from '../../../../hooks/useScreenFit';
-import useTextScale from '../../../../hooks/useTextScale';
-import { LIVE_TEXT } from '../../../../services/accessibility';
-import { keepScreenOn } from '../../../../services/display';
-import BlobStage from '../BlobStage';
+import CueWords from './CueWords';
 import GuideScene from './GuideScene';
 import useCues from './useCues';
 import WritingBox from './WritingBox';
+import { useIsAppActive } from '../../../../hooks/useAppState';
+import useIsInView from '../../../../hooks/useIsInView';
+import useScreenFit from '../../../../hooks/useScreenFit';
+import { keepScreenOn } from '../../../../services/display';
+import BlobStage from '../BlobStage';
+import Showcase from '../Showcase';
 
 // The height that a scene needs, in blob widths, and the blob's own limits.
-const STAGE = { scale: 1.7, smallest: 84, largest: 200 };
-const STAGE_OVER_BOX = { scale: 1.05, smallest: 60, largest: 150 };
-// Two lines, so that Pofu stays where it is when a cue wraps.
-const CUE_HEIGHT = 68;
+const STAGE = { scale: 1.7, smallest: 52, largest: 200 };
+const STAGE_OVER_BOX = { scale: 1.05, smallest: 52, largest: 150 };
 
 /** @param {{ guide: import('../../../../data/guides').Guide }} props */
 export default function Guide({ guide, coping, color }) {
@@ -26,9 +23,9 @@ export default function Guide({ guide, coping, color }) {
   const isAppActive = useIsAppActive();
   const isRunning = useIsInView() && isAppActive;
   const { cue, swing } = useCues(guide.cues, isRunning);
-  // Large text fills a small screen, and the cue matters more than the picture.
-  const { isLargeText } = useScreenFit();
-  const minHeight = CUE_HEIGHT * useTextScale();
+  // Large text fills a small screen, and the cue and the box matter more than the picture.
+  const { isCramped, isLargeText } = useScreenFit();
+  const hasScene = !(isLargeText && guide.hasWritingBox);
 
   useEffect(
     () => (isRunning && guide.keepsScreenOn ? keepScreenOn() : undefined),
@@ -37,16 +34,14 @@ export default function Guide({ guide, coping, color }) {
 
   return (
     <>
-      <View style={[styles.guide, isLargeText && styles.cueFirst]}>
-        <BlobStage isSnug {...(guide.hasWritingBox ? STAGE_OVER_BOX : STAGE)}>
-          {(size) => <GuideScene {...{ guide, cue, swing, coping, color, size }} />}
-        </BlobStage>
-        <View style={[styles.cue, { minHeight }]}>
-          <AppText testID="cue" {...LIVE_TEXT} variant={isLargeText ? 'heading' : 'title'} centered>
-            {cue.text}
-          </AppText>
-        </View>
-      </View>
+      <Showcase style={isLargeText && styles.cueFirst}>
+        {hasScene && (
+          <BlobStage isSnug={!isCramped} {...(guide.hasWritingBox ? STAGE_OVER_BOX : STAGE)}>
+            {(size) => <GuideScene {...{ guide, cue, swing, coping, color, size }} />}
+          </BlobStage>
+        )}
+        <CueWords cue={cue} isRunning={isRunning} />
+      </Showcase>
       {/* Leaving the screen throws the box away, and with it whatever was written. */}
       {guide.hasWritingBox && isFocused && <WritingBox />}
     </>
@@ -54,7 +49,5 @@ export default function Guide({ guide, coping, color }) {
 }
 
 const styles = StyleSheet.create({
-  guide: { flexGrow: 1, justifyContent: 'center' },
   cueFirst: { flexDirection: 'column-reverse' },
-  cue: { justifyContent: 'center' },
 });

@@ -5,6 +5,7 @@ import Blob from '../../../../components/blob/Blob';
 import BlobLayer from '../../../../components/blob/BlobLayer';
 import useLoop from '../../../../components/blob/useLoop';
 import CopingDisc from '../../../../components/CopingDisc';
+import { FACE_BOX, WIDE_BOX, withCheeks } from '../../../../data/drawings/body';
 import Disc from '../Disc';
 import useMotion from './useMotion';
 
@@ -14,8 +15,15 @@ const HALOS = [
 ];
 const HELD_ICON = { y: 4, tilt: 5 };
 
-function PropLayer({ prop, scene }) {
-  return <BlobLayer isWide drawing={prop.drawing} style={useMotion(prop.motion, scene)} />;
+function PropLayer({ prop, color, scene }) {
+  return (
+    <BlobLayer
+      box={WIDE_BOX}
+      drawing={prop.drawing}
+      color={color}
+      style={useMotion(prop.motion, scene)}
+    />
+  );
 }
 
 function Halo({ halo, color, scene }) {
@@ -31,12 +39,15 @@ function Halo({ halo, color, scene }) {
 /** Pofu, acting out a guide with its props. */
 export default function GuideScene({ guide, cue, swing, coping, color, size }) {
   const scene = { turns: useLoop(guide.periodMs), swing, size };
-  const pose = useMotion(guide.motion, scene);
+  const pose = useMotion(cue.motion ?? guide.motion, scene);
+  const facePose = useMotion(cue.faceMotion, scene);
   const iconPose = useMotion(HELD_ICON, scene);
   const layersOf = (isWorn) =>
     [...guide.props, ...(cue.props ?? [])].map(
       (prop, index) =>
-        Boolean(prop.isWorn) === isWorn && <PropLayer key={index} prop={prop} scene={scene} />,
+        Boolean(prop.isWorn) === isWorn && (
+          <PropLayer key={index} prop={prop} color={color} scene={scene} />
+        ),
     );
 
   const around = (
@@ -55,8 +66,8 @@ export default function GuideScene({ guide, cue, swing, coping, color, size }) {
       {guide.hasHalo &&
         HALOS.map((halo) => <Halo key={halo.scale} halo={halo} color={color} scene={scene} />)}
       <Blob size={size} color={color} pose={pose} around={around}>
-        <BlobLayer drawing={cue.face ?? guide.face} />
         {layersOf(true)}
+        <BlobLayer box={FACE_BOX} drawing={withCheeks(cue.face ?? guide.face)} style={facePose} />
       </Blob>
     </>
   );

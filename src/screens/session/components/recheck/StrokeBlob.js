@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import DriftingStar, { DRIFT_MS, createStars } from './DriftingStar';
 import Blob from '../../../../components/blob/Blob';
 import BlobLayer from '../../../../components/blob/BlobLayer';
 import { BLOB_BODY } from '../../../../data/drawings/body';
@@ -9,21 +10,20 @@ import { FACES } from '../../../../data/drawings/faces';
 import { solid } from '../../../../data/drawings/parts';
 import { MAX_LEVEL } from '../../../../data/limits';
 import { STROKE_POINTS } from '../../../../rules/session/draft';
-import { facesByGrade, gradeOf } from '../../../../rules/session/faces';
+import { faceOnRecheck } from '../../../../rules/session/faces';
 import { beginPath, followPath } from '../../../../rules/session/strokes';
 import { feelStroke } from '../../../../services/haptics';
 import { dispatch } from '../../../../stores/draft';
 import useReduceMotion from '../../../../stores/reduceMotion';
 import { WHITE } from '../../../../theme/colors';
-import { SPRINGS, glide, sequence, spring } from '../../../../theme/motion';
+import { SPRINGS, glide, replay, sequence, spring } from '../../../../theme/motion';
 import useDraftMotion from '../../useDraftMotion';
 import Disc from '../Disc';
-import FaceStack from '../FaceStack';
+import ReactingFace from '../ReactingFace';
 import TouchArea from '../TouchArea';
 
 const PALE_BODY = [solid(BLOB_BODY, WHITE)];
 
-const levelOf = ({ after }) => after;
 const softness = ({ after }) => 1 - after / MAX_LEVEL;
 
 function countStroke() {
@@ -32,20 +32,23 @@ function countStroke() {
 }
 
 /** The blob of Recheck. It leans into the finger, and pales and settles as the value falls. */
-export default function StrokeBlob({ size, emotion: { id: emotionId, color } }) {
+export default function StrokeBlob({ size, emotion: { color } }) {
   const area = { width: size * 1.2 + 48, height: size };
   const force = useReduceMotion() ? 0.25 : 1;
   const finger = useSharedValue(null);
   const lean = useSharedValue(0);
   const held = useSharedValue(0);
   const glow = useSharedValue(0);
-  const level = useDraftMotion(levelOf, 200);
+  const strokes = useSharedValue(0);
+  const [stars] = useState(createStars);
   const soft = useDraftMotion(softness, 600);
 
   const touches = useMemo(() => {
     function stroke() {
       'worklet';
       glow.set(sequence(glide(1, 260), glide(0, 1100)));
+      replay(stars[strokes.get() % stars.length], DRIFT_MS);
+      strokes.set(strokes.get() + 1);
       scheduleOnRN(countStroke);
     }
 
@@ -73,7 +76,7 @@ export default function StrokeBlob({ size, emotion: { id: emotionId, color } }) 
     }
 
     return { stroke, onDown, onMove, onRelease };
-  }, [area.width, finger, lean, held, glow]);
+  }, [area.width, finger, lean, held, glow, stars, strokes]);
 
   const pose = useAnimatedStyle(() => {
     const settled = 0.1 * soft.get() + 0.06 * force * held.get();
@@ -91,9 +94,7 @@ export default function StrokeBlob({ size, emotion: { id: emotionId, color } }) 
     transform: [{ scale: 0.92 + 0.08 * force * glow.get() }],
   }));
   const pale = useAnimatedStyle(() => ({ opacity: 0.45 * soft.get() }));
-  const faces = [...facesByGrade(emotionId, FACES.calm), FACES.resting];
-  const heldFace = faces.length - 1;
-  const face = useDerivedValue(() => (held.get() > 0.5 ? heldFace : gradeOf(level.get())));
+  const isHeld = useDerivedValue(() => held.get() > 0.2);
 
   return (
     <TouchArea
@@ -104,10 +105,13 @@ export default function StrokeBlob({ size, emotion: { id: emotionId, color } }) 
       onActivate={() => touches.stroke()}
     >
       <Disc size={size * 1.36} style={[{ backgroundColor: color }, halo]} />
-      <Blob size={size} color={color} pose={pose}>
+      <Blob size={size} color={color} pose={pose} hasShadow={false}>
         <BlobLayer drawing={PALE_BODY} style={pale} />
-        <FaceStack faces={faces} shown={face} />
+        <ReactingFace faceOf={faceOnRecheck} reaction={FACES.calm} isReacting={isHeld} />
       </Blob>
+      {stars.map((progress, index) => (
+        <DriftingStar key={index} progress={progress} index={index} size={size} />
+      ))}
     </TouchArea>
   );
 }

@@ -1,26 +1,28 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { MAX_LEVEL } from '../../../../data/limits';
+import { TAP_POINTS } from '../../../../rules/session/draft';
 import useReduceMotion from '../../../../stores/reduceMotion';
-import { DAY } from '../../../../theme/colors';
 import { easeOut } from '../../../../theme/motion';
 import { FIXED_TYPE } from '../../../../theme/type';
 
 // High enough that the thumb does not hide the label.
 const ABOVE_FINGER = 40;
 
-/** The words that rise from a tap. They never change, so a later tap can't rewrite them. */
-export default function FloatingLabel({ progress, spot, text, size }) {
+/** The number that rises from a tap. A tap past 100 adds nothing, and shows none. */
+export default function FloatingLabel({ progress, hit, size, color }) {
   const reduceMotion = useReduceMotion();
 
   const float = useAnimatedStyle(() => {
+    const { x, y, turn, level } = hit.get();
     const travel = reduceMotion ? 0.5 : easeOut(progress.get());
-    const drift = ((spot.get().turn % 3) - 1) * 40;
+    const drift = ((turn % 3) - 1) * 40;
     return {
-      opacity: 1 - progress.get() ** 3,
+      opacity: level < MAX_LEVEL ? 1 - progress.get() ** 3 : 0,
       transform: [
-        { translateX: spot.get().x + drift * travel },
-        { translateY: spot.get().y - ABOVE_FINGER - size * 0.34 * travel },
+        { translateX: x + drift * travel },
+        { translateY: y - ABOVE_FINGER - size * 0.34 * travel },
         { rotate: `${drift / 4}deg` },
         { scale: 1.25 - 0.3 * travel },
       ],
@@ -28,8 +30,8 @@ export default function FloatingLabel({ progress, spot, text, size }) {
   });
 
   return (
-    <Animated.Text aria-hidden allowFontScaling={false} style={[styles.label, float]}>
-      {text}
+    <Animated.Text aria-hidden allowFontScaling={false} style={[styles.label, { color }, float]}>
+      {`+${TAP_POINTS}`}
     </Animated.Text>
   );
 }
@@ -39,7 +41,6 @@ const styles = StyleSheet.create({
     ...FIXED_TYPE.unit,
     position: 'absolute',
     zIndex: 1,
-    color: DAY.accent,
     pointerEvents: 'none',
     userSelect: 'none',
   },

@@ -1,48 +1,39 @@
-import { StyleSheet } from 'react-native';
 import { useAnimatedStyle } from 'react-native-reanimated';
 
-import Particles from './Particles';
+import FloatingLabel from './FloatingLabel';
+import Sheet from '../../../../components/blob/Sheet';
+import { RING_BOX } from '../../../../data/drawings/particles';
 import useReduceMotion from '../../../../stores/reduceMotion';
 import { easeOut } from '../../../../theme/motion';
 import Disc from '../Disc';
 
-export const HIT_MS = 560;
-
-/** One tap's shockwave and particles. It stays mounted, unseen, until its next turn. */
-export default function HitEffect({ progress, spot, size, color }) {
+/**
+ * One tap's particles and number, which stay mounted, unseen, until their next turn. The sheet is
+ * small and is scaled up, to spare Android's memory. Under reduce motion it only fades.
+ */
+export default function HitEffect({ progress, hit, size, particles, venting: { fall, ink } }) {
   const reduceMotion = useReduceMotion();
 
-  const shockwave = useAnimatedStyle(() => ({
-    opacity: 1 - progress.get(),
-    transform: [{ scale: reduceMotion ? 0.8 : 0.55 + 0.45 * easeOut(progress.get()) }],
-  }));
-
-  const spray = useAnimatedStyle(() => ({
-    opacity: 1 - progress.get() ** 3,
-    transform: [
-      { translateX: spot.get().x / 2 },
-      { translateY: spot.get().y / 2 + 24 * progress.get() ** 2 },
-      { rotate: `${spot.get().turn * 137}deg` },
-      { scale: 0.55 + 0.45 * easeOut(progress.get()) },
-    ],
-  }));
+  const spray = useAnimatedStyle(() => {
+    const { x, y, turn } = hit.get();
+    const travel = reduceMotion ? 0.5 : progress.get();
+    return {
+      opacity: 1 - progress.get() ** 2,
+      transform: [
+        { translateX: x / 2 },
+        { translateY: y / 2 + fall * travel ** 2 },
+        { rotate: `${((turn % 3) - 1) * 16}deg` },
+        { scale: 1.2 + easeOut(travel) },
+      ],
+    };
+  });
 
   return (
     <>
-      <Disc
-        testID="shockwave"
-        size={size * 1.5}
-        style={[styles.ring, { borderColor: color }, shockwave]}
-      />
-      {!reduceMotion && (
-        <Disc testID="particles" size={size * 1.5} style={spray}>
-          <Particles count={9} dotSize={2.8} />
-        </Disc>
-      )}
+      <Disc testID="particles" size={size * 0.66} style={spray}>
+        <Sheet box={RING_BOX} drawing={particles} />
+      </Disc>
+      <FloatingLabel progress={progress} hit={hit} size={size} color={ink} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: { borderWidth: 5 },
-});

@@ -1,119 +1,49 @@
-import { useEffect, useMemo, useState } from 'react';
-import {
-  makeMutable,
-  useAnimatedStyle,
-  useDerivedValue,
-  useSharedValue,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useMemo } from 'react';
+import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import Burst, { BURST_MS } from './Burst';
-import HitEffect, { HIT_MS } from './HitEffect';
-import FaceStack from '../FaceStack';
-import FloatingLabel from './FloatingLabel';
+import Burst from './Burst';
+import HitEffect from './HitEffect';
+import Shockwave from './Shockwave';
+import useHits from './useHits';
 import Blob from '../../../../components/blob/Blob';
-import { FACES } from '../../../../data/drawings/faces';
+import { ringOf } from '../../../../data/drawings/particles';
 import { MAX_LEVEL } from '../../../../data/limits';
+import { VENTING } from '../../../../data/venting';
 import { TAP_POINTS } from '../../../../rules/session/draft';
-import { facesByGrade, gradeOf } from '../../../../rules/session/faces';
-import { feelBurst, feelTap } from '../../../../services/haptics';
-import useDraft, { currentDraft, dispatch } from '../../../../stores/draft';
+import { faceAt } from '../../../../rules/session/faces';
 import useReduceMotion from '../../../../stores/reduceMotion';
-import { SPRINGS, replay, spring, wave } from '../../../../theme/motion';
+import { wave } from '../../../../theme/motion';
 import useDraftMotion from '../../useDraftMotion';
+import ReactingFace from '../ReactingFace';
 import TouchArea from '../TouchArea';
 
-const POOL_SIZE = 6;
-const WINCE_MS = 320;
-
 const fullness = ({ before }) => before / MAX_LEVEL;
-const createEffect = () => ({
-  progress: makeMutable(1),
-  spot: makeMutable({ x: 0, y: 0, turn: 0 }),
-});
-const createPool = () =>
-  Array.from({ length: POOL_SIZE }, () => ({ ...createEffect(), label: createEffect() }));
+const faceOf = ({ emotionId, before }) => faceAt(emotionId, before);
 
-function countTap(burst) {
-  // A tap comes from the UI thread, so it can arrive just after the session was quit.
-  const before = currentDraft()?.before;
-  dispatch({ type: 'tap' });
-  if (before < MAX_LEVEL && currentDraft().before === MAX_LEVEL) {
-    replay(burst, BURST_MS);
-    feelBurst();
-  }
-  feelTap();
-}
-
-/** The blob of Strength. A touch starts its effects on the UI thread, and then tells the draft. */
+/** The blob of Strength, which takes a tap in the way that suits the feeling. */
 export default function TapBlob({ size, emotion: { id, color } }) {
+  const venting = VENTING[id];
+  const { isBlow, force, ink, shape } = venting;
   const area = { width: size * 1.2, height: size };
   const reduceMotion = useReduceMotion();
-  const [pool] = useState(createPool);
-  // Taps past 100 share one label, so that they never pile up.
-  const [maxLabel] = useState(createEffect);
-  const hits = useSharedValue(0);
-  const squash = useSharedValue(0);
-  const knock = useSharedValue(0);
-  const wince = useSharedValue(1);
-  const burst = useSharedValue(1);
+  const { pool, knock, jolt, flinch, burst, touches } = useHits(area, venting);
   const level = useDraftMotion(fullness, 160);
-  // The strength as the UI thread counts it, which during a flurry is ahead of the draft's.
-  // It is put right at Reset and between visits.
-  const strength = useSharedValue(currentDraft().before);
-  useEffect(
-    () =>
-      useDraft.subscribe((draft, previous) => {
-        if (draft && (draft.before === 0 || draft.step !== previous?.step))
-          strength.set(draft.before);
-      }),
-    [strength],
-  );
-
-  const faces = [...facesByGrade(id, FACES.neutral), FACES.hit];
-  const hitFace = faces.length - 1;
-  const face = useDerivedValue(() =>
-    wince.get() < 1 || burst.get() < 0.8 ? hitFace : gradeOf(strength.get()),
-  );
-
-  const touches = useMemo(() => {
-    const handleTap = () => countTap(burst);
-    return {
-      onDown({ x, y }) {
-        'worklet';
-        const spot = { x: x - size * 0.6, y: y - size / 2, turn: hits.get() };
-        const effect = pool[hits.get() % POOL_SIZE];
-        hits.set(hits.get() + 1);
-        effect.spot.set(spot);
-        replay(effect.progress, HIT_MS);
-        const label = strength.get() < MAX_LEVEL ? effect.label : maxLabel;
-        label.spot.set(spot);
-        replay(label.progress, HIT_MS);
-        strength.set(Math.min(MAX_LEVEL, strength.get() + TAP_POINTS));
-        replay(wince, WINCE_MS);
-
-        // Away from the finger; a hit in the middle rocks it left and right in turn.
-        const sway = spot.turn % 2 === 0 ? 0.3 : -0.3;
-        knock.set(Math.max(-1, Math.min(1, sway - spot.x / (size * 0.35))));
-        knock.set(spring(0, SPRINGS.jelly));
-        squash.set(1);
-        squash.set(spring(0, SPRINGS.jelly));
-        scheduleOnRN(handleTap);
-      },
-    };
-  }, [size, pool, maxLabel, strength, hits, squash, knock, wince, burst]);
+  const particles = useMemo(() => ringOf(shape, ink, 6, 0.52), [shape, ink]);
+  const isReacting = useDerivedValue(() => flinch.get() < 1 || burst.get() < 0.8);
 
   const pose = useAnimatedStyle(() => {
-    const force = reduceMotion ? 0 : 1;
-    const fading = force * (1 - burst.get()) ** 2;
-    const grown = 0.86 + 0.14 * level.get() + 0.26 * fading;
-    const squashed =
-      (reduceMotion ? 0.25 * (1 - wince.get()) : squash.get()) +
-      0.9 * fading * wave(4 * burst.get());
+    const range = reduceMotion ? 0 : 1;
+    const fading = range * (1 - burst.get()) ** 2;
+    // At 100, a blow sets it shaking. Any other feeling gets one long breath.
+    const swell = isBlow ? 0.26 * fading : 0.1 * range * wave(burst.get() / 2);
+    const shake = isBlow ? 0.9 * fading * wave(4 * burst.get()) : 0;
+    const grown = 0.86 + 0.14 * level.get() + swell;
+    const squashed = force * (reduceMotion ? 0.25 * (1 - flinch.get()) : jolt.get()) + shake;
+    const knocked = range * force * knock.get() * jolt.get();
     return {
       transform: [
-        { translateX: force * knock.get() * size * 0.12 },
-        { rotate: `${force * knock.get() * 7}deg` },
+        { translateX: knocked * size * 0.12 },
+        { rotate: `${knocked * 7}deg` },
         { scaleX: grown * (1 + 0.16 * squashed) },
         { scaleY: grown * (1 - 0.22 * squashed) },
       ],
@@ -123,22 +53,21 @@ export default function TapBlob({ size, emotion: { id, color } }) {
   return (
     <TouchArea
       field="before"
-      hint={`Tap to add ${TAP_POINTS}`}
+      hint={isBlow ? `Tap to add ${TAP_POINTS}` : `Tap to let it out and add ${TAP_POINTS}`}
       area={area}
       touches={touches}
       onActivate={() => touches.onDown({ x: area.width / 2, y: area.height / 2 })}
     >
-      <Burst progress={burst} size={size} color={color} />
-      {pool.map((effect, index) => (
-        <HitEffect key={index} {...effect} size={size} color={color} />
+      <Burst progress={burst} size={size} color={color} venting={venting} />
+      {pool.map(({ progress }, index) => (
+        <Shockwave key={index} progress={progress} size={size * 1.5} color={color} width={5} />
       ))}
-      {pool.map(({ label }, index) => (
-        <FloatingLabel key={index} {...label} text={`+${TAP_POINTS}`} size={size} />
-      ))}
-      <FloatingLabel {...maxLabel} text="MAX" size={size} />
       <Blob size={size} color={color} pose={pose}>
-        <FaceStack faces={faces} shown={face} />
+        <ReactingFace faceOf={faceOf} reaction={venting.face} isReacting={isReacting} />
       </Blob>
+      {pool.map((effect, index) => (
+        <HitEffect key={index} {...effect} size={size} particles={particles} venting={venting} />
+      ))}
     </TouchArea>
   );
 }

@@ -16,8 +16,9 @@ export class WritesStopped extends ExplainedError {
   }
 }
 
-/** For `catch`: gives whatever went wrong this cause. */
-export const explainAs = (cause) => () => Promise.reject(new ExplainedError(cause));
+/** For `catch`: gives this cause to an error that has no words for the user. */
+export const explainAs = (cause) => (error) =>
+  Promise.reject(error instanceof Refusal ? error : new ExplainedError(cause));
 
 /** @typedef {{ title: string, detail?: string }} Failure What a Banner says about an error. */
 

@@ -78,7 +78,9 @@ async function writeInto(folder, { name, mimeType, fill }) {
  */
 export async function saveToFolder(outgoing) {
   const folder = await Directory.pickDirectoryAsync().catch((error) =>
-    error.code === 'ERR_PICKER_CANCELLED' ? null : explainAs("Your folders couldn't be opened.")(),
+    error.code === 'ERR_PICKER_CANCELLED'
+      ? null
+      : explainAs("Your folders couldn't be opened.")(error),
   );
   if (!folder) return false;
   await writeInto(folder, outgoing).catch(explainAs('That folder may be full or read-only.'));

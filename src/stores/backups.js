@@ -8,7 +8,7 @@ import {
 import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
 import { planMerge, planReplace, requireWithinLimits } from '../rules/backup/plans';
 import { previewImport } from '../rules/backup/preview';
-import { UnreadableFile } from '../rules/errors';
+import { ExplainedError, UnreadableFile, explainAs } from '../rules/errors';
 import { currentStamp, refreshZone } from '../services/clock';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
 
@@ -40,7 +40,7 @@ export async function exportBackup(deliver = shareFile) {
 }
 
 export async function exportSetAside(deliver = shareFile) {
-  const text = await readSetAsideText();
+  const text = await readSetAsideText().catch(explainAs("The damaged data couldn't be read."));
   return deliver({
     name: fileName('coping-skills-damaged', 'txt'),
     mimeType: 'text/plain',
@@ -92,7 +92,13 @@ export async function replaceWithBackup(backup) {
 
 export async function deleteAllData() {
   await wipeSavedData();
-  clearCachedFiles();
+  try {
+    clearCachedFiles();
+  } catch {
+    throw new ExplainedError(
+      "Your data is deleted, but a copy made for an export or import isn't.",
+    );
+  }
 }
 
 export const sweepCachedFiles = () => tryToTidy(clearCachedFiles);

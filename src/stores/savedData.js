@@ -1,7 +1,7 @@
 // The copings and sessions in memory. They change only after storage has taken the change.
 import { createStore } from 'zustand/vanilla';
 
-import { WritesStopped } from '../rules/errors';
+import { WritesStopped, explainAs } from '../rules/errors';
 import { NOTHING_STORED, UNKNOWN_CONTENTS, load } from '../services/storage/load';
 import { readNoticeSeen, writeNoticeSeen } from '../services/storage/medicalNotice';
 import { setAsideAsText } from '../services/storage/setAside';
@@ -105,10 +105,16 @@ export const changeSavedData = (change, check) =>
     return changed;
   });
 
+// The database that a launch could not read may not open at all.
+const explainUnreachable = explainAs(
+  "Storage on this device can't be reached, and may be full. Please restart the app.",
+);
+
 export const replaceSavedData = ({ copings, sessions }, check) =>
   enqueue(async () => {
     const replacing = writer ?? createWriter(UNKNOWN_CONTENTS);
-    await replacing.write({ copings, sessions }, check);
+    const written = replacing.write({ copings, sessions }, check);
+    await (writer ? written : written.catch(explainUnreachable));
     writer = replacing;
     savedData.setState({ copings, sessions, problem: null });
   });
@@ -118,8 +124,9 @@ export const wipeSavedData = () =>
     try {
       await wipe();
     } catch (error) {
+      if (!writer) await explainUnreachable(error);
       // Show what is really left.
-      if (writer) await read();
+      await read();
       throw error;
     }
     adopt(NOTHING_STORED);

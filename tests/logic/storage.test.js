@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { failureOf } from '../../src/rules/errors';
 import { saveCoping } from '../../src/stores/savedCopings';
 import {
   changeSavedData,
@@ -66,6 +67,8 @@ test('50,000 sessions with full Japanese notes load back, and a change rewrites 
     () => saveSession(aSession(2)),
     () => annotateSession(sessions[777].id, { triggerId: 'work', note: 'x' }),
     () => removeSession(sessions[30_000].id),
+    // The first row of the page after the one that has just become short.
+    () => annotateSession(sessions[30_250].id, { triggerId: 'work', note: 'x' }),
   ]) {
     disk.heal();
     await change();
@@ -75,6 +78,14 @@ test('50,000 sessions with full Japanese notes load back, and a change rewrites 
       'removeItem sessions.page',
     ]);
   }
+});
+
+test('a page that cannot be removed stops no save', async () => {
+  disk.reset({ copings: COPINGS, sessions: [], 'sessions.page.stray': [] });
+  disk.failOn('removeItem');
+  await openSavedData();
+  await saveSession(aSession(1));
+  expect(disk.read('sessions')).toEqual([aSession(1)]);
 });
 
 test('after any run of changes, the pages hold the rows in order and nothing else is left', () =>
@@ -126,45 +137,40 @@ describe('a disk that is nearly full', () => {
     copings: COPINGS.slice(1),
     sessions: aHistory(1000, { fields: { copingIds: [COPINGS[1].id] } }),
   };
+  const later = aSession(2, { copingIds: [COPINGS[1].id] });
 
-  test('an import with room for one copy and not two is undone', async () => {
+  test('an import with room for one copy counts, and later writes wait for more room', async () => {
     await launchWith({ copings: COPINGS, sessions: [aSession(1)] });
     disk.capacity = disk.used + 400_000;
-    await expect(replaceSavedData(imported)).rejects.toThrow('full');
-    expect(disk.keys()).toEqual(['copings', 'sessions']);
-    await saveSession(aSession(2));
-    expect(await relaunch()).toEqual({ copings: COPINGS, sessions: [aSession(1), aSession(2)] });
-  });
-
-  test('data that is stuck in the next keys can be changed, and moves once there is room', async () => {
-    disk.reset({
-      copings: COPINGS,
-      sessions: [],
-      'next.copings': imported.copings,
-      'next.sessions': imported.sessions,
-    });
-    disk.capacity = 400_000;
-    await relaunch();
-    await removeSession(imported.sessions[0].id);
-    await saveSession({ ...imported.sessions[0], note: 'Again' });
-    const shown = shownData();
-    expect(await relaunch()).toEqual(shown);
+    await replaceSavedData(imported);
+    await expect(saveSession(later)).rejects.toThrow('full');
+    expect([shownData(), await relaunch()]).toEqual([imported, imported]);
+    await expect(saveSession(later)).rejects.toThrow('full');
 
     disk.capacity = Infinity;
-    expect([await relaunch(), disk.keys()]).toEqual([shown, ['copings', 'sessions']]);
-    expect([shown.sessions.length, shown.sessions.at(-1).note]).toEqual([1000, 'Again']);
+    await saveSession(later);
+    expect(disk.keys()).toEqual(['copings', 'sessions']);
+    expect((await relaunch()).sessions).toEqual([...imported.sessions, later]);
+  });
+
+  test('a Replace that has reached the next keys is never reported as failed', async () => {
+    await launchWith({ copings: COPINGS, sessions: [aSession(1)] });
+    disk.fault = ({ method, key, length }) =>
+      (method === 'removeItem' || (key === 'sessions' && length > 10_000)) && 'before';
+    await replaceSavedData(imported);
+    expect([shownData(), await relaunch()]).toEqual([imported, imported]);
   });
 
   test.each([20, 2700])(
-    'with no room at all, deleting from %i records goes through',
+    'with no room, a delete among %i fails and loses nothing',
     async (count) => {
       const sessions = aLongHistory(1, count);
       await launchWith({ copings: COPINGS, sessions });
+      const stored = disk.snapshot();
       disk.capacity = disk.used;
-      await expect(saveSession(aSession(1))).rejects.toThrow('full');
-      await removeSession(sessions[5].id);
-      await removeSession(sessions[6].id);
-      expect((await relaunch()).sessions).toEqual(sessions.toSpliced(5, 2));
+      const error = await removeSession(sessions[5].id).catch((reason) => reason);
+      expect(failureOf(error).detail).toBe('Storage on this device may be full.');
+      expect([shownData().sessions, disk.snapshot()]).toEqual([sessions, stored]);
     },
   );
 });

@@ -31,6 +31,11 @@ export const disk = {
       call.method === method && (key === undefined || call.key === key) && 'before';
   },
 
+  /** Android's database won't open, so AsyncStorageModule.java answers every call with an error. */
+  failToOpen() {
+    this.fault = () => 'before';
+  },
+
   read(key) {
     return JSON.parse(this.values.get(key) ?? 'null');
   },
@@ -73,7 +78,8 @@ const storage = {
 
   getItem: (key) =>
     perform({ method: 'getItem', key }, () => {
-      const value = disk.values.get(key) ?? null;
+      // The library gives null for an empty text too.
+      const value = disk.values.get(key) || null;
       if (value && bytesOf(value) > READABLE_BYTES)
         throw new Error('Row too big to fit into CursorWindow');
       return value;
@@ -81,8 +87,8 @@ const storage = {
 
   setItem: (key, value) =>
     perform({ method: 'setItem', key, length: value.length, bytes: bytesOf(value) }, () => {
-      const others = disk.used - (disk.values.get(key)?.length ?? 0);
-      if (others + value.length > disk.capacity) throw new Error('database or disk is full');
+      // Both phones keep the old value until the new one is written, so even a shorter one needs room.
+      if (disk.used + value.length > disk.capacity) throw new Error('database or disk is full');
       disk.values.set(key, value);
     }),
 

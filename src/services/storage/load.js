@@ -16,7 +16,6 @@ import { COPING, SESSION } from '../../rules/schema';
  * @property {import('../../rules/schema').Data} data All that could be read.
  * @property {boolean} isDamaged
  * @property {import('./pages').Layout | null} layout How `data` is stored or, after damage, should be.
- * @property {boolean} isInNext Whether the data came from the two `next` keys.
  * @property {[string, string | symbol][]} contents Each data key that exists, with its text or UNKNOWN.
  * @property {[string, string][]} toSetAside Keys and texts to write before any other.
  * @property {boolean} hasSetAside Whether there is such text, written or not.
@@ -27,7 +26,6 @@ export const NOTHING_STORED = {
   data: { copings: [], sessions: [] },
   isDamaged: false,
   layout: layOut('[]', []),
-  isInNext: false,
   contents: [],
   toSetAside: [],
   hasSetAside: false,
@@ -113,7 +111,6 @@ export async function load() {
     data,
     isDamaged,
     layout: isDamaged ? layOut(JSON.stringify(data.copings), pages) : asStored,
-    isInNext: head.key === NEXT_SESSIONS,
     contents: contentsOf(pair, keys, isDamaged),
     toSetAside,
     hasSetAside: setAside.length + toSetAside.length > 0,

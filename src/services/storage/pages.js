@@ -29,15 +29,16 @@ export const listedPages = (value) =>
     : null;
 
 // Rows never change in place, so a page whose rows are the same objects can stay as it is.
+// Only the last one grows, so that an edit or a delete rewrites one page.
 function split(sessions, oldPages) {
   const pageStartingWith = new Map(oldPages.map((page) => [page.rows[0], page]));
 
   const reusableAt = (start) => {
     const page = pageStartingWith.get(sessions[start]);
     if (!page?.rows.every((row, index) => row === sessions[start + index])) return null;
-    const end = start + page.rows.length;
+    const { length } = page.rows;
     const shouldGrow =
-      page.rows.length < PAGE_ROWS && end < sessions.length && !pageStartingWith.has(sessions[end]);
+      page === oldPages.at(-1) && length < PAGE_ROWS && start + length < sessions.length;
     return shouldGrow ? null : page;
   };
 

@@ -1,28 +1,25 @@
 // Moves storage from one whole state to the next:
 //
-// 1. Set damaged text aside, and bring storage to the state that the app is showing.
-// 2. Write the new pages. Nothing lists them yet, so a launch would not see them.
-// 3. If both lists change, write the two `next` keys. Once both are there, they are the data.
-// 4. Write `copings` and `sessions`. If step 2, 3 or 4 fails, go back to the state of step 1.
-// 5. Remove the `next` keys, and then the pages that nothing lists.
+// 1. Set damaged text aside, and make `copings` and `sessions` hold what the app is showing.
+// 2. Write the new pages, under new keys. Nothing lists them yet, so a launch would not see them.
+// 3. Write the list that changes or, if both do, the two `next` keys. From here the change counts.
+// 4. Copy the `next` keys to `copings` and `sessions`, and remove them and the unlisted pages.
 //
-// A kill at any point leaves the whole old state or the whole new one.
+// A kill at any point leaves the whole old state or the whole new one. What a full disk leaves of
+// step 4 becomes step 1 of the next change, which fails until there is room.
 import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS, isPageKey } from './keys';
 import { createLedger } from './ledger';
 import { joinedSize, layOut, paginate } from './pages';
 import { MAX_VALUE_BYTES } from '../../data/limits';
+import { Refusal } from '../../rules/errors';
 import { utf8Size } from '../../rules/text';
 
 const MAIN = { copings: COPINGS, sessions: SESSIONS };
 const NEXT = { copings: NEXT_COPINGS, sessions: NEXT_SESSIONS };
+const NO_ROOM_FOR_COPINGS = 'There is no room for more copings. Delete some archived ones.';
 
 const storedPagesOf = (layout) => (layout?.isPaged ? layout.pages : []);
 const changesBoth = (from, to) => from?.copings !== to.copings && from?.sessions !== to.sessions;
-const succeeds = (promise) =>
-  promise.then(
-    () => true,
-    () => false,
-  );
 
 /**
  * Calls must not overlap.
@@ -34,8 +31,6 @@ export function createWriter(found) {
   let current = found.layout;
   let currentData = found.data;
   let needsRepair = found.isDamaged;
-  // A disk with no room for step 4 leaves the data in the `next` keys. Changes then go there.
-  let isInNext = found.isInNext;
 
   async function putPages(layout) {
     // Pages with no `sessions` key would be taken for a history that has lost its index.
@@ -50,72 +45,27 @@ export function createWriter(found) {
     }
   }
 
-  async function dropNext() {
-    isInNext = false;
-    await ledger.drop(NEXT_SESSIONS);
-    await ledger.drop(NEXT_COPINGS);
-  }
-
   async function dropUnlistedPages() {
     const listed = new Set(storedPagesOf(current).map(({ key }) => key));
     for (const key of ledger.keys()) if (isPageKey(key) && !listed.has(key)) await ledger.drop(key);
   }
 
-  /** Makes storage hold `current` and nothing else. */
+  /** Makes `copings` and `sessions` hold `current`, with no `next` keys to hide them. */
   async function settle() {
     if (current) {
       await putPages(current);
-      if (isInNext) await putLists(NEXT, current);
       await putLists(MAIN, current);
     }
     needsRepair = false;
-    await dropNext();
-    await dropUnlistedPages();
+    await ledger.drop(NEXT_SESSIONS);
+    await ledger.drop(NEXT_COPINGS);
   }
 
-  async function prepare() {
-    for (const [key, text] of found.toSetAside) await ledger.put(key, text);
-    try {
-      await settle();
-    } catch (error) {
-      // Any other leftover is overwritten by the change, or does no harm beside it.
-      if (needsRepair || (!isInNext && ledger.has(NEXT_SESSIONS))) throw error;
-    }
-  }
-
-  async function commit(next) {
-    await putPages(next);
-    if (isInNext) {
-      if (changesBoth(current, next)) throw new Error('There is no room to change both lists.');
-      return putLists(NEXT, next);
-    }
-    if (!changesBoth(current, next)) return putLists(MAIN, next);
-
-    await putLists(NEXT, next);
-    try {
-      await putLists(MAIN, next);
-    } catch (error) {
-      if (current && (await succeeds(putLists(MAIN, current)))) throw error;
-      // There is no way back, and the `next` keys hold the whole change.
-      isInNext = true;
-    }
-    return undefined;
-  }
-
-  /** A full disk has no room for a second copy of a page, so one that shrinks is overwritten. */
-  async function shrinkInPlace(next) {
-    const [old, ...otherOld] = storedPagesOf(current).filter((page) => !next.pages.includes(page));
-    const [fresh, ...otherFresh] = next.pages.filter((page) => !current.pages.includes(page));
-    const isOnePage = old && fresh && otherOld.length + otherFresh.length === 0;
-    if (!isOnePage || fresh.bytes >= old.bytes || next.copings !== current.copings) return null;
-
-    await settle();
-    await ledger.put(old.key, fresh.text);
-    return {
-      ...current,
-      pages: current.pages.map((page) => (page === old ? { ...fresh, key: old.key } : page)),
-    };
-  }
+  /** Whatever fails here is tried again with the next write, or at the next launch. */
+  const tidy = () =>
+    settle()
+      .then(dropUnlistedPages)
+      .catch(() => {});
 
   /** A list that has not changed keeps its text. */
   async function layOutChange(data) {
@@ -133,24 +83,19 @@ export function createWriter(found) {
   async function write(data, check) {
     const next = await layOutChange(data);
     check?.(data.copings, joinedSize(next.pages));
-    if (utf8Size(next.copings) > MAX_VALUE_BYTES) throw new Error('The copings are too large.');
+    if (utf8Size(next.copings) > MAX_VALUE_BYTES) throw new Refusal(NO_ROOM_FOR_COPINGS);
 
-    await prepare();
+    for (const [key, text] of found.toSetAside) await ledger.put(key, text);
     try {
-      await commit(next);
+      await settle();
+      await putPages(next);
+      await putLists(changesBoth(current, next) ? NEXT : MAIN, next);
       current = next;
-    } catch (error) {
-      const shrunk = current && (await shrinkInPlace(next));
-      if (!shrunk) throw error;
-      current = shrunk;
+      currentData = data;
     } finally {
       await tidy();
     }
-    currentData = data;
   }
-
-  /** Whatever fails here is tried again before the next write, or at the next launch. */
-  const tidy = () => succeeds(settle());
 
   return { write, tidy, currentPages: () => current.pages, toSetAside: found.toSetAside };
 }

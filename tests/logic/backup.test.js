@@ -81,6 +81,14 @@ describe('reading a file', () => {
     expect((await read(await write({ copings: COPINGS, sessions }))).sessions).toEqual(sessions);
   });
 
+  test('a file that is cut inside a character is called cut short', async () => {
+    const bytes = Buffer.from(JSON.stringify(aBackup({ sessions: [aSession(1, { note: '😀' })] })));
+    for (const kept of [1, 2, 3])
+      await expect(read(bytes.subarray(0, bytes.indexOf('😀') + kept))).rejects.toThrow(
+        'cut short',
+      );
+  });
+
   test('an end before the start is kept, and a blank note is null', async () => {
     const session = aSession(1, { endedAt: '2020-01-01T00:00:00.000+00:00' });
     const { sessions } = await read(

@@ -39,7 +39,8 @@ async function decode(bytes) {
   const pieces = new Array(Math.ceil(bytes.length / PIECE_BYTES)).fill('');
   const decodePiece = (_, index) => {
     const piece = bytes.subarray(index * PIECE_BYTES, (index + 1) * PIECE_BYTES);
-    pieces[index] = decoder.decode(piece, { stream: index < pieces.length - 1 });
+    // The stream is never ended, so a file cut inside a character fails as JSON that is cut short.
+    pieces[index] = decoder.decode(piece, { stream: true });
   };
   try {
     await forEachPaced(pieces, decodePiece, 1);

@@ -28,7 +28,8 @@ export const saveSession = (session) =>
       : { sessions: sessions.concat(checkedRow(SESSION, session)) },
   );
 
-export const annotateSession = (id, { triggerId, note }) =>
-  changeSession(id, (session) => [checkedRow(SESSION, { ...session, triggerId, note })]);
+/** @param {Partial<import('../rules/schema').Session>} edits The schema drops any other field. */
+export const annotateSession = (id, edits) =>
+  changeSession(id, (session) => [checkedRow(SESSION, { ...session, ...edits, id })]);
 
 export const removeSession = (id) => changeSession(id, () => []);

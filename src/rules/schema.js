@@ -101,6 +101,8 @@ export const SESSION = {
   }),
 };
 
+export const fieldsOf = ({ schema }) => Object.keys(schema.entries);
+
 /** Tidies a COPING or a SESSION. Returns `{ row }`, or `{ problem }` in words for the user. */
 export function readRow({ schema }, input) {
   const { issues, output } = v.safeParse(schema, input, STOP_AT_FIRST);

@@ -1,13 +1,15 @@
 import {
   changeSavedData,
+  endDamageNotice,
   readSavedData,
   readSetAsideText,
   replaceSavedData,
   wipeSavedData,
 } from './savedData';
 import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
-import { planMerge, planReplace, requireWithinLimits } from '../rules/backup/plans';
+import { planMerge, planReplace, withinLimits } from '../rules/backup/plans';
 import { previewImport } from '../rules/backup/preview';
+import { isPlaceholder } from '../rules/copings/placeholders';
 import { ExplainedError, UnreadableFile, explainAs } from '../rules/errors';
 import { currentStamp, refreshZone } from '../services/clock';
 import { clearCachedFiles, pickFile, shareFile } from '../services/files';
@@ -72,21 +74,21 @@ export async function openBackup(file) {
   }
 }
 
-/** What each way of importing would do, or null if the saved data can't be read. */
-export async function previewBackup(backup) {
-  const local = await readSavedData().catch(() => null);
-  return local && previewImport(local, backup);
-}
+export const previewBackup = async (backup) =>
+  previewImport(await readSavedData().catch(() => null), backup);
 
 // Both imports resolve to the plan that they stored.
 
-export function mergeBackup(backup) {
-  return changeSavedData((local) => planMerge(local, backup), requireWithinLimits);
+export async function mergeBackup(backup) {
+  const plan = await changeSavedData((local) => planMerge(local, backup).then(withinLimits));
+  // Which records were lost can't be known, but a coping with no name shows that something still is.
+  if (!plan.copings.some(isPlaceholder)) endDamageNotice();
+  return plan;
 }
 
 export async function replaceWithBackup(backup) {
-  const plan = await planReplace(backup);
-  await replaceSavedData(plan, requireWithinLimits);
+  const plan = withinLimits(await planReplace(backup));
+  await replaceSavedData(plan);
   return plan;
 }
 

@@ -92,15 +92,14 @@ export const readSavedData = () =>
 /**
  * Stores what `change` gives, and resolves to it.
  * @param {(data: Data) => Partial<Data> | Promise<Partial<Data>>} change
- * @param {Function} [check] As in the writer's write().
  */
-export const changeSavedData = (change, check) =>
+export const changeSavedData = (change) =>
   enqueue(async () => {
     if (!writer) throw new WritesStopped();
     const data = currentData();
     const changed = await change(data);
     const { copings = data.copings, sessions = data.sessions } = changed;
-    await writer.write({ copings, sessions }, check);
+    await writer.write({ copings, sessions });
     savedData.setState({ copings, sessions });
     return changed;
   });
@@ -110,10 +109,10 @@ const explainUnreachable = explainAs(
   "Storage on this device can't be reached, and may be full. Please restart the app.",
 );
 
-export const replaceSavedData = ({ copings, sessions }, check) =>
+export const replaceSavedData = ({ copings, sessions }) =>
   enqueue(async () => {
     const replacing = writer ?? createWriter(UNKNOWN_CONTENTS);
-    const written = replacing.write({ copings, sessions }, check);
+    const written = replacing.write({ copings, sessions });
     await (writer ? written : written.catch(explainUnreachable));
     writer = replacing;
     savedData.setState({ copings, sessions, problem: null });
@@ -131,6 +130,8 @@ export const wipeSavedData = () =>
     }
     adopt(NOTHING_STORED);
   });
+
+export const endDamageNotice = () => savedData.setState({ problem: null });
 
 export const readSetAsideText = () => enqueue(() => setAsideAsText(writer?.toSetAside ?? []));
 

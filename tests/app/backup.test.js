@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { version } from '../../package.json';
 import { REJECTION_CAUSES, fixtureBytes, fixtureNames } from '../support/fixtures';
-import { COPINGS, aBackup, aHistory } from '../support/histories';
+import { COPINGS, aBackup, aCoping, aHistory } from '../support/histories';
 import { disk } from '../support/memoryStorage';
 import { hardwareBack, launch, press, reach, shownScreen, textOf, wait } from './support/app';
 import { device } from './support/deviceFiles';
@@ -160,8 +160,12 @@ test('after a failed read, Export, Merge and saving refuse, and Replace works', 
   await openAbout(DATA, () => disk.failOn('getItem', 'sessions'));
   expect(textOf('storage-notice')).toContain('restart the app');
   await press('export');
+  expect(screen.getAllByText(/couldn't be read/)).toHaveLength(1);
+  expect(screen.getByText('Nothing can be saved until you restart the app.')).toBeOnTheScreen();
   await pick(OTHER);
-  await press('import-merge', 'tab-pofu');
+  await press('import-merge');
+  expect(screen.getAllByText(/couldn't be read/)).toHaveLength(1);
+  await press('tab-pofu');
   await reach('coping');
   await press('suggestion-walk');
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
@@ -170,4 +174,57 @@ test('after a failed read, Export, Merge and saving refuse, and Replace works', 
   await press('close', 'confirm', 'tab-about', 'import', 'import-replace');
   expect(disk.read('sessions')).toHaveLength(2);
   expect(screen.queryByTestId('storage-notice')).toBeNull();
+});
+
+test('a Merge that repairs the damage ends its notice', async () => {
+  await openAbout({ ...DATA, copings: '[{"cut' });
+  expect(textOf('storage-notice')).toContain('If anything is missing, import a backup');
+  await pick(OTHER);
+  await press('import-merge');
+  expect(screen.queryByTestId('storage-notice')).toBeNull();
+  expect(screen.getByTestId('export-set-aside')).toBeOnTheScreen();
+});
+
+test('a way that a size limit would refuse is not offered', async () => {
+  const archived = (from) =>
+    Array.from({ length: 5000 }, (_, number) => aCoping(from + number, { archived: true }));
+  await openAbout({ copings: archived(0) });
+  await pick(Buffer.from(JSON.stringify(aBackup({ copings: archived(5000) }))));
+  await wait(5000);
+  expect(screen.getByText(/Merge isn't possible.*copings past 1.5 MB/)).toBeOnTheScreen();
+  expect(screen.getAllByTestId(/^import-/).map(({ props }) => props.testID)).toEqual([
+    'import-replace',
+  ]);
+});
+
+describe('a failed wipe or Replace names its cause', () => {
+  const WIPE = ['tab-records', 'wipe', 'confirm', 'confirm'];
+
+  test('on a full disk', async () => {
+    await openAbout();
+    disk.failOn('removeItem');
+    await press(...WIPE);
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      "Couldn't delete everything, try againStorage on this device may be full.",
+    );
+  });
+
+  test("when Android's database won't open", async () => {
+    await openAbout(DATA, () => disk.failToOpen());
+    expect(textOf('storage-notice')).toContain('restart the app');
+    await pick(OTHER);
+    await press('import-replace');
+    expect(screen.getByText(/can't be reached/)).toBeOnTheScreen();
+    await press(...WIPE);
+    expect(screen.getByRole('alert')).toHaveTextContent(/delete everything.*can't be reached/);
+    expect(disk.read('sessions')).toEqual(DATA.sessions);
+  });
+
+  test('when only an exported file is left', async () => {
+    await openAbout();
+    await share('export');
+    device.canDelete = false;
+    await press(...WIPE);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Your data is deleted, but a copy/);
+  });
 });

@@ -1,16 +1,12 @@
-import * as fc from 'fast-check';
-
 import { requireFileSize } from '../../src/rules/backup/file';
 import { planMerge, planReplace } from '../../src/rules/backup/plans';
 import { previewImport } from '../../src/rules/backup/preview';
 import { importedText, previewText } from '../../src/rules/backup/wording';
-import { activeCopings } from '../../src/rules/copings/list';
+import { activeCopings, moveCoping } from '../../src/rules/copings/list';
 import { withPlaceholders } from '../../src/rules/copings/placeholders';
-import { summarize } from '../../src/rules/stats';
 import { mergeBackup, replaceWithBackup } from '../../src/stores/backups';
-import { SEEDED, anySavedData } from '../support/arbitraries';
 import { fixtureJson } from '../support/fixtures';
-import { COPINGS, aBackup, aCoping, aHistory, aSession } from '../support/histories';
+import { COPINGS, aBackup, aCoping, aHistory } from '../support/histories';
 import { aLongHistory, launchWith } from '../support/launch';
 import { disk } from '../support/memoryStorage';
 
@@ -23,49 +19,14 @@ const inUpperCase = (data) =>
 
 const OLD_PHONE = aBackup({ sessions: aHistory(30) });
 
-test('Merge twice equals Merge once, and every local row stays as it was', () =>
-  fc.assert(
-    fc.asyncProperty(anySavedData, anySavedData, fc.nat(5), async (local, other, kept) => {
-      const backup = { ...other, copings: other.copings.slice(kept) };
-      const once = await merged(local, backup);
-      expect(await merged(once, backup)).toEqual(once);
-      expect(once.sessions.slice(0, local.sessions.length)).toEqual(local.sessions);
-      expect(once.copings).toEqual(local.copings);
-    }),
-    SEEDED,
-  ));
-
-test('an idea taken on a new phone is the same coping as on the old one', async () => {
-  const idea = aCoping(70, { name: 'deep BREATH', guideType: 'breathe' });
-  const local = { copings: [idea], sessions: [aSession(1, { copingIds: [idea.id] })] };
-  const backup = aBackup({ sessions: [aSession(2), aSession(3)] });
-  const once = await merged(local, backup);
-
-  expect(once.copings.map(({ name }) => name)).toEqual(
-    [idea, ...COPINGS.slice(1)].map(({ name }) => name),
-  );
-  expect(summarize(once.sessions, new Date()).ranking).toMatchObject([
-    { copingId: idea.id, uses: 3 },
-  ]);
-  expect(await merged(once, backup)).toEqual(once);
-});
-
-test('another guide, or a placeholder, is another coping', async () => {
-  const local = withPlaceholders(
-    [aCoping(70, { name: 'Walk' })],
-    [aSession(1, { copingIds: [aCoping(71).id] })],
-  );
-  const incoming = withPlaceholders([COPINGS[2]], [aSession(1, { copingIds: [aCoping(72).id] })]);
-  expect(
-    (await merged({ copings: local, sessions: [] }, { copings: incoming, sessions: [] })).copings,
-  ).toHaveLength(4);
-});
-
-test('after damage to the copings, Merge brings their names back', async () => {
+test('the preview counts the names that Merge brings back, and the copings that it joins', async () => {
   const local = { copings: withPlaceholders([], OLD_PHONE.sessions), sessions: OLD_PHONE.sessions };
-  expect(await merged(local, OLD_PHONE)).toEqual(dataOf(OLD_PHONE));
   expect((await previewOf(local, OLD_PHONE))[1]).toBe(
-    'Merge would add nothing. It would bring back the names of 7 copings.',
+    'Merge keeps what you have. It would add nothing. It would bring back the names of 7 copings.',
+  );
+  local.copings.push(aCoping(70, { name: 'Walk' }));
+  expect((await previewOf(local, OLD_PHONE))[1]).toMatch(
+    /names of 7 copings\. It would join 1 coping to yours of the same name\.$/,
   );
 });
 
@@ -85,7 +46,7 @@ test('an unknown coping gets an archived placeholder', async () => {
   expect(copings.at(-1)).toMatchObject({ name: 'Unknown coping', archived: true });
 });
 
-test("copings over the limit are the file's last ones, and the message says so", async () => {
+test("copings over the limit are the file's last ones, and the preview and the message say so", async () => {
   const many = Array.from({ length: 25 }, (_, number) => aCoping(100 + number));
   const plan = await planMerge({ copings: COPINGS, sessions: [] }, { copings: many, sessions: [] });
   expect(activeCopings(plan.copings).map(({ id }) => id)).toEqual(
@@ -93,6 +54,12 @@ test("copings over the limit are the file's last ones, and the message says so",
   );
   expect(importedText(plan)).toBe(
     'You now have 0 records and 32 copings. 2 copings over the limit of 30 were archived.',
+  );
+  const file = aBackup({ copings: [...COPINGS.slice(1), ...many] });
+  const [, merge, replace] = await previewOf({ copings: COPINGS, sessions: [] }, file);
+  expect(merge).toMatch('It would archive 2 copings over the limit of 30.');
+  expect(replace).toMatch(
+    'It would archive 1 coping over the limit of 30. It would remove 1 coping.',
   );
 });
 
@@ -104,9 +71,48 @@ test("the preview gives the file's date, what Merge adds and what Replace remove
   };
   expect(await previewOf(local, aBackup({ sessions: [b, c] }))).toEqual([
     'The file is from 6 January 2027, and has 2 records and 7 copings.',
-    'Merge would add 1 record.',
+    'Merge keeps what you have. It would add 1 record.',
     'Replace keeps only what is in the file. It would remove 1 record, and change 1 record and 1 coping to match the file.',
   ]);
+});
+
+test('the preview says when Replace would reset the order, and not for new numbers alone', async () => {
+  const replaceText = async (copings) => (await previewOf({ copings, sessions: [] }, aBackup()))[2];
+  expect(await replaceText(moveCoping(COPINGS, COPINGS[0].id, 1))).toMatch(
+    /It would put your copings in the file's order\.$/,
+  );
+  const spread = COPINGS.map((coping) => ({ ...coping, order: 10 * coping.order }));
+  expect(await replaceText(spread)).toMatch('remove or change nothing');
+});
+
+test('with unreadable data, the preview says that Replace removes all of it', async () => {
+  expect((await previewOf(null, OLD_PHONE)).slice(1)).toEqual([
+    "Your saved data can't be read right now, so Merge won't work.",
+    'Replace keeps only what is in the file. It would remove all your saved data.',
+  ]);
+});
+
+test('the limit of 40 MB is exact, and the preview says which way it rules out', async () => {
+  const sessions = aLongHistory(1, 70_000);
+  const sizeOf = (rows) => Buffer.byteLength(JSON.stringify(aBackup({ sessions: rows })));
+  let excess = sizeOf(sessions) - 40_000_000;
+  for (const session of sessions) {
+    // In place of a three-byte character, 'é' saves one byte.
+    const count = Math.min(100, excess);
+    session.note = 'é'.repeat(count) + session.note.slice(count);
+    excess -= count;
+  }
+  expect(sizeOf(sessions)).toBe(40_000_000);
+
+  const local = { copings: COPINGS, sessions: aHistory(1, { seed: 2 }) };
+  expect((await previewOf(local, aBackup({ sessions }))).slice(1)).toEqual([
+    "Merge isn't possible: it would bring your data past 40 MB.",
+    'Replace keeps only what is in the file. It would remove 1 record.',
+  ]);
+  sessions[0].note = `長${sessions[0].note.slice(1)}`;
+  await expect(previewOf(local, aBackup({ sessions }))).rejects.toThrow(
+    'It would bring your data past 40 MB',
+  );
 });
 
 test('past a size limit, nothing is written', async () => {

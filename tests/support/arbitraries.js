@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
-import { aCoping, idOf } from './histories';
+import { aCoping, aSession, idOf } from './histories';
 import { EMOTION_IDS } from '../../src/data/emotions';
 import { GUIDE_IDS } from '../../src/data/guides';
 import { TRIGGER_IDS } from '../../src/data/triggers';
+import { withPlaceholders } from '../../src/rules/copings/placeholders';
 
 export const SEEDED = { seed: 20270106 };
 
@@ -73,3 +74,30 @@ export const anySavedData = fc.record(
   { copings, sessions: sessionsNear(Date.parse('2027-01-06T12:00:00Z')) },
   { noNullPrototype: true },
 );
+
+const FEW_IDS = Array.from({ length: 6 }, (_, number) => number);
+
+/** Drawn from so few ids and names that two of these share many. Some copings are placeholders. */
+export const dataWithNamesakes = fc
+  .tuple(
+    fc.uniqueArray(
+      fc.record({
+        number: fc.constantFrom(...FEW_IDS),
+        name: fc.constantFrom('Walk', 'walk', 'Tea', 'Bath'),
+        guideType: fc.constantFrom('walk', 'generic'),
+        archived: fc.boolean(),
+      }),
+      { selector: ({ number }) => number },
+    ),
+    fc.uniqueArray(
+      fc.tuple(fc.nat(7), fc.array(fc.constantFrom(...FEW_IDS), { minLength: 1, maxLength: 2 })),
+      { selector: ([number]) => number },
+    ),
+  )
+  .map(([named, uses]) => {
+    const sessions = uses.map(([number, tried]) =>
+      aSession(number, { copingIds: tried.map((each) => aCoping(each).id) }),
+    );
+    const listed = named.map(({ number, ...fields }) => aCoping(number, fields));
+    return { copings: withPlaceholders(listed, sessions), sessions };
+  });

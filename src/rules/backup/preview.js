@@ -1,50 +1,60 @@
-import { forEachPaced } from '../pacing';
 import { indexById } from './ids';
-import { planMerge, planReplace } from './plans';
-
-// What a user can see of a row. A coping's `order` is left out: the numbers mean nothing alone.
-const FIELDS = {
-  copings: ['name', 'icon', 'guideType', 'archived'],
-  sessions: [
-    'startedAt',
-    'endedAt',
-    'emotionId',
-    'before',
-    'after',
-    'tapCount',
-    'copingIds',
-    'triggerId',
-    'note',
-  ],
-};
-
-const isSame = (a, b) =>
-  a === b || (Array.isArray(a) && a.join().toLowerCase() === b.join().toLowerCase());
+import { planMerge, planReplace, withinLimits } from './plans';
+import { inOrder } from '../copings/list';
+import { forEachPaced } from '../pacing';
+import { COPING, SESSION, fieldsOf } from '../schema';
 
 /**
- * @typedef {Record<'added' | 'changed' | 'removed', { copings: number, sessions: number }>} Effect
- * @returns {Promise<Effect>} What storing the plan would do to the local data.
+ * @typedef {{ added: number, changed: number, removed: number }} Counts
+ * @typedef {object} Effect What storing a plan would do to the local data.
+ * @property {Counts} copings
+ * @property {Counts} sessions
+ * @property {boolean} isReordered Whether the copings that stay would change places.
+ * @property {import('./plans').Plan} plan
  */
-async function effectOf(plan, local) {
-  const effect = { added: {}, changed: {}, removed: {} };
-  for (const [list, fields] of Object.entries(FIELDS)) {
-    const planned = await indexById(plan[list]);
-    const kept = new Set();
-    let changed = 0;
-    await forEachPaced(local[list], (row) => {
-      const other = planned.find(row.id);
-      if (!other || kept.has(other)) return;
-      kept.add(other);
-      if (other !== row && !fields.every((field) => isSame(row[field], other[field]))) changed += 1;
-    });
-    effect.added[list] = plan[list].length - kept.size;
-    effect.changed[list] = changed;
-    effect.removed[list] = local[list].length - kept.size;
-  }
-  return effect;
+
+// Rows are paired by `id`, and a coping's `order` means nothing alone.
+const comparedFields = (kind) => fieldsOf(kind).filter((field) => !['id', 'order'].includes(field));
+
+function isSame(field, a, b) {
+  if (a === b) return true;
+  if (field === 'copingIds') return a.join().toLowerCase() === b.join().toLowerCase();
+  return JSON.stringify(a) === JSON.stringify(b);
 }
 
-export const previewImport = async (local, backup) => ({
-  merge: await effectOf(await planMerge(local, backup), local),
-  replace: await effectOf(await planReplace(backup), local),
-});
+/** The Counts for one list, and the planned rows that are `kept`, in the order of the local ones. */
+async function compare(kind, local, planned) {
+  const fields = comparedFields(kind);
+  const index = await indexById(planned);
+  const kept = new Set();
+  let changed = 0;
+  await forEachPaced(local, (row) => {
+    const other = index.find(row.id);
+    if (!other || kept.has(other)) return;
+    kept.add(other);
+    if (other !== row && !fields.every((field) => isSame(field, row[field], other[field])))
+      changed += 1;
+  });
+  return { kept, added: planned.length - kept.size, changed, removed: local.length - kept.size };
+}
+
+/** @returns {Promise<Effect>} */
+async function effectOf(plan, local) {
+  const { kept, ...copings } = await compare(COPING, inOrder(local.copings), plan.copings);
+  const { kept: _, ...sessions } = await compare(SESSION, local.sessions, plan.sessions);
+  const newOrder = inOrder(plan.copings).filter((coping) => kept.has(coping));
+  const isReordered = [...kept].some((coping, place) => coping !== newOrder[place]);
+  return { copings, sessions, isReordered, plan };
+}
+
+/**
+ * Throws an UnreadableFile if the size limits leave no way to import the file.
+ * @param {import('../schema').Data | null} local Null if it could not be read.
+ * @returns {Promise<{ merge: Effect | null, replace: Effect }>} With no `local` there is no Merge.
+ */
+export async function previewImport(local, backup) {
+  const merge = local && (await effectOf(await planMerge(local, backup), local));
+  const replace = await effectOf(await planReplace(backup), local ?? { copings: [], sessions: [] });
+  if (!merge || merge.plan.tooLarge) withinLimits(replace.plan);
+  return { merge, replace };
+}

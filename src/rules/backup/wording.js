@@ -7,37 +7,60 @@ import { countOf, listText, nounFor } from '../wording';
 const totalsOf = ({ sessions, copings }) =>
   `${countOf(sessions.length, 'record')} and ${countOf(copings.length, 'coping')}`;
 
-/** "2 records and 1 coping", without what there is none of. */
-const someOf = ({ sessions, copings }) =>
+/** "2 records and 1 coping" that an Effect has added, changed or removed, without any 0. */
+const someOf = ({ sessions, copings }, how) =>
   listText(
-    [sessions > 0 && countOf(sessions, 'record'), copings > 0 && countOf(copings, 'coping')].filter(
-      Boolean,
-    ),
+    [
+      sessions[how] > 0 && countOf(sessions[how], 'record'),
+      copings[how] > 0 && countOf(copings[how], 'coping'),
+    ].filter(Boolean),
   );
 
-function mergeText({ added, changed }) {
-  const named = ` It would bring back the ${nounFor(changed.copings, 'name')} of ${countOf(changed.copings, 'coping')}.`;
-  return `Merge would add ${someOf(added) || 'nothing'}.${changed.copings > 0 ? named : ''}`;
+const sentences = (...all) => all.filter(Boolean).join(' ');
+
+const archivingText = ({ archivedOverLimit: over }) =>
+  over > 0 &&
+  `It would archive ${countOf(over, 'coping')} over the limit of ${MAX_ACTIVE_COPINGS}.`;
+
+const tooLargeText = (way, { tooLarge }) =>
+  tooLarge && `${way} isn't possible: it would bring ${tooLarge}.`;
+
+function mergeText(effect) {
+  const { joined } = effect.plan;
+  // All that Merge changes or removes are placeholders.
+  const named = effect.copings.changed + effect.copings.removed;
+  return sentences(
+    `Merge keeps what you have. It would add ${someOf(effect, 'added') || 'nothing'}.`,
+    named > 0 &&
+      `It would bring back the ${nounFor(named, 'name')} of ${countOf(named, 'coping')}.`,
+    joined > 0 && `It would join ${countOf(joined, 'coping')} to yours of the same name.`,
+    archivingText(effect.plan),
+  );
 }
 
-function replaceText({ removed, changed }) {
+function lossText(effect) {
+  const [removed, changed] = [someOf(effect, 'removed'), someOf(effect, 'changed')];
   const losses = [
-    someOf(removed) && `remove ${someOf(removed)}`,
-    someOf(changed) && `change ${someOf(changed)} to match the file`,
+    removed && `remove ${removed}`,
+    changed && `change ${changed} to match the file`,
+    effect.isReordered && "put your copings in the file's order",
   ];
-  return `Replace keeps only what is in the file. It would ${losses.filter(Boolean).join(', and ') || 'remove or change nothing'}.`;
+  return `It would ${losses.filter(Boolean).join(', and ') || 'remove or change nothing'}.`;
 }
 
-/** `preview` is from previewImport(), or null if the stored data could not be read. */
-export function previewText(backup, preview) {
-  const effects = preview
-    ? [mergeText(preview.merge), replaceText(preview.replace)]
-    : [
-        "Your saved data can't be read right now, so Merge won't work, and Replace would remove all of it.",
-      ];
+/** What previewImport() found. Replace's warning comes last, next to the buttons. */
+export function previewText(backup, { merge, replace }) {
   return [
     `The file is from ${dateText(dayOf(backup.exportedAt))}, and has ${totalsOf(backup)}.`,
-    ...effects,
+    merge
+      ? (tooLargeText('Merge', merge.plan) ?? mergeText(merge))
+      : "Your saved data can't be read right now, so Merge won't work.",
+    tooLargeText('Replace', replace.plan) ??
+      sentences(
+        'Replace keeps only what is in the file.',
+        archivingText(replace.plan),
+        merge ? lossText(replace) : 'It would remove all your saved data.',
+      ),
   ].join('\n\n');
 }
 
@@ -48,7 +71,7 @@ export function importedText(plan) {
 }
 
 /** What the storage banner says, or nothing if all is well. */
-export function storageProblemText({ problem, hasSetAside, recordCount }) {
+export function storageProblemText({ problem, hasSetAside, recordCount, isOnAbout }) {
   if (problem === 'unreadable') return { title: UNREADABLE };
   if (problem !== 'damaged') return {};
   const showing =
@@ -58,6 +81,6 @@ export function storageProblemText({ problem, hasSetAside, recordCount }) {
   const kept = hasSetAside ? ', or export the damaged text' : '';
   return {
     title: "Some saved data couldn't be read",
-    detail: `${showing} If anything is missing, go to About to import a backup${kept}.`,
+    detail: `${showing} If anything is missing, ${isOnAbout ? '' : 'go to About to '}import a backup${kept}.`,
   };
 }

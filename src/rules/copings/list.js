@@ -1,6 +1,6 @@
 import { MAX_ACTIVE_COPINGS } from '../../data/limits';
 import { Refusal } from '../errors';
-import { nameProblem } from './names';
+import { nameProblem, namesakeOf } from './names';
 
 export const inOrder = (copings) => [...copings].sort((a, b) => a.order - b.order);
 export const activeCopings = (copings) => inOrder(copings.filter(({ archived }) => !archived));
@@ -35,7 +35,11 @@ export function putCoping(copings, { id, name, icon, guideType, createdAt }) {
 export const archiveCoping = (copings, id) => change(copings, id, { archived: true });
 
 export function restoreCoping(copings, id) {
-  requireFreeSlot(copings.filter((coping) => coping.id !== id));
+  const restored = copings.find((coping) => coping.id === id);
+  if (!restored?.archived) return copings;
+  if (namesakeOf(restored, activeCopings(copings)))
+    throw new Refusal('You already have a coping with this name. Rename one of them first.');
+  requireFreeSlot(copings);
   return change(copings, id, { archived: false });
 }
 

@@ -34,7 +34,7 @@ export default function AboutScreen({ navigation }) {
   return (
     <Screen testID="screen-about">
       <OutcomeBody title={<TabTitle title="About" />} outcome={outcome}>
-        <StorageBanner />
+        <StorageBanner isOnAbout />
         <AppText variant="small" shade="muted">
           Your data stays on this device, so Export is the way to keep your records or move them to
           a new phone.

@@ -10,11 +10,12 @@ import {
 } from '../../stores/backups';
 import { ask, whileBusy } from '../../stores/dialogs';
 
-const CHOICES = [
-  { id: 'import-merge', label: 'Merge', kind: 'main' },
-  { id: 'import-replace', label: 'Replace', kind: 'danger' },
-  { id: 'cancel', label: 'Cancel', kind: 'quiet' },
-];
+const choicesFor = ({ merge, replace }) =>
+  [
+    !merge?.plan.tooLarge && { id: 'import-merge', label: 'Merge', kind: 'main' },
+    !replace.plan.tooLarge && { id: 'import-replace', label: 'Replace', kind: 'danger' },
+    { id: 'cancel', label: 'Cancel', kind: 'quiet' },
+  ].filter(Boolean);
 const IMPORTS = { 'import-merge': mergeBackup, 'import-replace': replaceWithBackup };
 
 async function pickAndStore(isInView) {
@@ -36,7 +37,7 @@ async function pickAndStore(isInView) {
       await ask({
         title: 'Import this backup?',
         message: previewText(backup, preview),
-        choices: CHOICES,
+        choices: choicesFor(preview),
       })
     ];
   if (!store) return null;

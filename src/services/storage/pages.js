@@ -67,7 +67,7 @@ export async function paginate(sessions, oldPages) {
 }
 
 // Joined into one array, each page gives up its two brackets for one comma.
-export const joinedSize = (pages) => pages.reduce((sum, { bytes }) => sum + bytes - 1, 1);
+const joinedSize = (pages) => pages.reduce((sum, { bytes }) => sum + bytes - 1, 1);
 const joinPages = (pages) =>
   `[${pages
     .map(({ text }) => text.slice(1, -1))

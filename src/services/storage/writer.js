@@ -9,7 +9,7 @@
 // step 4 becomes step 1 of the next change, which fails until there is room.
 import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS, isPageKey } from './keys';
 import { createLedger } from './ledger';
-import { joinedSize, layOut, paginate } from './pages';
+import { layOut, paginate } from './pages';
 import { MAX_VALUE_BYTES } from '../../data/limits';
 import { Refusal } from '../../rules/errors';
 import { utf8Size } from '../../rules/text';
@@ -78,11 +78,9 @@ export function createWriter(found) {
   /**
    * Resolves once the next launch would find `data`. After a rejection it would find the old.
    * @param {import('../../rules/schema').Data} data
-   * @param {(copings: object[], sessionBytes: number) => void} [check] May throw, to refuse the data.
    */
-  async function write(data, check) {
+  async function write(data) {
     const next = await layOutChange(data);
-    check?.(data.copings, joinedSize(next.pages));
     if (utf8Size(next.copings) > MAX_VALUE_BYTES) throw new Refusal(NO_ROOM_FOR_COPINGS);
 
     for (const [key, text] of found.toSetAside) await ledger.put(key, text);

@@ -7,6 +7,7 @@ export const device = {
     this.isSharing = false;
     // Writes under this URI find no room.
     this.fullAt = null;
+    this.canDelete = true;
     this.hasCrashed = false;
     this.openHandles = 0;
     // The folder that the user will pick on Android. Null cancels.
@@ -52,6 +53,7 @@ class Entry {
   }
 
   delete() {
+    if (!device.canDelete) throw new Error(`failed to delete '${this.uri}'`);
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     this.contents.forEach((uri) => device.files.delete(uri));
   }

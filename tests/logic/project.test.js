@@ -70,7 +70,7 @@ describe('the generated projects', () => {
   });
 });
 
-test("the installed AsyncStorage never deletes Android's database when it fails to open", () => {
+test("the installed AsyncStorage neither deletes Android's database nor crashes when it fails to open", () => {
   const source = readFileSync(
     path.join(
       ROOT,
@@ -81,6 +81,9 @@ test("the installed AsyncStorage never deletes Android's database when it fails 
   const [opening] = source.match(/boolean ensureDatabase\(\)[^]*?\n {2}\}/);
   expect(opening).toContain('getWritableDatabase()');
   expect(opening).not.toContain('deleteDatabase()');
+  // Its callers are outside any try, and turn `false` into a rejection.
+  expect(opening).not.toMatch(/^\s*throw /m);
+  expect(opening).toMatch(/return false;\s*\}$/);
   // Android's own handler would delete a database that it finds corrupt.
   expect(source).toContain('DATABASE_VERSION, corruptDatabase -> {});');
 });

@@ -31,10 +31,11 @@ export const DEEP = {
 export const PROP = { violet: '#9A82E6', water: '#DDF0FA', tea: '#DE9B6B', soft: '#97869D' };
 
 export const CHART = {
-  bar: '#B9A7F0',
-  peak: '#7457D4',
-  before: PASTELS.coral,
-  after: '#7ACBAC',
+  bar: '#9C84E4',
+  peak: '#5F41C4',
+  before: '#E26F58',
+  after: '#5F41C4',
+  stem: '#D5C8D6',
   empty: '#ECE6E2',
 };
 

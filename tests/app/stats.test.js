@@ -11,6 +11,8 @@ const SESSIONS = [3, 4, 5].map((day) =>
   aSession(day, { startedAt: toStamp(january(day, 21, 30)) }),
 );
 
+const spoken = (testID) => screen.getByTestId(testID).props['aria-label'];
+
 async function openStats(now, sessions = SESSIONS) {
   jest.setSystemTime(now);
   await launch({ copings: COPINGS, sessions });
@@ -26,13 +28,20 @@ test('with no sessions, every card shows a dash', async () => {
 test('each card says what it counts, and the chart speaks', async () => {
   await openStats(january(6, 12));
   expect(screen.getByText('3 of 3 ended lighter')).toBeOnTheScreen();
-  expect(textOf(`rank-${COPINGS[0].id}`)).toBe('Deep breath30.0 · 3 uses');
-  expect(textOf('period-last7Days')).toBe(
-    'Last 7 days · 31 Dec – 6 Jan3 sessions · average relief 30.0before60%after30%',
-  );
-  expect(textOf('period-lastMonth')).toBe(
-    'All of December0 sessions · average relief —before—after—',
-  );
+  expect(textOf(`rank-${COPINGS[0].id}`)).toBe('Deep breatheased 3 of 3 timesrelief 30.0');
+  expect(
+    screen.getByRole('heading', { name: 'On average you go from 60% to 30%' }),
+  ).toBeOnTheScreen();
+  expect(['stat-before', 'stat-after', 'trend'].map(textOf)).toEqual([
+    '60',
+    '30',
+    'No trend yet: it needs 8 recent sessions, spread over 2 weeks or more.',
+  ]);
+  expect(['weeks', 'period-last7Days', 'period-lastMonth'].map(spoken)).toEqual([
+    'Average before and after, week by week. 30 Dec – 5 Jan: 3 sessions, from 60% to 30%.',
+    'Last 7 days, 31 Dec – 6 Jan. 3 sessions, from 60% to 30%, relief 30.0.',
+    'December, 1–31 Dec. No sessions.',
+  ]);
   expect(
     screen.getByLabelText('Sessions by hour. 3 sessions between 21:00 and 22:00.'),
   ).toBeOnTheScreen();
@@ -62,12 +71,51 @@ test('the ranking has a fixed scale, marks what is archived and shows ten at fir
   const rows = screen.getAllByTestId(/^rank-/);
   expect([rows.length, textOf(`rank-${copings[0].id}`)]).toEqual([
     10,
-    'Coping 0 (archived)20.0 · 3 uses',
+    'Coping 0 (archived)eased 3 of 3 timesrelief 20.0',
   ]);
   expect(within(rows[0]).getByTestId('bar')).toHaveStyle({ width: '40%' });
   expect(screen.getByText('Not ranked yet: Coping 12 needs 2 more tries.')).toBeOnTheScreen();
   await press(button('Show all 12'));
   expect(screen.getAllByTestId(/^rank-/)).toHaveLength(12);
+});
+
+test('a chip ranks for one feeling, until that feeling has no ranking', async () => {
+  const sad = [7, 8, 9].map((number) => aSession(number, { emotionId: 'sadness', after: 80 }));
+  const row = () => textOf(`rank-${COPINGS[0].id}`);
+  await openStats(january(6, 12), [...SESSIONS, ...sad]);
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+  expect(row()).toContain('eased 3 of 6 times');
+
+  await press('helps-sadness');
+  expect(row()).toContain('eased 0 of 3 times');
+  expect(screen.getByText(/^This hasn't eased your sadness so far/)).toBeOnTheScreen();
+
+  await press('tab-records', `record-${sad[0].id}`, 'delete', 'confirm', 'tab-stats');
+  expect(screen.getByTestId('helps-all')).toBeChecked();
+  expect(row()).toContain('eased 3 of 5 times');
+});
+
+test('someone whose sessions all ended worse gets a kind word', async () => {
+  await openStats(
+    january(6, 12),
+    SESSIONS.map((session) => ({ ...session, after: 90 })),
+  );
+  expect(textOf('care')).toContain("isn't your fault");
+});
+
+test('on day 4, no bar is full for meaning 1', async () => {
+  const sessions = ['anger', 'fear', 'worry', 'sadness'].map((emotionId, day) =>
+    aSession(day, {
+      emotionId,
+      startedAt: toStamp(january(2 + day, day)),
+      copingIds: [COPINGS[day].id],
+    }),
+  );
+  await openStats(january(5, 12), sessions);
+  const sizes = (testID, side) =>
+    screen.getAllByTestId(testID).map(({ props }) => StyleSheet.flatten(props.style)[side]);
+  expect(sizes('bar', 'width')).toEqual(['25%', '25%', '25%', '25%']);
+  expect(Math.max(...sizes('hour-bar', 'height'))).toBe(88 / 5);
 });
 
 test("an hour's bar is true to its count", async () => {

@@ -1,5 +1,5 @@
 // axe can't judge text on a gradient, so each stop is checked here.
-import { DAY, INK, NIGHT, PASTELS } from '../../src/theme/colors';
+import { CHART, DAY, INK, NIGHT, PASTELS } from '../../src/theme/colors';
 
 function channelsOf(color) {
   if (color.startsWith('#')) return [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
@@ -40,3 +40,8 @@ test.each(Object.entries({ DAY, NIGHT }))(
     expect(pairs.filter((pair) => contrast(...pair) < 4.5)).toEqual([]);
   },
 );
+
+test("a chart's marks have 3 to 1 on its card", () => {
+  const { bar, peak, before, after } = CHART;
+  expect([bar, peak, before, after].filter((mark) => contrast(mark, DAY.surface) < 3)).toEqual([]);
+});

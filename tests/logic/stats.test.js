@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
 import { summarize } from '../../src/rules/stats';
+import { statsOf } from '../../src/stores/stats';
 import { SEEDED, ZONES, sessionsNear } from '../support/arbitraries';
 import { fixtureJson, fixtureNames } from '../support/fixtures';
+import { aHistory, aSession } from '../support/histories';
 import referenceStats from '../support/referenceStats';
 
 // A new year, a leap day, clock changes, and the day that Samoa skipped.
@@ -61,5 +63,52 @@ test("the device's zone never changes the days, the hours or the longest streak"
   forAnyHistory(({ totalDays, hours, longestStreak }, { sessions, now }) => {
     setTimeZone('Asia/Tokyo');
     expect(summarize(sessions, now)).toMatchObject({ totalDays, hours, longestStreak });
+  });
+});
+
+test('the remembered stats follow saves, edits and deletes, and earlier results never change', () => {
+  forAnyHistory((_, { sessions, now }) => {
+    const half = sessions.length >> 1;
+    const edited = sessions.map((one, index) => (index === half ? { ...one, after: 0 } : one));
+    const versions = [sessions.slice(0, half), sessions, edited, edited.slice(0, -1), sessions, []];
+    expect(versions.map((version) => statsOf(version, now))).toEqual(
+      versions.map((version) => summarize(version, now)),
+    );
+  });
+});
+
+describe('the trend', () => {
+  const directionOf = (befores) =>
+    summarize(
+      befores.flatMap((before, index) =>
+        before === null
+          ? []
+          : aSession(index, { startedAt: `2026-12-${10 + index}T10:00:00.000+00:00`, before }),
+      ),
+      new Date('2027-01-06T12:00Z'),
+    ).trend?.direction ?? null;
+  const days = (count, before) => Array(count).fill(before);
+
+  test.each([
+    ['13 days are too few', [...days(7, 80), ...days(6, 20)], null],
+    ['14 days are enough', [...days(7, 80), ...days(7, 20)], 'milder'],
+    ['3 sessions in a half are too few', [...days(7, 80), ...days(4, null), ...days(3, 20)], null],
+    ['4 are enough', [...days(7, 20), ...days(3, null), ...days(4, 80)], 'stronger'],
+    ['4 points are too small a change', [...days(7, 50), ...days(7, 54)], 'unclear'],
+    ['5 points are not', [...days(7, 50), ...days(7, 55)], 'stronger'],
+    [
+      'ups and downs hide 12 points',
+      Array.from({ length: 14 }, (_, at) => (at % 2 ? 10 : 95)),
+      'unclear',
+    ],
+  ])('%s', (name, befores, direction) => {
+    expect(directionOf(befores)).toBe(direction);
+  });
+
+  test('only the last 12 weeks count', () => {
+    const [sessions, now] = [aHistory(400), new Date('2027-03-07T12:00Z')];
+    setTimeZone('UTC');
+    expect(summarize(sessions, now).weeks).toHaveLength(12);
+    expect(summarize(sessions, now)).toMatchObject(referenceStats(sessions, now, 'UTC'));
   });
 });

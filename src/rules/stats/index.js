@@ -41,18 +41,18 @@ function todayOf(sessions, lastDay, now) {
 }
 
 /**
- * Goes through the sessions once, and returns a quick function for their stats at any moment.
+ * Returns a quick function for the stats of some sessions at any moment.
  * @param {import('../schema').Session[]} sessions In any order.
+ * @param {ReturnType<typeof tally>} counts Their tally.
  * @returns {(now: Date) => Stats}
  */
-export function prepareStats(sessions) {
-  const counts = tally(sessions);
+export function prepareStats(sessions, counts) {
   const { days } = counts;
   const timeless = {
     ...totals(counts),
     ...rankCopings(counts.copings),
     ...frequencies(counts.emotions, counts.pairs),
-    hours: counts.hours,
+    hours: [...counts.hours],
     longestStreak: longestStreak(days),
   };
   const lastDay = latestDay(days) ?? 0;
@@ -71,4 +71,5 @@ export function prepareStats(sessions) {
   };
 }
 
-export const summarize = (sessions, now) => prepareStats(sessions)(now);
+/** All of it in one call, for tests and outside checks. The app calls `statsOf`, which remembers. */
+export const summarize = (sessions, now) => prepareStats(sessions, tally(sessions))(now);

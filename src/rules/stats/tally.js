@@ -19,19 +19,24 @@ function started(map, key, value) {
   return value;
 }
 
+/** `days` maps a day to its Sum. `copings` has, for each feeling, a map from an id to its Uses. */
+const emptyTally = () => ({
+  days: new Map(),
+  copings: EMOTION_IDS.map(() => new Map()),
+  hours: zeroes(24),
+  emotions: zeroes(EMOTION_IDS.length),
+  pairs: EMOTION_IDS.map(() => zeroes(TRIGGER_IDS.length)),
+  taps: 0,
+  calmed: 0,
+});
+
 /**
- * The one pass over the records. Every stat is worked out from these counts, which do not depend
- * on the time. `days` maps to a Sum. `copings` has, for each feeling, a map from an id to its Uses.
+ * The one pass over the records, which adds them to `counts`. Every stat is worked out from these
+ * counts, which do not depend on the time.
  */
-export function tally(sessions) {
-  const days = new Map();
-  const copings = EMOTION_IDS.map(() => new Map());
-  const hours = zeroes(24);
-  const emotions = zeroes(EMOTION_IDS.length);
-  const pairs = EMOTION_IDS.map(() => zeroes(TRIGGER_IDS.length));
-  let taps = 0;
-  let calmed = 0;
-  let lastDay = null;
+export function tally(sessions, counts = emptyTally()) {
+  const { days, copings, hours, emotions, pairs } = counts;
+  let lastDate = null;
   let daySum = null;
 
   // Plain loops and few calls: Hermes has no JIT to inline them.
@@ -40,19 +45,22 @@ export function tally(sessions) {
     const { startedAt, before, triggerId, copingIds } = session;
     const relief = reliefOf(session);
     const eased = relief > 0 ? 1 : 0;
-    const day = dayOf(startedAt);
     const emotion = EMOTION_AT.get(session.emotionId);
 
-    if (day !== lastDay) daySum = days.get(day) ?? started(days, day, emptySum());
-    lastDay = day;
+    const date = startedAt.slice(0, 10);
+    if (date !== lastDate) {
+      const day = dayOf(startedAt);
+      daySum = days.get(day) ?? started(days, day, emptySum());
+      lastDate = date;
+    }
     daySum.sessions += 1;
     daySum.before += before;
     daySum.after += session.after;
     daySum.relief += relief;
     daySum.squares += before * before;
 
-    taps += session.tapCount;
-    calmed += eased;
+    counts.taps += session.tapCount;
+    counts.calmed += eased;
     hours[hourOf(startedAt)] += 1;
     emotions[emotion] += 1;
     if (triggerId) pairs[emotion][TRIGGER_AT.get(triggerId)] += 1;
@@ -67,5 +75,5 @@ export function tally(sessions) {
       coping.relief += relief;
     }
   }
-  return { days, copings, hours, emotions, pairs, taps, calmed };
+  return counts;
 }

@@ -1,7 +1,7 @@
 import { periodOf, sumOver } from './sums';
 import { daysIn, latestDay, shiftDay } from '../time/days';
 
-export const MOST_WEEKS = 12;
+const MOST_WEEKS = 12;
 export const DAYS_FOR_TREND = 14;
 export const SESSIONS_PER_HALF = 4;
 const LEAST_CHANGE = 5;

@@ -29,19 +29,7 @@ export function readStamp(text) {
 
 const isStamp = (text) => STAMP.test(text) && isRealDay(dayOf(text));
 
-// These run for every record, where parsing a date would cost ten times as much.
-const ZERO = '0'.charCodeAt(0);
-
 /** The day written in a stamp, as in days.js. */
-export const dayOf = (stamp) =>
-  stamp.charCodeAt(0) * 1e7 +
-  stamp.charCodeAt(1) * 1e6 +
-  stamp.charCodeAt(2) * 1e5 +
-  stamp.charCodeAt(3) * 1e4 +
-  stamp.charCodeAt(5) * 1e3 +
-  stamp.charCodeAt(6) * 100 +
-  stamp.charCodeAt(8) * 10 +
-  stamp.charCodeAt(9) -
-  ZERO * 11_111_111;
+export const dayOf = (stamp) => Number(stamp.slice(0, 4) + stamp.slice(5, 7) + stamp.slice(8, 10));
 
-export const hourOf = (stamp) => stamp.charCodeAt(11) * 10 + stamp.charCodeAt(12) - ZERO * 11;
+export const hourOf = (stamp) => Number(stamp.slice(11, 13));

@@ -5,7 +5,8 @@ import { MONTHS, WEEKDAYS } from '../../data/calendar';
 
 export const monthName = (day) => MONTHS[monthOf(day) - 1];
 export const shortMonthName = (day) => monthName(day).slice(0, 3);
-const shortDayText = (day) => `${dayOfMonth(day)} ${shortMonthName(day)}`;
+export const shortDayText = (day, withYear) =>
+  `${dayOfMonth(day)} ${shortMonthName(day)}${withYear ? ` ${yearOf(day)}` : ''}`;
 const dayText = (day) => `${WEEKDAYS[weekdayOf(day)]} ${dayOfMonth(day)} ${monthName(day)}`;
 
 export const dateText = (day) => `${dayOfMonth(day)} ${monthName(day)} ${yearOf(day)}`;
@@ -17,10 +18,10 @@ export function dayHeading(day, today) {
   return yearOf(day) === yearOf(today) ? dayText(day) : fullDayText(day);
 }
 
-export function rangeText({ from, to }) {
-  if (from === to) return shortDayText(to);
+export function rangeText({ from, to }, withYear) {
+  if (from === to) return shortDayText(to, withYear);
   const start = monthOf(from) === monthOf(to) ? `${dayOfMonth(from)}–` : `${shortDayText(from)} – `;
-  return start + shortDayText(to);
+  return start + shortDayText(to, withYear);
 }
 
 export const monthText = (day) => `${monthName(day)} ${yearOf(day)}`;

@@ -4,7 +4,7 @@ import { listRecords } from '../../../src/rules/recordList';
 import { reduceDraft } from '../../../src/rules/session/draft';
 import { screensOf } from '../../../src/rules/session/screens';
 import { beginPath, followPath } from '../../../src/rules/session/strokes';
-import { clearedText, copingDetail } from '../../../src/rules/session/wording';
+import { clearedText } from '../../../src/rules/session/wording';
 import { summarize } from '../../../src/rules/stats';
 import { dayOfDate, shiftDay } from '../../../src/rules/time/days';
 import { readStamp, toStamp } from '../../../src/rules/time/stamps';
@@ -64,7 +64,6 @@ export const wording = () =>
       levelText(part / 2),
       numberText(part ** 4),
       clearedText(7 * whole, part),
-      copingDetail('a', [{ copingId: 'a', averageRelief: part / 30 }], []),
     ]),
   );
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { CHART } from '../../../theme/colors';
 import { RADIUS } from '../../../theme/measures';
 
-export default function Bar({ value, outOf, color = CHART.bar, style }) {
+export default function Bar({ value, outOf, color = CHART.bar }) {
   return (
-    <View style={[styles.track, style]}>
+    <View style={styles.track}>
       <View
         testID="bar"
         style={[styles.fill, { width: `${(100 * value) / outOf}%`, backgroundColor: color }]}
@@ -15,6 +15,6 @@ export default function Bar({ value, outOf, color = CHART.bar, style }) {
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: RADIUS.bar, backgroundColor: CHART.empty },
+  track: { flex: 1, borderRadius: RADIUS.bar, backgroundColor: CHART.empty },
   fill: { height: 10, borderRadius: RADIUS.bar },
 });

@@ -2,33 +2,44 @@ import { StyleSheet, View } from 'react-native';
 
 import Bar from './Bar';
 import AppText from '../../../components/ui/AppText';
+import useTextScale from '../../../hooks/useTextScale';
 import { SPACE } from '../../../theme/measures';
 
-/** A label, with a muted `mark` if it has one, and its figure over a Bar. */
-export default function BarRow({ label, mark, figure, detail, testID, ...bar }) {
+const BAR_LABEL_WIDTH = 66;
+
+/** A label, with a muted `mark` if it has one, and a figure, over a Bar with any `barLabel`. */
+export default function BarRow({ label, mark, figure, barLabel, testID, ...bar }) {
+  const minWidth = BAR_LABEL_WIDTH * useTextScale();
+
   return (
-    <View accessible testID={testID} style={styles.row}>
+    <View accessible testID={testID} style={!barLabel && styles.spaced}>
       <View style={styles.words}>
         <AppText variant="label">
           {label}
           {mark && <AppText variant="small" shade="muted">{` (${mark})`}</AppText>}
         </AppText>
-        <AppText variant="label">
-          {figure}
-          {detail && <AppText variant="small" shade="muted">{` · ${detail}`}</AppText>}
-        </AppText>
+        <AppText variant="small">{figure}</AppText>
       </View>
-      <Bar {...bar} />
+      <View style={styles.bar}>
+        <Bar {...bar} />
+        {barLabel && (
+          <AppText variant="caption" shade="muted" style={[styles.barLabel, { minWidth }]}>
+            {barLabel}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACE.xs },
+  spaced: { gap: SPACE.xs },
   words: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  barLabel: { textAlign: 'right' },
 });

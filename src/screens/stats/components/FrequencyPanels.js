@@ -8,8 +8,8 @@ import { countOf, numberText } from '../../../rules/wording';
 
 const PAIRS_AT_FIRST = 5;
 
-/** `rows` come with the most frequent first, and that one has the full bar. */
-function FrequencyPanel({ rows, limit = Infinity, ...panel }) {
+/** Each bar is its row's share of `outOf` sessions. */
+function FrequencyPanel({ rows, outOf, limit = Infinity, ...panel }) {
   function renderRow({ emotionId, triggerId, count }) {
     const emotion = EMOTION_BY_ID[emotionId];
     const label = [emotion?.label, TRIGGER_BY_ID[triggerId]?.label].filter(Boolean).join(' and ');
@@ -19,7 +19,7 @@ function FrequencyPanel({ rows, limit = Infinity, ...panel }) {
         label={label}
         figure={numberText(count)}
         value={count}
-        outOf={rows[0].count}
+        outOf={outOf}
         color={emotion?.color}
       />
     );
@@ -42,18 +42,21 @@ export default function FrequencyPanels({ stats }) {
         title="Frequent feelings"
         detail={`Out of ${countOf(totalSessions, 'session')}`}
         rows={emotions}
+        outOf={totalSessions}
         emptyText="All eight are welcome here"
       />
       <FrequencyPanel
         title="Frequent triggers"
         detail={tagged}
         rows={triggers}
+        outOf={taggedSessions}
         emptyText="Add a tag to a session whenever you feel like it"
       />
       <FrequencyPanel
         title="Feelings by trigger"
         detail={tagged}
         rows={pairs}
+        outOf={taggedSessions}
         limit={PAIRS_AT_FIRST}
         emptyText={`Tag ${TAGS_FOR_PAIRS} sessions to see what goes together`}
       />

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Panel from './Panel';
 import AppText from '../../../components/ui/AppText';
 import useScreenFit from '../../../hooks/useScreenFit';
-import { busiestHours, busiestText, hoursInWords } from '../../../rules/stats/wording';
+import {
+  busiestText,
+  hoursInWords,
+  hoursScale,
+  peakHours,
+} from '../../../rules/stats/wording/hours';
 import { hourText } from '../../../rules/time/wording';
 import { CHART } from '../../../theme/colors';
 import { RADIUS, SPACE } from '../../../theme/measures';
@@ -12,13 +17,14 @@ const CHART_HEIGHT = 88;
 
 export default function HoursPanel({ hours, is24Hour }) {
   const ticks = useScreenFit().isLargeText ? [0, 12] : [0, 6, 12, 18];
-  const busiest = busiestHours(hours);
-  const isEmpty = busiest.length === 0;
+  const peaks = peakHours(hours);
+  const scale = hoursScale(hours);
+  const isEmpty = !hours.some(Boolean);
 
   // The grey foot is under every bar, so a bar's own height is its count and nothing more.
   const barOf = (count, hour) => ({
-    height: count > 0 ? Math.max(1, (CHART_HEIGHT * count) / hours[busiest[0]]) : 0,
-    backgroundColor: busiest.includes(hour) ? CHART.peak : CHART.bar,
+    height: count > 0 ? Math.max(1, (CHART_HEIGHT * count) / scale) : 0,
+    backgroundColor: peaks.includes(hour) ? CHART.peak : CHART.bar,
   });
 
   return (

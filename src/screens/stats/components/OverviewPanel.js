@@ -1,26 +1,28 @@
 import { StyleSheet } from 'react-native';
 
-import BeforeAndAfter from './BeforeAndAfter';
+import Note from './Note';
+import OverviewTitle from './OverviewTitle';
+import WeeksChart from './WeeksChart';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
-import Heading from '../../../components/ui/Heading';
-import { overviewText } from '../../../rules/stats/wording';
+import { careText, trendText } from '../../../rules/stats/wording/overview';
 import { SPACE } from '../../../theme/measures';
 
 export default function OverviewPanel({ stats }) {
+  const { verdict, reason } = trendText(stats);
+
   return (
     <Card style={styles.card}>
-      <Heading level={2}>
-        {stats.totalSessions > 0 ? overviewText(stats) : 'Your before and after will show here'}
-      </Heading>
-      <BeforeAndAfter averages={stats} idPrefix="stat" />
-      <AppText variant="small" shade="muted">
-        Relief is how far a feeling drops in a session.
+      <OverviewTitle stats={stats} />
+      <AppText testID="trend" variant="small">
+        <AppText variant="label">{verdict}:</AppText> {reason}
       </AppText>
+      <Note testID="care">{careText(stats)}</Note>
+      {stats.timeline && <WeeksChart stats={stats} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm },
+  card: { gap: SPACE.xs, paddingVertical: SPACE.md },
 });

@@ -1,29 +1,43 @@
+import { useState } from 'react';
+
 import BarRow from './BarRow';
+import FeelingChips from './FeelingChips';
+import Note from './Note';
 import Panel from './Panel';
 import ShortList from './ShortList';
 import { GUIDE_BY_ID } from '../../../data/guides';
 import { shownName } from '../../../rules/copings/names';
-import { USES_TO_RANK, rankingScale } from '../../../rules/stats/ranking';
-import { rankingHeading, unrankedText } from '../../../rules/stats/wording';
-import { averageText, countOf } from '../../../rules/wording';
+import { easedText } from '../../../rules/stats/helps';
+import { USES_TO_RANK, rankedFeelings, rankingScale } from '../../../rules/stats/ranking';
+import {
+  noHelpText,
+  rankingKey,
+  rankingTitle,
+  unrankedText,
+} from '../../../rules/stats/wording/ranking';
+import { averageText } from '../../../rules/wording';
 
 const ROWS_AT_FIRST = 10;
 
-export default function RankingPanel({ stats: { ranking, unranked }, copingsById }) {
-  const scale = rankingScale(ranking);
+export default function RankingPanel({ stats, copingsById }) {
+  const [pickedId, setPickedId] = useState(null);
+  const emotionIds = rankedFeelings(stats);
+  // Deleting a record can take away the picked feeling's ranking.
+  const emotionId = emotionIds.includes(pickedId) ? pickedId : null;
+  const ranking = emotionId ? stats.rankingByEmotion[emotionId] : stats.ranking;
 
-  function renderRow({ copingId, uses, averageRelief }) {
-    const coping = copingsById.get(copingId);
+  function renderRow(rank) {
+    const coping = copingsById.get(rank.copingId);
     return (
       <BarRow
-        key={copingId}
-        testID={`rank-${copingId}`}
+        key={coping.id}
+        testID={`rank-${coping.id}`}
         label={shownName(coping)}
         mark={coping.archived && 'archived'}
-        figure={averageText(averageRelief)}
-        detail={countOf(uses, 'use')}
-        value={averageRelief}
-        outOf={scale}
+        figure={easedText(rank)}
+        barLabel={`relief ${averageText(rank.averageRelief)}`}
+        value={rank.averageRelief}
+        outOf={rankingScale(ranking)}
         color={GUIDE_BY_ID[coping.guideType].color}
       />
     );
@@ -31,12 +45,17 @@ export default function RankingPanel({ stats: { ranking, unranked }, copingsById
 
   return (
     <Panel
-      {...rankingHeading(ranking)}
+      title={rankingTitle(stats.ranking)}
       isEmpty={ranking.length === 0}
       emptyText={`Try a coping ${USES_TO_RANK} times to rank it`}
-      footnote={unrankedText(unranked, copingsById)}
+      footnote={!emotionId && unrankedText(stats.unranked, copingsById)}
     >
+      {emotionIds.length > 0 && (
+        <FeelingChips emotionIds={emotionIds} chosenId={emotionId} onChoose={setPickedId} />
+      )}
       <ShortList rows={ranking} limit={ROWS_AT_FIRST} renderRow={renderRow} />
+      <Note shade="text">{noHelpText(ranking, emotionId)}</Note>
+      <Note variant="caption">{rankingKey(ranking)}</Note>
     </Panel>
   );
 }

@@ -1,18 +1,46 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import Note from './Note';
 import Panel from './Panel';
-import Period from './Period';
+import LevelChange from '../../../components/LevelChange';
 import AppText from '../../../components/ui/AppText';
-import { monthChangeText, weekChangeText } from '../../../rules/stats/wording';
-import { monthName, rangeText } from '../../../rules/time/wording';
+import useScreenFit from '../../../hooks/useScreenFit';
+import { recentRows } from '../../../rules/stats/wording/recent';
+import { NO_VALUE, averageText, levelText, numberText } from '../../../rules/wording';
 import { CHART } from '../../../theme/colors';
 import { SPACE } from '../../../theme/measures';
 
+const COLUMNS = [
+  { title: 'sessions', flex: 5 },
+  { title: 'before, after', flex: 8 },
+  { title: 'relief', flex: 4 },
+];
+
+const figure = (text) => <AppText variant="small">{text}</AppText>;
+
+const figuresOf = ({ sessions, averageBefore, averageAfter, averageRelief }) => [
+  figure(numberText(sessions)),
+  sessions > 0 ? (
+    <LevelChange
+      session={{ before: levelText(averageBefore), after: levelText(averageAfter) }}
+      variant="small"
+    />
+  ) : (
+    figure(NO_VALUE)
+  ),
+  figure(averageText(averageRelief)),
+];
+
+const cells = (contents) =>
+  COLUMNS.map(({ title, flex }, index) => (
+    <View key={title} style={[styles.cell, { flex }]}>
+      {contents[index]}
+    </View>
+  ));
+
+/** A table or, where four columns don't fit, a sentence for each row. */
 export default function RecentPanel({ stats }) {
-  const { windows } = stats;
-  const period = (name, label, dates) => (
-    <Period testID={`period-${name}`} label={label} dates={dates} period={stats[name]} />
-  );
+  const isTable = !useScreenFit().isNarrow;
 
   return (
     <Panel
@@ -20,22 +48,47 @@ export default function RecentPanel({ stats }) {
       isEmpty={stats.totalSessions === 0}
       emptyText="Your weeks and months will sit side by side here"
     >
-      <AppText testID="change-week">{weekChangeText(stats)}</AppText>
-      {period('last7Days', 'Last 7 days', rangeText(windows.last7Days))}
-      {period('previous7Days', 'The 7 before', rangeText(windows.previous7Days))}
-      <AppText testID="change-month" style={styles.divided}>
-        {monthChangeText(stats)}
-      </AppText>
-      {period(
-        'thisMonth',
-        `${monthName(windows.thisMonth.from)} so far`,
-        rangeText(windows.thisMonth),
-      )}
-      {period('lastMonth', `All of ${monthName(windows.lastMonth.from)}`)}
+      <View style={styles.table}>
+        {isTable && (
+          <View aria-hidden style={styles.row}>
+            <View style={styles.name} />
+            {cells(
+              COLUMNS.map(({ title }) => (
+                <Note key={title} variant="caption">
+                  {title}
+                </Note>
+              )),
+            )}
+          </View>
+        )}
+        {recentRows(stats).map(({ name, label, dates, period, summary }) => (
+          <View
+            key={name}
+            accessible
+            role="group"
+            aria-label={`${label}, ${dates}. ${summary}.`}
+            testID={`period-${name}`}
+            style={[isTable && styles.row, name === 'thisMonth' && styles.divided]}
+          >
+            <View style={isTable && styles.name}>
+              <AppText variant="label">{label}</AppText>
+              <Note variant="caption">{dates}</Note>
+            </View>
+            {isTable ? cells(figuresOf(period)) : figure(summary)}
+          </View>
+        ))}
+      </View>
+      <Note variant="caption">
+        Before, after and relief are averages. Relief counts only the points that fell.
+      </Note>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  divided: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: CHART.empty },
+  table: { gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 11 },
+  cell: { alignItems: 'flex-end' },
+  divided: { paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: CHART.empty },
 });

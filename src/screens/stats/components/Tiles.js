@@ -4,29 +4,44 @@ import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import IconDisc from '../../../components/ui/IconDisc';
 import useScreenFit from '../../../hooks/useScreenFit';
-import { NO_VALUE } from '../../../rules/wording';
+import { PASTELS } from '../../../theme/colors';
 import { SPACE } from '../../../theme/measures';
 
-/** Two columns of tiles, from tileContents.js. While `isEmpty`, each has a dash and its `emptyText`. */
-export default function Tiles({ tiles, isEmpty }) {
+export const MAIN_TILES = [
+  { id: 'sessions', icon: 'heart', color: PASTELS.coral },
+  { id: 'days', icon: 'calendar', color: PASTELS.sky },
+  { id: 'cleared', icon: 'sparkles', color: PASTELS.apricot },
+  { id: 'calm-rate', icon: 'leaf', color: PASTELS.mint },
+];
+
+export const LESSER_TILES = [
+  { id: 'current-streak', icon: 'calendar-check', color: PASTELS.lilac },
+  { id: 'longest-streak', icon: 'calendar-range', color: PASTELS.orchid },
+  { id: 'taps', icon: 'pointer', color: PASTELS.olive },
+];
+
+/** Two columns of tiles. `texts` are from tileTexts. */
+export default function Tiles({ tiles, texts }) {
   const { isNarrow, isLargeText } = useScreenFit();
 
   return (
     <View style={styles.tiles}>
-      {tiles.map(({ id, icon, color, value, label, detail, emptyText }) => (
+      {tiles.map(({ id, icon, color }) => (
         <Card key={id} accessible style={[styles.tile, isLargeText && styles.whole]}>
-          {!isNarrow && <IconDisc icon={icon} color={color} size={36} />}
-          <View style={styles.words}>
-            <AppText testID={`stat-${id}`} variant="title">
-              {isEmpty ? NO_VALUE : value}
-            </AppText>
-            <AppText variant="tag">{label}</AppText>
-            {(isEmpty || detail) && (
-              <AppText variant="caption" shade="muted">
-                {isEmpty ? emptyText : detail}
+          <View style={styles.top}>
+            {!isNarrow && <IconDisc icon={icon} color={color} size={32} />}
+            <View style={styles.words}>
+              <AppText testID={`stat-${id}`} variant="title">
+                {texts[id].value}
               </AppText>
-            )}
+              <AppText variant="tag">{texts[id].label}</AppText>
+            </View>
           </View>
+          {texts[id].caption && (
+            <AppText variant="caption" shade="muted">
+              {texts[id].caption}
+            </AppText>
+          )}
         </Card>
       ))}
     </View>
@@ -35,7 +50,14 @@ export default function Tiles({ tiles, isEmpty }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  tile: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', padding: SPACE.md, gap: SPACE.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: 10,
+    paddingVertical: SPACE.sm,
+    gap: 2,
+  },
   whole: { flexBasis: '100%' },
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   words: { flex: 1 },
 });

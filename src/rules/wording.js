@@ -2,8 +2,6 @@
 
 export const NO_VALUE = '—';
 
-const tenths = (average) => Math.round(average * 10);
-
 /** A whole number with separators, so that 1,940 does not read as a year. */
 export const numberText = (number) =>
   Number.isFinite(number) ? String(number).replace(/\B(?=(\d{3})+$)/g, ',') : NO_VALUE;
@@ -12,10 +10,7 @@ export const nounFor = (count, one, many = `${one}s`) => (count === 1 ? one : ma
 export const countOf = (count, one, many) => `${numberText(count)} ${nounFor(count, one, many)}`;
 
 export const averageText = (average) =>
-  average === null ? NO_VALUE : (tenths(average) / 10).toFixed(1);
-
-/** Whether an average relief shows as more than 0.0. */
-export const hasHelped = (average) => tenths(average ?? 0) > 0;
+  average === null ? NO_VALUE : (Math.round(average * 10) / 10).toFixed(1);
 
 /** A whole percent that says 0% or 100% only when that is exact. */
 export function percentText(part, whole) {

@@ -4,7 +4,7 @@ import { listRecords } from '../../../src/rules/recordList';
 import { reduceDraft } from '../../../src/rules/session/draft';
 import { screensOf } from '../../../src/rules/session/screens';
 import { beginPath, followPath } from '../../../src/rules/session/strokes';
-import { clearedText } from '../../../src/rules/session/wording';
+import { supportText } from '../../../src/rules/session/wording';
 import { summarize } from '../../../src/rules/stats';
 import { dayOfDate, shiftDay } from '../../../src/rules/time/days';
 import { readStamp, toStamp } from '../../../src/rules/time/stamps';
@@ -63,7 +63,7 @@ export const wording = () =>
       averageText(part / (whole + 1)),
       levelText(part / 2),
       numberText(part ** 4),
-      clearedText(7 * whole, part),
+      supportText({ before: 2 * part, after: 100 - 2 * whole }),
     ]),
   );
 

@@ -1,0 +1,27 @@
+import * as fc from 'fast-check';
+
+import { SEEDED, dataWithNamesakes } from '../support/arbitraries';
+import { aBackup, aSession } from '../support/histories';
+import standIns from '../support/standIns';
+import { loadOnHermes } from './support/engine';
+import { previews } from './support/importScenarios';
+
+let callOnHermes;
+beforeAll(async () => {
+  callOnHermes = await loadOnHermes(require.resolve('./support/importScenarios'), standIns);
+});
+
+test('Merge, Replace and their preview are the same as on Node', async () => {
+  const pairs = fc.sample(fc.tuple(dataWithNamesakes, dataWithNamesakes), {
+    ...SEEDED,
+    numRuns: 200,
+  });
+  expect(callOnHermes('previews', pairs)).toEqual(await previews(pairs));
+});
+
+test("a phone's own decoder calls a file that is cut inside a character cut short", () => {
+  const bytes = Buffer.from(JSON.stringify(aBackup({ sessions: [aSession(1, { note: '😀' })] })));
+  expect(callOnHermes('refusal', [...bytes.subarray(0, bytes.indexOf('😀') + 2)])).toMatch(
+    'cut short',
+  );
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import OnceLoaded from '../../components/layout/OnceLoaded';
 import OutcomeBody from '../../components/layout/OutcomeBody';
@@ -53,19 +54,8 @@ export default function WipeScreen() {
     );
   }
 
-  // Behind the last question, these two would read as a second pair of answers.
-  const footer = !isCovered && (
-    <>
-      <Button
-        testID="confirm"
-        kind="danger"
-        label="Continue"
-        disabled={isExporting}
-        onPress={handleContinue}
-      />
-      <Button testID="cancel" label="Keep my data" onPress={goBack} />
-    </>
-  );
+  // Behind the last question, this page's two buttons would read as a second pair of answers.
+  const footer = !isCovered && <Button testID="cancel" label="Keep my data" onPress={goBack} />;
 
   return (
     <Screen testID="screen-wipe" footer={footer}>
@@ -101,7 +91,22 @@ export default function WipeScreen() {
           />
         )}
         {isExporting && <Busy label="Exporting…" />}
+        {!isCovered && (
+          <Button
+            testID="confirm"
+            kind="danger"
+            label="Continue"
+            disabled={isExporting}
+            onPress={handleContinue}
+            style={styles.last}
+          />
+        )}
       </OutcomeBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // It scrolls with the page, so that it can't be reached before the offers to export.
+  last: { marginTop: 'auto' },
+});

@@ -72,7 +72,7 @@ test("the preview gives the file's date, what Merge adds and what Replace remove
   expect(await previewOf(local, aBackup({ sessions: [b, c] }))).toEqual([
     'The file is from 6 January 2027, and has 2 records and 7 copings.',
     'Merge keeps what you have. It would add 1 record.',
-    'Replace keeps only what is in the file. It would remove 1 record, and change 1 record and 1 coping to match the file.',
+    'Replace keeps only what is in the file. It would change 1 record and 1 coping to match the file, and remove 1 record.',
   ]);
 });
 

@@ -41,14 +41,14 @@ function mergeText(effect) {
 function lossText(effect) {
   const [removed, changed] = [someOf(effect, 'removed'), someOf(effect, 'changed')];
   const losses = [
-    removed && `remove ${removed}`,
-    changed && `change ${changed} to match the file`,
     effect.isReordered && "put your copings in the file's order",
+    changed && `change ${changed} to match the file`,
+    removed && `remove ${removed}`,
   ];
   return `It would ${losses.filter(Boolean).join(', and ') || 'remove or change nothing'}.`;
 }
 
-/** What previewImport() found. Replace's warning comes last, next to the buttons. */
+/** What previewImport() found. Replace's worst loss comes last, next to the buttons. */
 export function previewText(backup, { merge, replace }) {
   return [
     `The file is from ${dateText(dayOf(backup.exportedAt))}, and has ${totalsOf(backup)}.`,
@@ -78,7 +78,7 @@ export function storageProblemText({ problem, hasSetAside, recordCount, isOnAbou
     recordCount === 0
       ? 'No records are showing.'
       : `${countOf(recordCount, 'record')} ${nounFor(recordCount, 'is', 'are')} showing.`;
-  const kept = hasSetAside ? ', or export the damaged text' : '';
+  const kept = hasSetAside ? ', or export the damaged data' : '';
   return {
     title: "Some saved data couldn't be read",
     detail: `${showing} If anything is missing, ${isOnAbout ? '' : 'go to About to '}import a backup${kept}.`,

@@ -20,7 +20,9 @@ export const aCoping = (number, fields) => ({
   ...fields,
 });
 
-export const COPINGS = SUGGESTIONS.map((suggestion, index) => aCoping(index, suggestion));
+export const COPINGS = SUGGESTIONS.map(({ name, icon, guideType }, index) =>
+  aCoping(index, { name, icon, guideType }),
+);
 
 export const aSession = (number, fields) => ({
   id: idOf(number),

@@ -1,6 +1,8 @@
 // What a phone does and a browser doesn't, as the libraries' source describes it.
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform, ScrollView } from 'react-native';
+import { NavigationBar } from 'expo-navigation-bar';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { COPINGS, aSession } from '../support/histories';
 import { disk } from '../support/memoryStorage';
@@ -156,6 +158,25 @@ test('a second finger counts, and does not activate the gesture again', async ()
   });
   await wait();
   expect([textOf('percent'), manager.activate.mock.calls.length]).toEqual(['10%', 1]);
+});
+
+test("the footer's room for the home bar goes under the keyboard", async () => {
+  await launch();
+  await reach('result');
+  const { keyboardVerticalOffset } = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).props;
+  let footer = screen.getByTestId('next');
+  while (!StyleSheet.flatten(footer.props.style)?.paddingBottom) footer = footer.parent;
+  expect(StyleSheet.flatten(footer.props.style).paddingBottom + keyboardVerticalOffset).toBe(8);
+});
+
+test("Android's slider stretches, and its three buttons follow the tone", async () => {
+  const buttons = () => screen.UNSAFE_getByType(NavigationBar).props.style;
+  await launch();
+  expect(buttons()).toBe('dark');
+  await reach('recheck');
+  expect(buttons()).toBe('light');
+  const { style } = screen.UNSAFE_getByType(Slider).props;
+  expect(style).toEqual({ height: 44, flexDirection: IS_IOS ? undefined : 'row' });
 });
 
 test('a cancelled touch ends the gesture', async () => {

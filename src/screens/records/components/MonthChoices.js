@@ -1,4 +1,5 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import Chip from '../../../components/ui/Chip';
 import ChipGroup from '../../../components/ui/ChipGroup';
@@ -6,13 +7,23 @@ import { monthOf, yearOf } from '../../../rules/time/days';
 import { monthText, shortMonthName } from '../../../rules/time/wording';
 import { SPACE } from '../../../theme/measures';
 
+// So much of the newer years stays in view, to show that they are there.
+const PEEK = 32;
+
 const idOf = (firstDay) =>
   `month-${yearOf(firstDay)}-${String(monthOf(firstDay)).padStart(2, '0')}`;
 
-/** The months that have records, by year. `firstDays` and `current` are each a month's 1st. */
+/**
+ * The months that have records, by year, opened at the year of the `current` one. That and
+ * `firstDays` are each a month's 1st.
+ */
 export default function MonthChoices({ firstDays, current, onChoose }) {
-  const renderYear = ({ item: year }) => (
-    <ChipGroup title={String(year)} role="radiogroup">
+  const scroller = useRef(null);
+  const years = [...new Set(firstDays.map(yearOf))];
+  const start = years.indexOf(yearOf(current));
+
+  const renderYear = (year) => (
+    <ChipGroup key={year} title={String(year)} role="radiogroup" style={styles.year}>
       {firstDays
         .filter((firstDay) => yearOf(firstDay) === year)
         .map((firstDay) => (
@@ -29,20 +40,33 @@ export default function MonthChoices({ firstDays, current, onChoose }) {
     </ChipGroup>
   );
 
+  // Years differ in height, so the newer ones are measured as one, and scrolled past.
+  const newerYears = (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        scroller.current?.scrollToOffset({ offset: layout.height - PEEK, animated: false })
+      }
+    >
+      {years.slice(0, start).map(renderYear)}
+    </View>
+  );
+
   return (
     <FlatList
-      data={[...new Set(firstDays.map(yearOf))]}
+      ref={scroller}
+      testID="months"
+      data={years.slice(start)}
       keyExtractor={String}
-      renderItem={renderYear}
+      renderItem={({ item }) => renderYear(item)}
+      ListHeaderComponent={start > 0 ? newerYears : null}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
       style={styles.list}
-      contentContainerStyle={styles.years}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 1000 },
-  years: { gap: SPACE.md },
+  year: { paddingBottom: SPACE.md },
 });

@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './ui/AppText';
-import Icon from './ui/Icon';
+import Arrow from './ui/Arrow';
 import useTextScale from '../hooks/useTextScale';
 import useTone from '../hooks/useTone';
 import { SPACE } from '../theme/measures';
 
-const ARROW = 14;
-
-/** Two levels and an arrow, which is drawn: Nunito has no glyph for one. */
+/** Two levels, with an arrow between them. */
 export default function LevelChange({
   session: { before, after },
   unit = '',
@@ -26,12 +24,12 @@ export default function LevelChange({
       style={[styles.row, style]}
     >
       {level(before)}
-      <Icon name="arrow-right" size={ARROW * useTextScale()} color={useTone()[shade]} />
+      <Arrow scale={useTextScale()} color={useTone()[shade]} />
       {level(after)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs / 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

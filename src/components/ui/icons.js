@@ -1,6 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Archive from 'lucide-react-native/icons/archive';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Bath from 'lucide-react-native/icons/bath';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Bed from 'lucide-react-native/icons/bed';
@@ -50,7 +49,6 @@ import Zap from 'lucide-react-native/icons/zap';
 export const ICONS = new Map([
   ['activity', Activity],
   ['archive', Archive],
-  ['arrow-right', ArrowRight],
   ['bath', Bath],
   ['battery-low', BatteryLow],
   ['bed', Bed],

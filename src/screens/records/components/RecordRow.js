@@ -27,6 +27,7 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
   const { label, icon, color } = EMOTION_BY_ID[session.emotionId];
   const tag = TRIGGER_BY_ID[session.triggerId]?.label;
   const { isStacked } = layout;
+  const joined = (text) => (isStacked ? text : `· ${text}`);
 
   const feeling = (
     <Fact key="feeling" variant="strong" shade="text" style={styles.shrinks}>
@@ -35,8 +36,7 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
   );
   const time = (
     <Fact key="time" style={styles.time}>
-      {isStacked ? '' : '· '}
-      {clockText(session.startedAt, is24Hour)}
+      {joined(clockText(session.startedAt, is24Hour))}
     </Fact>
   );
   const levels = <LevelChange key="levels" session={session} style={styles.whole} />;
@@ -47,7 +47,7 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
   );
   const trigger = tag && (
     <Fact key="tag" style={styles.whole}>
-      {isStacked ? tag : `· ${tag}`}
+      {joined(tag)}
     </Fact>
   );
   const note = session.note && (
@@ -73,7 +73,7 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
         onPress={() => goTo(ROUTES.RECORD, { id: session.id })}
       >
         <Card style={styles.card}>
-          {layout.hasDisc && <IconDisc icon={icon} color={color} size={40} />}
+          {layout.hasDisc && <IconDisc icon={icon} color={color} size={36} />}
           <View style={styles.words}>
             {lines.filter(Boolean).map((facts, index) => (
               <View key={index} style={[styles.line, { height: layout.line }]}>
@@ -92,7 +92,8 @@ export default memo(RecordRow);
 const styles = StyleSheet.create({
   row: { paddingBottom: ROW_GAP },
   heading: { justifyContent: 'center', paddingBottom: SPACE.xs },
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: ROW_PADDING },
+  // Tight enough for the longest feeling, time and levels on a phone 360 wide.
+  card: { flexDirection: 'row', alignItems: 'center', padding: ROW_PADDING, gap: SPACE.sm },
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   shrinks: { flexShrink: 1 },

@@ -31,7 +31,7 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
     <Button key={id} testID={id} label={label} kind={kind} onPress={() => answer(id)} />
   ));
   // In a short window, a button that destroys something comes into view only after the words.
-  const areButtonsPinned = !choices?.some(({ kind }) => kind === 'danger');
+  const firstPinned = choices && choices.findLastIndex(({ kind }) => kind === 'danger') + 1;
 
   return (
     <Animated.View
@@ -67,10 +67,10 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
             )}
             {!choices && <ActivityIndicator aria-label={title} color={DAY.accent} />}
           </View>
-          {!areButtonsPinned && buttons}
+          {buttons?.slice(0, firstPinned)}
         </ScrollView>
         {renderOptions?.(answer)}
-        {areButtonsPinned && buttons}
+        {buttons?.slice(firstPinned)}
       </View>
     </Animated.View>
   );

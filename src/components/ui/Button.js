@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   outlined: { borderWidth: 1.5 },
-  quiet: { minHeight: TARGET, paddingHorizontal: SPACE.md },
+  quiet: { minWidth: TARGET, minHeight: TARGET, paddingHorizontal: SPACE.md },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
   label: { flexShrink: 1 },
 });

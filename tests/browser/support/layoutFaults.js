@@ -30,8 +30,10 @@ export default function layoutFaults() {
     ),
     ...report(
       'out of reach',
-      ['next', 'another', 'save', 'confirm', 'cancel', 'import-merge']
+      // An import's choices and the wipe's Continue come after their warnings: see fit.spec.js.
+      ['next', 'start', 'another', 'save', 'cancel']
         .map((id) => `[data-testid=${id}]`)
+        .concat('[role=dialog] [data-testid=confirm]')
         .join(),
       (box) => box.top < 0 || box.bottom > window.innerHeight,
     ),

@@ -62,7 +62,8 @@ export default function StrengthLine() {
 }
 
 const styles = StyleSheet.create({
-  lines: { flexDirection: 'row' },
+  // In front of the burst.
+  lines: { flexDirection: 'row', zIndex: 1 },
   line: { width: '100%' },
   over: { marginLeft: '-100%' },
   unseen: { opacity: 0 },

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import useHistory from './useHistory';
-import { statsOf } from '../stores/stats';
+import { statsOf } from '../stores/derived';
 
 /** What useHistory gives, and the `stats` of that moment. */
 export default function useStats() {

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { MEDICAL_NOTICE } from '../data/messages';
 import useSavedData from '../hooks/useSavedData';
 import { sweepCachedFiles } from '../stores/backups';
+import { deriveAhead } from '../stores/derived';
 import { ask, dropDialogs } from '../stores/dialogs';
 import { watchReduceMotion } from '../stores/reduceMotion';
 import { dismissMedicalNotice, needsOpening, openSavedData } from '../stores/savedData';
@@ -22,7 +23,7 @@ export default function useLaunch() {
   useEffect(watchReduceMotion, []);
 
   useEffect(() => {
-    if (needsOpening()) openSavedData().then(sweepCachedFiles);
+    if (needsOpening()) openSavedData().then(sweepCachedFiles).then(deriveAhead);
     // Questions go with the screens that asked them.
     return dropDialogs;
   }, []);

@@ -1,7 +1,6 @@
 // The Records list: newest recorded day first, and within a day the latest instant first.
 // Sorting a long history would hold a phone for many frames, so sessions are only dealt into months,
 // and a month is sorted when one of its rows is first asked for.
-import { dayOfMonth, firstOfMonth } from './time/days';
 import { dayOf } from './time/stamps';
 
 /**
@@ -21,30 +20,15 @@ import { dayOf } from './time/stamps';
  * @property {number} length
  */
 
-function dealIntoMonths(sessions, { heading, rowOf }) {
-  const months = new Map();
-  let month = null;
-  let lastDay = null;
+/**
+ * @typedef {{ row: number, heading: number, note: number, tag: number }} Heights That of a plain
+ *   row, and what each of the others adds to it.
+ */
 
-  for (let index = 0; index < sessions.length; index += 1) {
-    const session = sessions[index];
-    const day = dayOf(session.startedAt);
-    if (day !== lastDay) {
-      const firstDay = firstOfMonth(day);
-      if (!months.has(firstDay))
-        months.set(firstDay, { firstDay, sessions: [], hasDay: [], length: 0 });
-      month = months.get(firstDay);
-      if (!month.hasDay[dayOfMonth(day)]) month.length += heading;
-      month.hasDay[dayOfMonth(day)] = true;
-      lastDay = day;
-    }
-    month.sessions.push(session);
-    month.length += rowOf(session);
-  }
-  return [...months.values()].sort((a, b) => b.firstDay - a.firstDay);
-}
+const heightOf = ({ rows, days, notes, tags }, { row, heading, note, tag }) =>
+  rows * row + days * heading + notes * note + tags * tag;
 
-function rowsOf(month, { heading, rowOf }) {
+function rowsOf(month, heights) {
   const rows = month.sessions
     .map((session) => ({
       session,
@@ -56,23 +40,30 @@ function rowsOf(month, { heading, rowOf }) {
   let { offset } = month;
   return rows.map(({ session, day }, index) => {
     const startsDay = day !== rows[index - 1]?.day;
-    const length = rowOf(session) + (startsDay ? heading : 0);
+    const [days, notes, tags] = [startsDay, session.note, session.triggerId].map((has) =>
+      has ? 1 : 0,
+    );
+    const length = heightOf({ rows: 1, days, notes, tags }, heights);
     offset += length;
     return { session, day, startsDay, offset: offset - length, length };
   });
 }
 
 /**
- * @param {{ heading: number, rowOf: (session: object) => number }} heights
+ * @param {import('./recordMonths').Month[]} dealt Newest first.
+ * @param {Heights} heights
  * @returns {{ count: number, months: ListMonth[], rowAt: (index: number) => ListRow,
  *   monthAt: (offset: number) => ListMonth }}
  */
-export function listRecords(sessions, heights) {
-  const months = dealIntoMonths(sessions, heights);
-  months.forEach((month, at) => {
-    const newer = months[at - 1];
-    month.index = newer ? newer.index + newer.sessions.length : 0;
-    month.offset = newer ? newer.offset + newer.length : 0;
+export function listRecords(dealt, heights) {
+  let count = 0;
+  let end = 0;
+  const months = dealt.map(({ firstDay, sessions, days, notes, tags }) => {
+    const length = heightOf({ rows: sessions.length, days, notes, tags }, heights);
+    const month = { firstDay, sessions, length, index: count, offset: end };
+    count += sessions.length;
+    end += length;
+    return month;
   });
 
   function rowAt(index) {
@@ -84,5 +75,5 @@ export function listRecords(sessions, heights) {
   const monthAt = (offset) =>
     months.find((each) => offset < each.offset + each.length) ?? months.at(-1);
 
-  return { count: sessions.length, months, rowAt, monthAt };
+  return { count, months, rowAt, monthAt };
 }

@@ -1,12 +1,9 @@
-import { NavigationContext } from '@react-navigation/native';
-import { cleanupAsync, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { launch, press, restart, textOf } from './support/app';
 import { device } from './support/deviceFiles';
 import { share } from './support/exporting';
-import BackupReminder from '../../src/components/BackupReminder';
-import DialogHost from '../../src/components/dialog/DialogHost';
 import { COPINGS, aHistory } from '../support/histories';
 
 const DATA = { copings: COPINGS, sessions: aHistory(300) };
@@ -94,17 +91,10 @@ if (Platform.OS === 'android') {
   });
 }
 
-describe('the reminder', () => {
+describe('the reminder on Records', () => {
   async function show(count) {
     await launch({ copings: COPINGS, sessions: aHistory(count) });
-    await cleanupAsync();
-    render(
-      <NavigationContext value={{ addListener: () => () => {} }}>
-        <DialogHost>
-          <BackupReminder />
-        </DialogHost>
-      </NavigationContext>,
-    );
+    await press('tab-records');
   }
 
   test('waits for 30 records', async () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { summarize } from '../../src/rules/stats';
-import { statsOf } from '../../src/stores/stats';
+import { statsOf } from '../../src/stores/derived';
 import { SEEDED, ZONES, sessionsNear } from '../support/arbitraries';
 import { fixtureJson, fixtureNames } from '../support/fixtures';
 import { aHistory, aSession } from '../support/histories';

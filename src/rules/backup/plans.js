@@ -6,7 +6,7 @@ import { MAX_ACTIVE_COPINGS, MAX_EXPORT_BYTES, MAX_VALUE_BYTES, MB } from '../..
 import { activeCopings } from '../copings/list';
 import { withPlaceholders } from '../copings/placeholders';
 import { UnreadableFile } from '../errors';
-import { forEachPaced } from '../pacing';
+import { forEachPaced, forEachRunPaced } from '../pacing';
 import { utf8Size } from '../text';
 
 /**
@@ -20,7 +20,6 @@ import { utf8Size } from '../text';
 
 // Every stamp is as long as this one.
 const ANY_STAMP = '2027-01-01T00:00:00.000+00:00';
-const ROWS_PER_RUN = 100;
 
 async function limitPassedBy(copings, sessions) {
   if (utf8Size(JSON.stringify(copings)) > MAX_VALUE_BYTES)
@@ -28,10 +27,7 @@ async function limitPassedBy(copings, sessions) {
 
   // In the file, each run gives up its two brackets for one comma, and the last needs none.
   let bytes = utf8Size(emptyBackup(copings, ANY_STAMP)) - 1;
-  const runs = Array.from({ length: Math.ceil(sessions.length / ROWS_PER_RUN) }, (_, run) =>
-    sessions.slice(run * ROWS_PER_RUN, (run + 1) * ROWS_PER_RUN),
-  );
-  await forEachPaced(runs, (run) => (bytes += utf8Size(JSON.stringify(run)) - 1), 1);
+  await forEachRunPaced(sessions, (run) => (bytes += utf8Size(JSON.stringify(run)) - 1));
   return bytes > MAX_EXPORT_BYTES ? `your data past ${MAX_EXPORT_BYTES / MB} MB` : null;
 }
 

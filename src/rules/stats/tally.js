@@ -2,7 +2,7 @@ import { emptySum } from './sums';
 import { EMOTION_IDS } from '../../data/emotions';
 import { TRIGGER_IDS } from '../../data/triggers';
 import { reliefOf } from '../records';
-import { dayOf, hourOf } from '../time/stamps';
+import { dayReader, hourOf } from '../time/stamps';
 
 /** @typedef {{ uses: number, eased: number, relief: number }} Uses Those of one coping. */
 
@@ -36,7 +36,8 @@ const emptyTally = () => ({
  */
 export function tally(sessions, counts = emptyTally()) {
   const { days, copings, hours, emotions, pairs } = counts;
-  let lastDate = null;
+  const readDay = dayReader();
+  let lastDay = null;
   let daySum = null;
 
   // Plain loops and few calls: Hermes has no JIT to inline them.
@@ -47,11 +48,10 @@ export function tally(sessions, counts = emptyTally()) {
     const eased = relief > 0 ? 1 : 0;
     const emotion = EMOTION_AT.get(session.emotionId);
 
-    const date = startedAt.slice(0, 10);
-    if (date !== lastDate) {
-      const day = dayOf(startedAt);
+    const day = readDay(startedAt);
+    if (day !== lastDay) {
       daySum = days.get(day) ?? started(days, day, emptySum());
-      lastDate = date;
+      lastDay = day;
     }
     daySum.sessions += 1;
     daySum.before += before;

@@ -30,6 +30,20 @@ export function readStamp(text) {
 const isStamp = (text) => STAMP.test(text) && isRealDay(dayOf(text));
 
 /** The day written in a stamp, as in days.js. */
-export const dayOf = (stamp) => Number(stamp.slice(0, 4) + stamp.slice(5, 7) + stamp.slice(8, 10));
+export const dayOf = (stamp) =>
+  parseInt(stamp.slice(0, 4) + stamp.slice(5, 7) + stamp.slice(8, 10), 10);
 
-export const hourOf = (stamp) => Number(stamp.slice(11, 13));
+/** A dayOf for a pass over many stamps. It reads a date only when it differs from the last. */
+export function dayReader() {
+  let date = null;
+  let day = null;
+  return (stamp) => {
+    if (date === null || !stamp.startsWith(date)) {
+      date = stamp.slice(0, 10);
+      day = dayOf(date);
+    }
+    return day;
+  };
+}
+
+export const hourOf = (stamp) => parseInt(stamp.slice(11, 13), 10);

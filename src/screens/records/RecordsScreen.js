@@ -32,7 +32,7 @@ export default function RecordsScreen() {
       </View>
       <OnceLoaded>
         {history.sessions.length > 0 ? (
-          <RecordList history={history} />
+          <RecordList {...history} />
         ) : (
           <ScrollBody>
             <StorageBanner />

@@ -11,9 +11,10 @@ import { readStamp, toStamp } from '../../../src/rules/time/stamps';
 import { dayHeading } from '../../../src/rules/time/wording';
 import { averageText, levelText, numberText, percentText } from '../../../src/rules/wording';
 import { exportBackup, mergeBackup, openBackup } from '../../../src/stores/backups';
+import { deriveAhead, monthsOf } from '../../../src/stores/derived';
 import { annotateSession, saveSession } from '../../../src/stores/savedSessions';
 import { COPINGS, aBackup, aSession } from '../../support/histories';
-import { aLongHistory, relaunch } from '../../support/launch';
+import { aLongHistory, relaunch, shownData } from '../../support/launch';
 import { fileOf, takeShared } from '../../support/memoryFiles';
 import { disk } from '../../support/memoryStorage';
 import sentencesOf from '../../support/statsSentences';
@@ -29,8 +30,17 @@ export const statsWithWords = (cases) =>
     numbers.totalSessions > 0 && [true, false].map((is24Hour) => sentencesOf(numbers, is24Hour)),
   ]);
 
-export function recordRows(sessions) {
-  const list = listRecords(sessions, { heading: 30, rowOf: ({ note }) => (note ? 100 : 80) });
+export async function recordRows(sessions) {
+  disk.reset({ copings: COPINGS, sessions });
+  await relaunch();
+  await deriveAhead();
+  await saveSession(aSession(1));
+  const list = listRecords(monthsOf(shownData().sessions), {
+    row: 80,
+    heading: 30,
+    note: 20,
+    tag: 7,
+  });
   return upTo(list.count).map(list.rowAt);
 }
 

@@ -1,7 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, VirtualizedList } from 'react-native';
 
+import BackupReminder from './BackupReminder';
 import MonthButton from './MonthButton';
 import RecordRow from './RecordRow';
 import useRowLayout from './useRowLayout';
@@ -9,7 +10,15 @@ import StorageBanner from '../../../components/StorageBanner';
 import { listRecords } from '../../../rules/recordList';
 import { dayOfDate } from '../../../rules/time/days';
 import { dayHeading } from '../../../rules/time/wording';
+import { monthsOf } from '../../../stores/derived';
 import { SPACE } from '../../../theme/measures';
+
+const NOTICES = (
+  <>
+    <StorageBanner />
+    <BackupReminder />
+  </>
+);
 
 const getItemCount = ({ count }) => count;
 const getItem = (list, index) => list.rowAt(index);
@@ -24,15 +33,14 @@ const renderScroller = ({ onScroll, ...props }) => (
   />
 );
 
-/** `history` is from useHistory, and has at least one session. */
-export default function RecordList({ history: { sessions, copingsById, now, is24Hour } }) {
+/** Its props are from useHistory, with at least one session. */
+function RecordList({ sessions, copingsById, now, is24Hour }) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const layout = useRowLayout();
-  const list = useMemo(() => listRecords(sessions, layout), [sessions, layout]);
+  const list = useMemo(() => listRecords(monthsOf(sessions), layout), [sessions, layout]);
   const scroller = useRef(null);
   const [height, setHeight] = useState(0);
-  const [bannerHeight, setBannerHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [monthInView, setMonthInView] = useState(null);
 
   const jumpTo = (offset) => scroller.current?.scrollToOffset({ offset, animated: false });
@@ -45,19 +53,20 @@ export default function RecordList({ history: { sessions, copingsById, now, is24
 
   // And when a record is added. A browser can't scroll a hidden tab, so that waits for its return.
   const lastCount = useRef(list.count);
-  useEffect(() => {
-    if (!isFocused) return;
-    if (list.count > lastCount.current) jumpTo(0);
-    lastCount.current = list.count;
-  }, [list.count, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      if (list.count > lastCount.current) jumpTo(0);
+      lastCount.current = list.count;
+    }, [list.count]),
+  );
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
-    setMonthInView(list.monthAt(contentOffset.y - bannerHeight + layout.heading).firstDay);
+    setMonthInView(list.monthAt(contentOffset.y - headerHeight + layout.heading).firstDay);
   }
 
   function getItemLayout(_, index) {
     const { offset, length } = list.rowAt(index);
-    return { index, offset: bannerHeight + offset, length };
+    return { index, offset: headerHeight + offset, length };
   }
 
   const renderRow = ({ item: { session, day, startsDay } }) => (
@@ -79,7 +88,7 @@ export default function RecordList({ history: { sessions, copingsById, now, is24
       <MonthButton
         months={list.months}
         current={current.firstDay}
-        onJump={({ offset }) => jumpTo(bannerHeight + offset)}
+        onJump={({ offset }) => jumpTo(headerHeight + offset)}
       />
       <VirtualizedList
         ref={scroller}
@@ -92,7 +101,7 @@ export default function RecordList({ history: { sessions, copingsById, now, is24
         renderScrollComponent={renderScroller}
         renderItem={renderRow}
         initialNumToRender={8}
-        windowSize={7}
+        windowSize={3}
         scrollEventThrottle={16}
         onScroll={handleScroll}
         onLayout={({ nativeEvent }) =>
@@ -101,14 +110,17 @@ export default function RecordList({ history: { sessions, copingsById, now, is24
         style={styles.list}
         contentContainerStyle={[styles.content, { paddingBottom }]}
         ListHeaderComponent={
-          <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-            <StorageBanner />
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+            {NOTICES}
           </View>
         }
       />
     </>
   );
 }
+
+// The screen renders each time that it is shown or hidden.
+export default memo(RecordList);
 
 const styles = StyleSheet.create({
   list: { flex: 1 },

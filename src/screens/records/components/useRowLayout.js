@@ -16,15 +16,16 @@ export default function useRowLayout() {
   const line = Math.ceil(LINE * useTextScale());
   const { isNarrow, isLargeText: isStacked } = useScreenFit();
 
-  return useMemo(() => {
-    const plain = 2 * ROW_PADDING + ROW_GAP + line * (isStacked ? 4 : 2);
-    return {
+  return useMemo(
+    () => ({
       line,
       isStacked,
       hasDisc: !isNarrow,
+      row: 2 * ROW_PADDING + ROW_GAP + line * (isStacked ? 4 : 2),
       heading: line + SPACE.md,
-      rowOf: ({ note, triggerId }) =>
-        plain + (note ? line : 0) + (isStacked && triggerId ? line : 0),
-    };
-  }, [line, isStacked, isNarrow]);
+      note: line,
+      tag: isStacked ? line : 0,
+    }),
+    [line, isStacked, isNarrow],
+  );
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './ui/AppText';
-import Banner from './ui/Banner';
-import Button from './ui/Button';
-import useExport from '../hooks/useExport';
-import useOutcome from '../hooks/useOutcome';
-import useSavedData from '../hooks/useSavedData';
-import useScreenFit from '../hooks/useScreenFit';
-import { exportBackup } from '../stores/backups';
+import AppText from '../../../components/ui/AppText';
+import Banner from '../../../components/ui/Banner';
+import Button from '../../../components/ui/Button';
+import useExport from '../../../hooks/useExport';
+import useOutcome from '../../../hooks/useOutcome';
+import useSavedData from '../../../hooks/useSavedData';
+import useScreenFit from '../../../hooks/useScreenFit';
+import { exportBackup } from '../../../stores/backups';
 
 const RECORDS_WORTH_KEEPING = 30;
 

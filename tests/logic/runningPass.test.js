@@ -1,0 +1,33 @@
+import { dealIntoMonths, newestFirst } from '../../src/rules/recordMonths';
+import { runningPass } from '../../src/rules/runningPass';
+import { aHistory, aSession } from '../support/histories';
+
+const HISTORY = aHistory(450);
+const SAVED = [...HISTORY, aSession(1, { note: 'New' })];
+const afresh = (sessions) => newestFirst(dealIntoMonths(sessions));
+
+function aPass() {
+  const add = jest.fn(dealIntoMonths);
+  const rowsRead = () => add.mock.calls.flatMap(([rows]) => rows).length;
+  return { ...runningPass(add, (_, dealt) => newestFirst(dealt)), rowsRead };
+}
+
+test('a pass made ahead is used, and a save adds one row and changes no earlier result', async () => {
+  const { runAhead, resultFor, rowsRead } = aPass();
+  await runAhead(HISTORY);
+  expect([HISTORY, SAVED].map(resultFor)).toEqual([HISTORY, SAVED].map(afresh));
+  expect(rowsRead()).toBe(451);
+});
+
+test('an edit, a delete and a wipe start afresh', () => {
+  const versions = [SAVED, SAVED.with(7, { ...SAVED[7], note: 'Edited' }), SAVED.slice(1), []];
+  expect(versions.map(aPass().resultFor)).toEqual(versions.map(afresh));
+});
+
+test('a save during the pass made ahead is counted once', async () => {
+  const { runAhead, resultFor } = aPass();
+  const ahead = runAhead(HISTORY);
+  const during = resultFor(SAVED);
+  await ahead;
+  expect([during, resultFor(SAVED)]).toEqual([afresh(SAVED), afresh(SAVED)]);
+});

@@ -23,27 +23,28 @@ test('1. a fresh install has no copings, and one that is added is listed', async
   ]);
 });
 
-test('2. 21 taps show 100%, count as 21 and burst once', async ({ phone }) => {
+test('2. 21 taps show 100%, count as 21 and burst once', async ({ phone, page }) => {
+  await page.clock.install();
   await phone.open(READY);
   await phone.press('emotion-anger');
-  const burst = phone.find('burst');
-  await burst.evaluate((element) => {
-    let opacity = 0;
-    window.bursts = 0;
-    new MutationObserver(() => {
-      if (Number(element.style.opacity) > opacity) window.bursts += 1;
-      opacity = Number(element.style.opacity);
-    }).observe(element, { attributes: true });
-  });
-  const bursts = () => phone.page.evaluate(() => window.bursts);
+  await phone.stopTime();
+  async function burstsAfter(taps, percent) {
+    await phone.tapBlob(taps);
+    await page.clock.runFor(100);
+    await expect(phone.find('percent')).toHaveText(percent);
+    await page.clock.runFor(100);
+    const opacity = await phone.find('burst').evaluate((glow) => Number(glow.style.opacity));
+    await page.clock.runFor(2000);
+    return opacity > 0;
+  }
 
-  await phone.tapBlob(20);
-  await expect.poll(bursts).toBe(1);
-  await expect(burst).toHaveCSS('opacity', '0');
-  await phone.tapBlob(1);
-  await expect(phone.find('percent')).toHaveText('100%');
+  expect([
+    await burstsAfter(19, '95%'),
+    await burstsAfter(1, '100%'),
+    await burstsAfter(1, '100%'),
+  ]).toEqual([false, true, false]);
+  await page.clock.resume();
   await phone.press('next', 'back', 'next', phone.coping('Walk'), 'next', 'next');
-  expect(await bursts()).toBe(1);
   expect(await phone.stored('sessions')).toMatchObject([{ before: 100, tapCount: 21 }]);
 });
 
@@ -129,7 +130,9 @@ test('9. a coping is ranked from its third use', async ({ phone }) => {
   await phone.press('tab-pofu');
   await phone.doSession({ before: 80, after: 40 });
   await phone.press('tab-stats');
-  await expect(phone.find(/^rank-/)).toHaveText(['Deep breath33.3 · 3 uses']);
+  await expect(phone.find(/^rank-/)).toHaveText([
+    'Deep breath' + 'eased 3 of 3 times' + 'relief 33.3',
+  ]);
 });
 
 test.describe(() => {

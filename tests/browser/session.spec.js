@@ -3,27 +3,15 @@ import { expect, test } from './support/journey';
 
 const READY = { copings: COPINGS };
 
-/** The paths of the face that Pofu is showing. */
-const faceOf = (phone) =>
-  phone
-    .find('blob')
-    .evaluate(
-      (blob) =>
-        [...blob.querySelectorAll('svg')]
-          .filter((sheet) => getComputedStyle(sheet.parentElement).opacity === '1')
-          .at(-1).innerHTML,
-    );
-
-test('Pofu squishes on the first screen, and Strength says what to do', async ({ phone }) => {
+test('Pofu squishes on the first screen, and Strength says what to do', async ({ phone, page }) => {
+  await page.clock.install();
   await phone.open(READY);
   await phone.page.emulateMedia({ reducedMotion: 'reduce' });
-  await phone.find('pofu').evaluate((pofu) => {
-    new MutationObserver(
-      ([{ target }]) => (window.squished ||= /scaleY\(0\.9[0-6]/.test(target.style.transform)),
-    ).observe(pofu, { attributes: true, subtree: true });
-  });
-  await phone.press('pofu');
-  await expect.poll(() => phone.page.evaluate(() => window.squished)).toBe(true);
+  await phone.stopTime();
+  await phone.tapAt(await phone.centreOf('pofu'));
+  await page.clock.runFor(20);
+  expect(await phone.find('pofu').innerHTML()).toMatch(/scaleY\(0\.9[0-6]/);
+  await page.clock.resume();
 
   await phone.press('emotion-fear');
   await expect(phone.find('hint')).toHaveText('Tap Pofu. Each tap adds 5%.');
@@ -33,47 +21,39 @@ test('Pofu squishes on the first screen, and Strength says what to do', async ({
   await expect(phone.find('hint')).toBeVisible();
 });
 
-test('a label keeps the text of its own tap, and MAX never piles up', async ({ phone, page }) => {
+test("Strength's drawings would take under 15 MB as Android's bitmaps", async ({ phone, page }) => {
+  const BYTES_PER_POINT = 4 * 3.5 ** 2;
+  await page.setViewportSize({ width: 480, height: 1000 });
   await phone.open(READY);
-  await phone.press('emotion-anger');
-  await page.evaluate(() => {
-    const labels = [...document.querySelectorAll('[data-testid=blob] [dir=auto]')];
-    window.risen = [];
-    for (const label of labels) {
-      let opacity = 0;
-      new MutationObserver(() => {
-        if (Number(label.style.opacity) > opacity) window.risen.push(label.textContent);
-        opacity = Number(label.style.opacity);
-      }).observe(label, { attributes: true });
-    }
-  });
-  const risen = () => page.evaluate(() => [...new Set(window.risen)]);
-
-  await phone.tapBlob(20);
-  await expect(phone.find('percent')).toHaveText('100%');
-  expect(await risen()).toEqual(['+5']);
-  await phone.tapBlob(4);
-  await expect.poll(risen).toEqual(['+5', 'MAX']);
-  await expect(phone.text('MAX')).toHaveCount(1);
+  await phone.press('emotion-sadness');
+  await phone.tapBlob(1);
+  const areas = await phone
+    .find('screen-strength')
+    .locator('svg')
+    .evaluateAll((sheets) => sheets.map((sheet) => sheet.clientWidth * sheet.clientHeight));
+  expect(Math.max(...areas)).toBe(250 * 250);
+  expect(areas.reduce((sum, area) => sum + area) * BYTES_PER_POINT).toBeLessThan(15e6);
 });
 
 test("Recheck's face follows the value, not the fact of a stroke", async ({ phone }) => {
+  const face = () => phone.find('face').locator('svg').innerHTML();
   await phone.open(READY);
   await phone.reachRecheck({ before: 100 });
   await expect(phone.find('hint')).toHaveText(/Pofu.*slider.*same or stronger/s);
-  const strong = await faceOf(phone);
+  const strong = await face();
   await phone.stroke(1);
   await expect(phone.find('percent')).toHaveText('98%');
-  await expect.poll(() => faceOf(phone)).toBe(strong);
+  await expect(phone.find('face')).toHaveCSS('opacity', '1');
+  expect(await face()).toBe(strong);
   await phone.slideTo(20);
-  await expect.poll(() => faceOf(phone)).not.toBe(strong);
+  await expect.poll(face).not.toBe(strong);
 });
 
 for (const [width, height] of [
   [390, 844],
   [320, 568],
 ]) {
-  test(`at ${width}×${height}, nothing moves as ideas are taken, and each one is listed`, async ({
+  test(`at ${width}×${height}, nothing moves as ideas are taken, and the main button starts the last`, async ({
     phone,
     page,
   }) => {
@@ -82,7 +62,7 @@ for (const [width, height] of [
     await phone.reachCopingPick();
     const places = () =>
       phone
-        .find(/^(suggestion-|added-|add-all|add$)/)
+        .find(/^(suggestion-|coping-|add-all|add$|start)/)
         .evaluateAll((all) => all.map((one) => JSON.stringify(one.getBoundingClientRect())));
     const before = await places();
     await expect(phone.find('add')).toBeInViewport({ ratio: 1 });
@@ -90,8 +70,10 @@ for (const [width, height] of [
     for (const guide of ['walk', 'breathe', 'bath', 'write', 'music', 'drink']) {
       await phone.press(`suggestion-${guide}`);
       expect(await places()).toEqual(before);
-      await expect(phone.find(/^coping-/).last()).toBeInViewport({ ratio: 0.5 });
     }
+    await expect(phone.find(/^coping-/)).toHaveCount(6);
+    await phone.press('start');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Warm drink');
   });
 }
 
@@ -100,7 +82,7 @@ test('"Add all seven" makes seven copings', async ({ phone }) => {
   await phone.reachCopingPick();
   await phone.press(phone.button('Add all seven'));
   await expect(phone.find(/^coping-/)).toHaveText(COPINGS.map(({ name }) => name));
-  await expect(phone.find(/^(suggestion|added)-/)).toHaveCount(0);
+  await expect(phone.find(/^suggestion-/)).toHaveCount(0);
 });
 
 test('a second pick offers more ideas, and says what was tried and what has helped', async ({
@@ -114,7 +96,7 @@ test('a second pick offers more ideas, and says what was tried and what has help
   await phone.press('another');
   await expect(phone.find(/^coping-/)).toHaveText([
     'Deep breathJust tried',
-    'Stretch28.0 points lighter on average',
+    'StretchWorth a tryAnger eased 3 of 3 times',
   ]);
   await expect(phone.find(/^suggestion-/)).toHaveCount(5);
 });
@@ -132,26 +114,33 @@ test('with no relief, a kind phrase leads, and a strong feeling gets a line abou
   await expect(phone.find('support')).toContainText('talk to someone');
 });
 
-test('a run of taps on "Done!" never presses "See result"', async ({ phone, page }) => {
-  await page.clock.install();
-  await phone.open(READY);
-  await phone.reachCopingPick();
-  await phone.press(phone.coping('Walk'));
-  const spot = await phone.centreOf('next');
-  // Timers stand still between taps, so a slow machine can't stretch them apart.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
-  for (let tap = 0; tap < 5; tap += 1) {
-    await phone.tapAt(spot);
-    await expect(phone.find('screen-recheck')).toBeVisible();
-    await page.clock.runFor(450);
-  }
-  expect(await phone.stored('sessions')).toBeNull();
-
-  await page.clock.runFor(200);
-  await expect(phone.find('tap-shield')).toHaveCount(0);
-  await phone.tapAt(spot);
-  await expect(phone.find('screen-result')).toBeVisible();
-});
+for (const [label, from, to] of [
+  ['Done!', 'guide', 'recheck'],
+  ['See result', 'recheck', 'result'],
+  ['Finish', 'result', 'emotion'],
+]) {
+  test(`a run of taps on "${label}" presses nothing else until it pauses`, async ({
+    phone,
+    page,
+  }) => {
+    await page.clock.install();
+    await phone.open(READY);
+    await phone.reachCopingPick();
+    await phone.press(phone.coping('Walk'));
+    while (!(await phone.find(`screen-${from}`).isVisible())) await phone.press('next');
+    const spot = await phone.centreOf('next');
+    await phone.stopTime();
+    for (let tap = 0; tap < 4; tap += 1) {
+      await phone.tapAt(spot);
+      await expect(phone.find(`screen-${to}`)).toBeVisible();
+      await page.clock.runFor(700);
+      await expect(phone.find('tap-shield')).toHaveCount(1);
+    }
+    await page.clock.runFor(150);
+    await expect(phone.find('tap-shield')).toHaveCount(0);
+    await expect(phone.find(`screen-${to}`)).toBeVisible();
+  });
+}
 
 test("the browser's Back closes a dialog, goes back one screen at a time, and then leaves", async ({
   phone,

@@ -42,7 +42,7 @@ test('a double tap acts once, and never presses the next screen', async ({ phone
   await phone.restart();
   const doubleTap = async (testID, screen) => {
     const point = await phone.centreOf(testID);
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+    await phone.stopTime();
     await phone.tapAt(point);
     await expect(phone.find(`screen-${screen}`)).toBeVisible();
     await page.clock.runFor(200);

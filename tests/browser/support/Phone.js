@@ -60,6 +60,11 @@ export default class Phone {
     }
   }
 
+  /** Stops the page's timers and frames, so that a slow machine changes nothing. Needs clock.install(). */
+  async stopTime() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 60_000);
+  }
+
   button(name) {
     return this.page.getByRole('button', { name, exact: true });
   }

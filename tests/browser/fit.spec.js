@@ -1,0 +1,94 @@
+// What has to be in view without scrolling.
+import { COPINGS, aBackup, aHistory, aSession } from '../support/histories';
+import { expect, test } from './support/journey';
+
+const WHOLE = { ratio: 1 };
+
+async function expectInView(phone, ...testIDs) {
+  for (const testID of testIDs) await expect(phone.find(testID), testID).toBeInViewport(WHOLE);
+}
+
+for (const [width, height] of [
+  [412, 400],
+  [320, 568],
+]) {
+  test(`at ${width}×${height}, the cue, the number and the slider are in view`, async ({
+    phone,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await phone.open({ copings: COPINGS });
+    await phone.press('emotion-fear');
+    await expectInView(phone, 'hint', 'percent', 'blob');
+    await phone.tapBlob(4);
+    await expectInView(phone, 'less', 'reset');
+    await phone.press('next');
+    for (const { name } of COPINGS) {
+      await phone.press(phone.coping(name));
+      await expectInView(phone, 'cue');
+      await phone.press('back');
+    }
+    await phone.press(phone.coping('Deep breath'));
+    await expectInView(phone, 'breath', 'cue');
+    await phone.press('next');
+    await expectInView(phone, 'hint', 'percent', 'slider', 'another');
+  });
+}
+
+for (const after of [20, 95]) {
+  test(`seven copings, and the tags and note of a Result at ${after}, fit at 390×844`, async ({
+    phone,
+  }) => {
+    await phone.open({ copings: COPINGS, sessions: aHistory(200) });
+    await phone.reachCopingPick();
+    await expect(phone.find(/^coping-/).nth(6)).toBeInViewport(WHOLE);
+    await phone.press(phone.coping('Walk'), 'next');
+    await phone.slideTo(after);
+    await phone.press('next');
+    await expectInView(phone, 'result-blob', 'trigger-other', 'note');
+  });
+}
+
+test('at 375×667, a short list comes first, and the ideas follow it', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await phone.open({ copings: COPINGS.slice(0, 4) });
+  await phone.reachCopingPick();
+  await expect(phone.find(/^coping-/).nth(3)).toBeInViewport(WHOLE);
+  await expect(phone.find(/^suggestion-/)).toHaveCount(3);
+});
+
+for (const width of [320, 360]) {
+  test(`at ${width} wide, a record's row cuts no feeling, time or level`, async ({
+    phone,
+    page,
+  }) => {
+    const widest = { emotionId: 'loneliness', before: 100, after: 100 };
+    const session = aSession(1, { ...widest, startedAt: '2027-01-05T10:00:00.000+00:00' });
+    await page.setViewportSize({ width, height: 640 });
+    await phone.open({ copings: COPINGS, sessions: [session] });
+    await phone.press('tab-records');
+    const facts = phone.find(`record-${session.id}`).locator('[dir=auto]');
+    await expect(facts).toHaveText(['Loneliness', '· 10:00 AM', '100', '100', 'Deep breath']);
+    const cut = (all) => all.filter((fact) => fact.scrollWidth > fact.clientWidth).length;
+    expect(await facts.evaluateAll(cut)).toBe(0);
+  });
+}
+
+test('in a short window, Replace and the wipe come into view only after their warnings', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 412, height: 300 });
+  await phone.open({ copings: COPINGS, sessions: aHistory(5) });
+  await phone.press('tab-records', 'wipe');
+  await expectInView(phone, 'cancel');
+  await expect(phone.find('confirm')).not.toBeInViewport();
+
+  await phone.press('cancel', 'tab-about');
+  await phone.pick(aBackup());
+  await expectInView(phone, 'cancel');
+  await expect(phone.find('import-replace')).not.toBeInViewport();
+  await phone.find('import-replace').scrollIntoViewIfNeeded();
+  await expect(page.getByText(/It would remove 5 records\.$/)).toBeInViewport();
+  await expectInView(phone, 'import-merge');
+});

@@ -1,6 +1,7 @@
 // Reads each sentence back, and checks what it claims against the records, not against the stats.
 import * as fc from 'fast-check';
 
+import { pickPrompt, supportText } from '../../src/rules/session/wording';
 import { summarize } from '../../src/rules/stats';
 import { SEEDED, sessionsNear } from '../support/arbitraries';
 import referenceStats from '../support/referenceStats';
@@ -194,5 +195,21 @@ test('Coping pick', () =>
         expect(line?.toLowerCase()).toBe(text);
         return kind;
       });
+    }),
+  ));
+
+// phrases.test.js checks Result's phrases against every ending.
+test("Result's line of support, and the level on a later Coping pick", () =>
+  expectTrue(['stays this strong', 'keeps growing', 'none'], (_, sessions) =>
+    sessions.map((session) => {
+      const { before, after } = session;
+      const { line } = pickPrompt(session, 1);
+      expect(numbersIn(line)).toEqual([...new Set([after, before])]);
+      expect(line).toContain(['down', 'still', 'up'][1 + Math.sign(after - before)]);
+
+      const [claim] = supportText(session)?.match(/stays this strong|keeps growing/) ?? ['none'];
+      expect(claim === 'stays this strong').toBe(after >= 80);
+      expect(claim === 'keeps growing').toBe(after < 80 && after > before);
+      return claim;
     }),
   ));

@@ -2,7 +2,7 @@ import { MAX_ACTIVE_COPINGS } from '../data/limits';
 import { ROUTES } from '../data/routes';
 import useGoTo from '../hooks/useGoTo';
 import useSavedData from '../hooks/useSavedData';
-import { isFull } from '../rules/copings/room';
+import { isFull } from '../rules/copings/list';
 import { ask } from '../stores/dialogs';
 import Button from './ui/Button';
 

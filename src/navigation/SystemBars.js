@@ -10,6 +10,7 @@ export default function SystemBars() {
   return (
     <>
       <StatusBar style={style} />
+      {/* Its types say that this is the bar's colour. Its native code takes it as the buttons'. */}
       <NavigationBar style={style} />
     </>
   );

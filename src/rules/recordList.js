@@ -40,9 +40,9 @@ function rowsOf(month, heights) {
   let { offset } = month;
   return rows.map(({ session, day }, index) => {
     const startsDay = day !== rows[index - 1]?.day;
-    const [days, notes, tags] = [startsDay, session.note, session.triggerId].map((has) =>
-      has ? 1 : 0,
-    );
+    const days = startsDay ? 1 : 0;
+    const notes = session.note ? 1 : 0;
+    const tags = session.triggerId ? 1 : 0;
     const length = heightOf({ rows: 1, days, notes, tags }, heights);
     offset += length;
     return { session, day, startsDay, offset: offset - length, length };

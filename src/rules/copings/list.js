@@ -4,6 +4,7 @@ import { nameProblem, namesakeOf } from './names';
 
 export const inOrder = (copings) => [...copings].sort((a, b) => a.order - b.order);
 export const activeCopings = (copings) => inOrder(copings.filter(({ archived }) => !archived));
+export const isFull = (copings) => activeCopings(copings).length >= MAX_ACTIVE_COPINGS;
 
 const renumber = (copings) => copings.map((coping, order) => ({ ...coping, order }));
 
@@ -11,7 +12,7 @@ export const appendCopings = (copings, added) =>
   added.length > 0 ? renumber([...inOrder(copings), ...added]) : copings;
 
 function requireFreeSlot(copings) {
-  if (activeCopings(copings).length >= MAX_ACTIVE_COPINGS) {
+  if (isFull(copings)) {
     throw new Refusal(
       `You can have up to ${MAX_ACTIVE_COPINGS} copings. Archive one to make room.`,
     );

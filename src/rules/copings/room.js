@@ -1,7 +1,5 @@
-import { activeCopings } from './list';
+import { activeCopings, isFull } from './list';
 import { MAX_ACTIVE_COPINGS } from '../../data/limits';
-
-export const isFull = (copings) => activeCopings(copings).length >= MAX_ACTIVE_COPINGS;
 
 /** The manager's first line: how full the list is, and what can be done next. */
 export function roomText(copings) {

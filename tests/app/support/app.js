@@ -10,7 +10,7 @@ import {
 
 import { device } from './deviceFiles';
 import { motor } from './deviceHaptics';
-import wait from './settle';
+import wait from './wait';
 import { beginSwipe, hardwareBack, nativeScreens, swipeBack } from './waysBack';
 import App from '../../../App';
 import { dropDialogs } from '../../../src/stores/dialogs';

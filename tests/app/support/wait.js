@@ -1,9 +1,24 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import checkLayout from './layout/check';
 
-/** Lets time pass and the app settle, and then checks that a phone would lay it out as CSS does. */
-export default async function wait(ms = 20) {
+const ROOM = { nativeEvent: { layout: { x: 0, y: 0, width: 350, height: 400 } } };
+
+async function passTime(ms) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
   checkLayout();
+}
+
+/**
+ * Lets time pass, checks that a phone would lay the app out as CSS does, and gives each new stage
+ * the layout event that it needs to show its blob.
+ */
+export default async function wait(ms = 20) {
+  await passTime(ms);
+  const empty = screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === 'View' && props.testID === 'stage' && !props.children,
+  );
+  if (empty.length === 0) return;
+  act(() => empty.forEach(({ props }) => props.onLayout(ROOM)));
+  await passTime(0);
 }

@@ -2,7 +2,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import wait from './settle';
+import wait from './wait';
 
 /** The navigator's native screens, bottom first. */
 export const nativeScreens = () =>

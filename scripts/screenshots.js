@@ -17,8 +17,8 @@ async function photograph() {
   const images = [];
   await tour(new Phone(page), async (name) => {
     if (!SHOWN.includes(name)) return;
-    // Long enough for a tap's effects to fade.
-    await page.waitForTimeout(700);
+    // Long enough for a tap's effects to fade, and for Pofu to shrink.
+    await page.waitForTimeout(2000);
     const picture = await page.screenshot();
     images.push(
       `<img style="border-radius:28px" src="data:image/png;base64,${picture.toString('base64')}">`,

@@ -10,6 +10,8 @@ const startsWith = (sessions, start) => start.every((row, index) => row === sess
  */
 export function runningPass(add, finish) {
   let last = null;
+  // A screen that shows during the launch read asks for the result of no records.
+  const hasRun = () => last?.sessions.length > 0;
   const finished = (sessions, sum) => ({ sessions, sum, result: finish(sessions, sum) });
 
   const sumOf = (sessions) =>
@@ -24,9 +26,10 @@ export function runningPass(add, finish) {
     },
     /** Makes the first pass in slices, unless a result is asked for sooner. */
     async runAhead(sessions) {
+      if (hasRun()) return;
       const sum = add([]);
       await forEachRunPaced(sessions, (run) => add(run, sum));
-      last ??= finished(sessions, sum);
+      if (!hasRun()) last = finished(sessions, sum);
     },
   };
 }

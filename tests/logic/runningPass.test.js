@@ -31,3 +31,13 @@ test('a save during the pass made ahead is counted once', async () => {
   await ahead;
   expect([during, resultFor(SAVED)]).toEqual([afresh(SAVED), afresh(SAVED)]);
 });
+
+test.each([
+  ['during the launch read', []],
+  ['just after it', HISTORY],
+])('with a result asked for %s, each row is still read once', async (_, shown) => {
+  const { runAhead, resultFor, rowsRead } = aPass();
+  resultFor(shown);
+  await runAhead(HISTORY);
+  expect([resultFor(HISTORY), rowsRead()]).toEqual([afresh(HISTORY), 450]);
+});

@@ -114,9 +114,9 @@ test('with no relief, a kind phrase leads, and a strong feeling gets a line abou
   await expect(phone.find('support')).toContainText('talk to someone');
 });
 
-for (const [label, from, to] of [
-  ['Done!', 'guide', 'recheck'],
-  ['See result', 'recheck', 'result'],
+for (const [label, from, to, onward] of [
+  ['Done!', 'guide', 'recheck', 'result'],
+  ['See result', 'recheck', 'result', 'emotion'],
   ['Finish', 'result', 'emotion'],
 ]) {
   test(`a run of taps on "${label}" presses nothing else until it pauses`, async ({
@@ -139,6 +139,12 @@ for (const [label, from, to] of [
     await page.clock.runFor(150);
     await expect(phone.find('tap-shield')).toHaveCount(0);
     await expect(phone.find(`screen-${to}`)).toBeVisible();
+    expect(await phone.stored('sessions')).toEqual(to === 'recheck' ? null : [expect.anything()]);
+
+    // Finish has no button under it, only the tab bar.
+    if (!onward) return;
+    await phone.tapAt(spot);
+    await expect(phone.find(`screen-${onward}`)).toBeVisible();
   });
 }
 

@@ -13,7 +13,7 @@ import { averageText, levelText, numberText, percentText } from '../../../src/ru
 import { exportBackup, mergeBackup, openBackup } from '../../../src/stores/backups';
 import { deriveAhead, monthsOf } from '../../../src/stores/derived';
 import { annotateSession, saveSession } from '../../../src/stores/savedSessions';
-import { COPINGS, aBackup, aSession } from '../../support/histories';
+import { COPINGS, aBackup, aSession, idOf } from '../../support/histories';
 import { aLongHistory, relaunch, shownData } from '../../support/launch';
 import { fileOf, takeShared } from '../../support/memoryFiles';
 import { disk } from '../../support/memoryStorage';
@@ -31,7 +31,9 @@ export const statsWithWords = (cases) =>
   ]);
 
 export async function recordRows(sessions) {
-  disk.reset({ copings: COPINGS, sessions });
+  // A launch would drop the rows that share an id.
+  const distinct = sessions.map((session, index) => ({ ...session, id: idOf(index, 1) }));
+  disk.reset({ copings: COPINGS, sessions: distinct });
   await relaunch();
   await deriveAhead();
   await saveSession(aSession(1));

@@ -54,7 +54,6 @@ export default function MonthChoices({ firstDays, current, onChoose }) {
   return (
     <FlatList
       ref={scroller}
-      testID="months"
       data={years.slice(start)}
       keyExtractor={String}
       renderItem={({ item }) => renderYear(item)}

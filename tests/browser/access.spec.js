@@ -1,25 +1,22 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { COPINGS } from '../support/histories';
+import axeFaults from './support/axeFaults';
 import { expect, test } from './support/journey';
 import layoutFaults from './support/layoutFaults';
 import tour from './support/tour';
 
-const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-
 test('no screen or dialog has an axe violation', async ({ phone, page }) => {
-  await tour(phone, async (name) => {
-    for (const dialog of await page.getByRole('dialog').all())
-      await expect(dialog.locator('..')).toHaveCSS('opacity', '1');
-    if (name === 'strength') await expect(phone.text('+5').first()).toHaveCSS('opacity', '0');
-    const { violations } = await new AxeBuilder({ page }).withTags(WCAG).analyze();
-    expect
-      .soft(
-        violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-        name,
-      )
-      .toEqual([]);
-  });
+  await tour(phone, async (name) => expect.soft(await axeFaults(page), name).toEqual([]));
+});
+
+test('axe finds faint text, and not text that is still fading in', async ({ phone, page }) => {
+  await phone.open();
+  await phone
+    .find('screen-emotion')
+    .evaluate((screen) => screen.animate({ opacity: [0.5, 1] }, 180).pause());
+  expect(await axeFaults(page)).toEqual([]);
+
+  await phone.text(/^Anger$/).evaluate((label) => (label.style.color = 'white'));
+  expect(await axeFaults(page)).toEqual([expect.stringMatching(/^color-contrast: .*Anger/)]);
 });
 
 for (const [width, height, textSize] of [

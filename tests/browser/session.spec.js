@@ -5,8 +5,8 @@ const READY = { copings: COPINGS };
 
 test('Pofu squishes on the first screen, and Strength says what to do', async ({ phone, page }) => {
   await page.clock.install();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await phone.open(READY);
-  await phone.page.emulateMedia({ reducedMotion: 'reduce' });
   await phone.stopTime();
   await phone.tapAt(await phone.centreOf('pofu'));
   await page.clock.runFor(20);

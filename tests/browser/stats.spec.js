@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { COPINGS, aHistory } from '../support/histories';
+import axeFaults from './support/axeFaults';
 import { expect, test } from './support/journey';
 import layoutFaults from './support/layoutFaults';
 
@@ -30,9 +29,7 @@ test('the first screen has the trend, four tiles and the first ranked coping', a
     .first()
     .boundingBox();
   expect(first.y + first.height).toBeLessThan((await phone.find('tab-stats').boundingBox()).y - 80);
-  expect(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
-  ).toEqual([]);
+  expect(await axeFaults(page)).toEqual([]);
 });
 
 test('pressing the tab again returns to the top', async ({ phone, page }) => {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { COPINGS, aBackup, aCoping, aHistory } from '../../support/histories';
 
 const LONG_NAME = aCoping(8, { name: 'Mmmmmmmmmmmmmmmmmmmm' });
@@ -31,6 +33,8 @@ export default async function tour(phone, look) {
   await phone.press('emotion-loneliness');
   await look('strength at zero');
   await phone.tapBlob(13);
+  await expect(phone.find('percent')).toHaveText('65%');
+  for (const number of await phone.text('+5').all()) await expect(number).toHaveCSS('opacity', '0');
   await look('strength');
   await go('quit dialog', 'close');
   await go('coping pick', 'cancel', 'next');
@@ -70,5 +74,7 @@ export default async function tour(phone, look) {
   await phone.pick(aBackup({ sessions: aHistory(3, { seed: 2 }) }));
   await phone.find('import-merge').waitFor();
   await look('import preview');
-  await go('import done', 'import-merge');
+  await phone.press('import-merge');
+  await phone.find('import-done').waitFor();
+  await look('import done');
 }

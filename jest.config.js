@@ -25,7 +25,7 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
-      testMatch: ['<rootDir>/tests/{logic,hermes}/**/*.test.js'],
+      testMatch: ['<rootDir>/tests/{logic,services,project,hermes}/**/*.test.js'],
       testEnvironment: '<rootDir>/tests/support/ZoneEnvironment.js',
       moduleNameMapper: standIns,
     },

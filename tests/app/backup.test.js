@@ -228,3 +228,11 @@ describe('a failed wipe or Replace names its cause', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Your data is deleted, but a copy/);
   });
 });
+
+test('a video picked by mistake is refused before it is copied or read', async () => {
+  await launch();
+  device.toPick = { bytes: Buffer.alloc(1), size: 2e9 };
+  await press('tab-about', 'import');
+  expect(screen.getByText('It is larger than 50 MB')).toBeOnTheScreen();
+  expect([device.bytesCopiedByPicker, device.reads]).toEqual([0, 0]);
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import AppText from '../../src/components/ui/AppText';
 import { ICONS } from '../../src/components/ui/icons';
@@ -67,4 +67,11 @@ test('every icon that the data names can be drawn', () => {
     ...[...EMOTIONS, ...GUIDES].map(({ icon }) => icon),
   ];
   expect(names.filter((name) => !ICONS.get(name))).toEqual([]);
+});
+
+test('a dialog is visible before any animation has run, and without one', async () => {
+  await launch();
+  await press('emotion-anger');
+  fireEvent.press(screen.getByTestId('close'));
+  expect(screen.getByTestId('confirm')).toBeVisible();
 });

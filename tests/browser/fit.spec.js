@@ -92,3 +92,12 @@ test('in a short window, Replace and the wipe come into view only after their wa
   await expect(page.getByText(/It would remove 5 records\.$/)).toBeInViewport();
   await expectInView(phone, 'import-merge');
 });
+
+test("at large text, a refused import's message is in view", async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.setTextSize(200);
+  await phone.open();
+  await phone.press('tab-about');
+  await phone.pick({ groceries: ['tea'] });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});

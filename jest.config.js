@@ -2,12 +2,14 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const standIns = require('./tests/support/standIns');
 
+const QUIET_CONSOLE = '<rootDir>/tests/support/quietConsole.js';
+
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/app/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js', QUIET_CONSOLE],
   // Yoga comes only as an ES module, so Babel has to see it too.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(yoga-layout|'),
@@ -27,6 +29,8 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['<rootDir>/tests/{logic,services,project,hermes}/**/*.test.js'],
       testEnvironment: '<rootDir>/tests/support/ZoneEnvironment.js',
+      globals: { __DEV__: true },
+      setupFilesAfterEnv: [QUIET_CONSOLE],
       moduleNameMapper: standIns,
     },
     onPhone('ios'),

@@ -1,5 +1,9 @@
 export const SAVE_FAILED = "Couldn't save, try again";
 export const SPACE_HINT = 'Storage on this device may be full.';
+export const UNREACHABLE =
+  "Storage on this device can't be reached, and may be full. Please restart the app.";
+export const APP_FAULT = 'This is a fault in the app, not in your phone or your records.';
+export const NOT_OPENED = 'It could not be opened';
 export const RESTART_HINT = 'Nothing can be saved until you restart the app.';
 
 export const MEDICAL_NOTICE =

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
 import useAppState from './useAppState';
-import { failureOf } from '../rules/errors';
 import { noteProblem, tidyNote } from '../rules/text';
+import { failureOf } from '../services/failures';
 import { ask, confirmLoss } from '../stores/dialogs';
 import { annotateSession, findSession } from '../stores/savedSessions';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import useSavedData from './useSavedData';
-import { failureOf } from '../rules/errors';
+import { failureOf } from '../services/failures';
 import { savedData } from '../stores/savedData';
 
 /**

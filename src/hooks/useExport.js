@@ -1,12 +1,14 @@
 import { useState } from 'react';
 
-import { failureOf } from '../rules/errors';
 import { yieldToUi } from '../rules/pacing';
-import { OFFERS_FOLDER, saveToFolder, shareFile } from '../services/files';
+import { failureOf } from '../services/failures';
+import { shareFile } from '../services/files';
+import { OFFERS_FOLDER, saveToFolder } from '../services/folders';
 import { ask } from '../stores/dialogs';
 
 const WHERE = {
   title: 'Where should the file go?',
+  message: "To save it, choose or make a folder, such as Documents. Android won't allow Download.",
   choices: [
     { id: 'export-folder', label: 'Save to a folder', kind: 'main' },
     { id: 'export-share', label: 'Send to an app', kind: 'second' },

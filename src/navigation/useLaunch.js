@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { MEDICAL_NOTICE } from '../data/messages';
 import useSavedData from '../hooks/useSavedData';
+import { wasPickerLost } from '../services/folders';
 import { sweepCachedFiles } from '../stores/backups';
 import { deriveAhead } from '../stores/derived';
 import { ask, dropDialogs } from '../stores/dialogs';
@@ -16,6 +17,12 @@ const MEDICAL_QUESTION = {
   choices: [{ id: 'confirm', label: 'Got it', kind: 'main' }],
 };
 
+const NOT_EXPORTED = {
+  title: "Your file wasn't saved",
+  message: 'Android restarted the app while you were choosing a folder. Please export again.',
+  choices: [{ id: 'confirm', label: 'OK', kind: 'main' }],
+};
+
 /** The history is read behind the first screen, so its length never delays that screen. */
 export default function useLaunch() {
   const isMedicalNoticeDue = useSavedData((saved) => saved.isMedicalNoticeDue);
@@ -24,6 +31,7 @@ export default function useLaunch() {
 
   useEffect(() => {
     if (needsOpening()) openSavedData().then(sweepCachedFiles).then(deriveAhead);
+    wasPickerLost().then((isLost) => isLost && ask(NOT_EXPORTED));
     // Questions go with the screens that asked them.
     return dropDialogs;
   }, []);

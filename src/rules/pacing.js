@@ -11,15 +11,15 @@ export async function yieldToUi() {
   yieldedAt = performance.now();
 }
 
-/** Calls `visit(run, start)` for each run of items, and yields whenever a slice of time is used up. */
+/** Awaits `visit(run, start)` for each run of items, and yields whenever a slice of time is used up. */
 export async function forEachRunPaced(items, visit, runLength = RUN_LENGTH) {
   for (let start = 0; start < items.length; start += runLength) {
     if (start > 0 && performance.now() - yieldedAt > SLICE_MS) await yieldToUi();
-    visit(items.slice(start, start + runLength), start);
+    await visit(items.slice(start, start + runLength), start);
   }
 }
 
-/** The same, with `visit(item, index)`. */
+/** The same, with a `visit(item, index)` that is not awaited. */
 export const forEachPaced = (items, visit, itemsPerCheck = ITEMS_PER_CHECK) =>
   forEachRunPaced(
     items,

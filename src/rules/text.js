@@ -4,6 +4,9 @@ import { MAX_NOTE_LENGTH } from '../data/limits';
 /** The length of a name or a note: Unicode code points, without the space around it. */
 export const lengthOf = (text) => [...text.trim()].length;
 
+/** A code point is at most two units, so a huge text is known to be too long without counting. */
+export const fitsIn = (text, limit) => text.trim().length <= 2 * limit && lengthOf(text) <= limit;
+
 export const tidyNote = (text) => text?.trim() || null;
 
 /** What a field says about text that is past its limit, or null if it fits. */
@@ -16,6 +19,9 @@ export function lengthProblem(text, limit) {
 export const noteProblem = (note) => lengthProblem(note, MAX_NOTE_LENGTH);
 
 export const utf8Size = (text) => new TextEncoder().encode(text).length;
+
+/** Whether JSON.parse threw because of its text. Hermes gives a RangeError for deep nesting. */
+export const isBadJson = ({ name }) => name === 'SyntaxError' || name === 'RangeError';
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const RIGHT_TO_LEFT =

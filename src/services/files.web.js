@@ -1,18 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-export const OFFERS_FOLDER = false;
+import { onDevice } from './failures';
+import { NOT_OPENED } from '../data/messages';
 
 let downloadUrl = null;
 
-export function clearCachedFiles() {
+export async function clearCachedFiles() {
   if (downloadUrl) URL.revokeObjectURL(downloadUrl);
   downloadUrl = null;
 }
 
-export async function shareFile({ name, mimeType, fill }) {
-  const pieces = [];
-  await fill((text) => pieces.push(text));
-  clearCachedFiles();
+export async function shareFile({ name, mimeType, pieces }) {
+  await clearCachedFiles();
   downloadUrl = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
   Object.assign(document.createElement('a'), { href: downloadUrl, download: name }).click();
 }
@@ -24,7 +23,7 @@ export async function pickFile() {
   const [{ file, uri }] = assets;
   return {
     size: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    discard: () => URL.revokeObjectURL(uri),
+    readBytes: async () => new Uint8Array(await onDevice(NOT_OPENED, () => file.arrayBuffer())),
+    discard: async () => URL.revokeObjectURL(uri),
   };
 }

@@ -6,56 +6,38 @@ import {
   replaceSavedData,
   wipeSavedData,
 } from './savedData';
-import { readBackup, requireFileSize, writeBackup } from '../rules/backup/file';
-import { planMerge, planReplace, withinLimits } from '../rules/backup/plans';
+import { backupPieces, readBackup, requireFileSize } from '../rules/backup/file';
 import { previewImport } from '../rules/backup/preview';
 import { isPlaceholder } from '../rules/copings/placeholders';
-import { ExplainedError, UnreadableFile, explainAs } from '../rules/errors';
+import { WritesStopped } from '../rules/errors';
 import { currentStamp, refreshZone } from '../services/clock';
-import { clearCachedFiles, pickFile, shareFile } from '../services/files';
+import { reportIfFault } from '../services/failures';
+import { clearCachedFiles } from '../services/files';
 
 const fileName = (subject, extension) =>
   `${subject}-${currentStamp().slice(0, 19).replace('T', '-').replaceAll(':', '')}.${extension}`;
 
-function tryToTidy(removeFiles) {
-  try {
-    removeFiles();
-  } catch {
-    // The next launch sweeps again.
-  }
-}
-
 // Both exports give their file to `deliver`, and resolve to what it does.
 
-export async function exportBackup(deliver = shareFile) {
+export async function exportBackup(deliver) {
   const { copings, pages } = await readSavedData();
-  const contents = {
-    copings,
-    sessionRuns: pages.map(({ text }) => text),
-    exportedAt: currentStamp(),
-  };
+  const sessionRuns = pages.map(({ text }) => text);
   return deliver({
     name: fileName('coping-skills', 'json'),
     mimeType: 'application/json',
-    fill: (append) => writeBackup(contents, append),
+    pieces: backupPieces({ copings, sessionRuns, exportedAt: currentStamp() }),
   });
 }
 
-export async function exportSetAside(deliver = shareFile) {
-  const text = await readSetAsideText().catch(explainAs("The damaged data couldn't be read."));
-  return deliver({
+export const exportSetAside = async (deliver) =>
+  deliver({
     name: fileName('coping-skills-damaged', 'txt'),
     mimeType: 'text/plain',
-    fill: (append) => append(text),
+    pieces: [await readSetAsideText()],
   });
-}
 
-const cannotOpen = () => Promise.reject(new UnreadableFile('It could not be opened'));
-
-/** The file that the user picks, or null if they cancel. */
-export const chooseBackup = () => pickFile().catch(cannotOpen);
-
-export const discardBackup = (file) => tryToTidy(file.discard);
+/** A copy that can't be removed now is swept at the next launch. */
+export const discardBackup = (file) => file.discard().catch(reportIfFault);
 
 /**
  * Reads a chosen file, and removes the picker's copy of it.
@@ -64,43 +46,40 @@ export const discardBackup = (file) => tryToTidy(file.discard);
 export async function openBackup(file) {
   try {
     requireFileSize(file.size);
-    const bytes = await file.readBytes().catch(cannotOpen);
+    const bytes = await file.readBytes();
     // A cloud drive may have given the size as 0.
     requireFileSize(bytes.byteLength);
     refreshZone();
     return await readBackup(bytes);
   } finally {
-    discardBackup(file);
+    await discardBackup(file);
   }
+}
+
+function nothingIfUnread(error) {
+  if (error instanceof WritesStopped) return null;
+  throw error;
 }
 
 export const previewBackup = async (backup) =>
-  previewImport(await readSavedData().catch(() => null), backup);
+  previewImport(await readSavedData().catch(nothingIfUnread), backup);
 
-// Both imports resolve to the plan that they stored.
+// Both imports store a plan from the preview. Its dialogs cover the app, so the data stays as it was.
 
-export async function mergeBackup(backup) {
-  const plan = await changeSavedData((local) => planMerge(local, backup).then(withinLimits));
+/** @param {import('../rules/backup/preview').Effect} effect */
+export async function storeMerge({ plan, sessions, copings }) {
+  await changeSavedData(() => plan);
   // Which records were lost can't be known, but a coping with no name shows that something still is.
-  if (!plan.copings.some(isPlaceholder)) endDamageNotice();
-  return plan;
+  const hasRestored = sessions.added + copings.added + copings.changed + copings.removed > 0;
+  if (hasRestored && !plan.copings.some(isPlaceholder)) endDamageNotice();
 }
 
-export async function replaceWithBackup(backup) {
-  const plan = withinLimits(await planReplace(backup));
-  await replaceSavedData(plan);
-  return plan;
-}
+/** @param {import('../rules/backup/preview').Effect} effect */
+export const storeReplace = ({ plan }) => replaceSavedData(plan);
 
 export async function deleteAllData() {
   await wipeSavedData();
-  try {
-    clearCachedFiles();
-  } catch {
-    throw new ExplainedError(
-      "Your data is deleted, but a copy made for an export or import isn't.",
-    );
-  }
+  await clearCachedFiles();
 }
 
-export const sweepCachedFiles = () => tryToTidy(clearCachedFiles);
+export const sweepCachedFiles = () => clearCachedFiles().catch(reportIfFault);

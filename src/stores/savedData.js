@@ -1,7 +1,9 @@
 // The copings and sessions in memory. They change only after storage has taken the change.
 import { createStore } from 'zustand/vanilla';
 
-import { WritesStopped, explainAs } from '../rules/errors';
+import { UNREACHABLE } from '../data/messages';
+import { DeviceFailure, WritesStopped } from '../rules/errors';
+import { reportIfFault } from '../services/failures';
 import { NOTHING_STORED, UNKNOWN_CONTENTS, load } from '../services/storage/load';
 import { readNoticeSeen, writeNoticeSeen } from '../services/storage/medicalNotice';
 import { setAsideAsText } from '../services/storage/setAside';
@@ -34,6 +36,7 @@ let queue = Promise.resolve();
 /** Runs the task once every earlier one has ended. */
 function enqueue(task) {
   const result = queue.then(task);
+  // Its caller gets any error.
   queue = result.catch(() => {});
   return result;
 }
@@ -56,7 +59,8 @@ async function read() {
     const found = await load();
     adopt(found);
     if (!found.isDamaged) await writer.tidy();
-  } catch {
+  } catch (error) {
+    reportIfFault(error);
     savedData.setState({ ...EMPTY, problem: 'unreadable', isLoaded: true });
   }
 }
@@ -105,15 +109,17 @@ export const changeSavedData = (change) =>
   });
 
 // The database that a launch could not read may not open at all.
-const explainUnreachable = explainAs(
-  "Storage on this device can't be reached, and may be full. Please restart the app.",
-);
+function asUnreachable(error) {
+  throw error instanceof DeviceFailure
+    ? new DeviceFailure(UNREACHABLE, { cause: error.cause })
+    : error;
+}
 
 export const replaceSavedData = ({ copings, sessions }) =>
   enqueue(async () => {
     const replacing = writer ?? createWriter(UNKNOWN_CONTENTS);
     const written = replacing.write({ copings, sessions });
-    await (writer ? written : written.catch(explainUnreachable));
+    await (writer ? written : written.catch(asUnreachable));
     writer = replacing;
     savedData.setState({ copings, sessions, problem: null });
   });
@@ -123,9 +129,8 @@ export const wipeSavedData = () =>
     try {
       await wipe();
     } catch (error) {
-      if (!writer) await explainUnreachable(error);
       // Show what is really left.
-      await read();
+      if (writer) await read();
       throw error;
     }
     adopt(NOTHING_STORED);
@@ -141,7 +146,8 @@ export async function dismissMedicalNotice() {
     // Like any write, this one waits until damaged text is set aside, and never follows a failed read.
     await changeSavedData((data) => data);
     await enqueue(writeNoticeSeen);
-  } catch {
+  } catch (error) {
     // The notice shows again at the next launch.
+    reportIfFault(error);
   }
 }

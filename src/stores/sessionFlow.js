@@ -5,9 +5,9 @@ import { confirmLoss } from './dialogs';
 import { currentDraft, dispatch } from './draft';
 import { saveSession } from './savedSessions';
 import { STEP } from '../data/steps';
-import { failureOf } from '../rules/errors';
 import { toSession } from '../rules/session/draft';
 import { currentStamp } from '../services/clock';
+import { failureOf } from '../services/failures';
 import { newId } from '../services/ids';
 
 /**

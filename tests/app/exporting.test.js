@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { launch, press, restart, textOf } from './support/app';
+import { launch, press, remount, restart, textOf } from './support/app';
 import { device } from './support/deviceFiles';
 import { share } from './support/exporting';
 import { COPINGS, aHistory } from '../support/histories';
@@ -79,6 +79,36 @@ if (Platform.OS === 'android') {
       expect(screen.getByTestId('export')).toBeEnabled();
     },
   );
+
+  test('it says beforehand which folder to choose', async () => {
+    await openAbout();
+    await press('export');
+    expect(screen.getByText(/choose or make a folder, such as Documents/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['recreates the activity', remount],
+    ['ends the app', restart],
+  ])(
+    'if Android %s behind the picker, the app says once that nothing was saved',
+    async (_, lose) => {
+      await openAbout();
+      device.pickerGate = new Promise(() => {});
+      await press('export', 'export-folder');
+      await lose();
+      expect(screen.getByText(/Your file wasn't saved/)).toBeOnTheScreen();
+      await press('confirm');
+      await lose();
+      expect([screen.queryByTestId('confirm'), device.files.size]).toEqual([null, 0]);
+    },
+  );
+
+  test("a cache with no room doesn't stop a save to a folder", async () => {
+    await openAbout();
+    Object.assign(device, { folderToPick: FOLDER, isCacheLocked: true });
+    await press('export', 'export-folder');
+    expect(screen.getByTestId('export-done')).toBeOnTheScreen();
+  });
 
   test('a full folder is named, and keeps no part of a file', async () => {
     await openAbout();

@@ -25,3 +25,20 @@ test("a phone's own decoder calls a file that is cut inside a character cut shor
     'cut short',
   );
 });
+
+test.each([
+  [{ field: 'note', character: 'x' }, 'note must have at most 100 characters'],
+  [{ field: 'id', character: 'a' }, 'id must be a UUID'],
+  [
+    { field: 'endedAt', start: '2027-01-05T10:00:00.', character: '0' },
+    'endedAt must be a real date and time',
+  ],
+])("a huge field, %j, is refused in the app's own words", (input, problem) => {
+  expect(callOnHermes('hugeRefusal', input)).toBe(problem);
+});
+
+test('so is a file of lists nested too deep for the engine', () => {
+  expect(callOnHermes('refusal', [...Buffer.from('['.repeat(20_000))])).toBe(
+    'It is not a backup from this app',
+  );
+});

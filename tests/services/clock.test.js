@@ -31,8 +31,6 @@ function withZoneCache(phone) {
   }
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test("after each flight, a stamp has the new zone's day, hour and offset", () => {
   const phone = { zone: { standard: 0, saving: 0 } };
   withZoneCache(phone);

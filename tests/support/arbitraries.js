@@ -77,27 +77,34 @@ export const anySavedData = fc.record(
 
 const FEW_IDS = Array.from({ length: 6 }, (_, number) => number);
 
-/** Drawn from so few ids and names that two of these share many. Some copings are placeholders. */
+/** Which of the six copings of `dataWithNamesakes` this is, under either of its two ids. */
+export const slotOf = ({ id }) => parseInt(id, 16) % FEW_IDS.length;
+
+/**
+ * Drawn from so few ids and names that two of these share many. Some copings are placeholders, and
+ * some have a second id, as after a Merge that joined them.
+ */
 export const dataWithNamesakes = fc
   .tuple(
     fc.uniqueArray(
       fc.record({
-        number: fc.constantFrom(...FEW_IDS),
+        slot: fc.constantFrom(...FEW_IDS),
         name: fc.constantFrom('Walk', 'walk', 'Tea', 'Bath'),
         guideType: fc.constantFrom('walk', 'generic'),
         archived: fc.boolean(),
       }),
-      { selector: ({ number }) => number },
+      { selector: ({ slot }) => slot },
     ),
-    fc.uniqueArray(
-      fc.tuple(fc.nat(7), fc.array(fc.constantFrom(...FEW_IDS), { minLength: 1, maxLength: 2 })),
-      { selector: ([number]) => number },
-    ),
+    fc.subarray([0, 1, 2, 3, 4, 5, 6, 7]),
+    fc.subarray(FEW_IDS, { maxLength: 2 }),
   )
-  .map(([named, uses]) => {
-    const sessions = uses.map(([number, tried]) =>
-      aSession(number, { copingIds: tried.map((each) => aCoping(each).id) }),
-    );
-    const listed = named.map(({ number, ...fields }) => aCoping(number, fields));
+  .map(([named, numbers, joined]) => {
+    const inSlot = (slot, fields) =>
+      aCoping(joined.includes(slot) ? slot + FEW_IDS.length : slot, fields);
+    const sessions = numbers.map((number) => {
+      const slots = number in FEW_IDS ? [number] : [number - 6, number - 3];
+      return aSession(number, { copingIds: slots.map((slot) => inSlot(slot).id) });
+    });
+    const listed = named.map(({ slot, ...fields }) => inSlot(slot, fields));
     return { copings: withPlaceholders(listed, sessions), sessions };
   });

@@ -1,5 +1,6 @@
 import { aHistory } from './histories';
 import { disk } from './memoryStorage';
+import { previewBackup, storeMerge, storeReplace } from '../../src/stores/backups';
 import { savedData, openSavedData, replaceSavedData } from '../../src/stores/savedData';
 
 export const FULL_NOTE = '長'.repeat(100);
@@ -28,3 +29,8 @@ export async function launchWith(data) {
   await relaunch();
   disk.heal();
 }
+
+// Each makes the preview and then stores its plan, as the Import button does.
+export const mergeBackup = async (backup) => storeMerge((await previewBackup(backup)).merge);
+export const replaceWithBackup = async (backup) =>
+  storeReplace((await previewBackup(backup)).replace);

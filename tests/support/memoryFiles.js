@@ -1,25 +1,17 @@
-// services/files.js with no device: what is shared is kept here.
-const shared = [];
+// services/files.js with no device.
+import { forEachPaced } from '../../src/rules/pacing';
 
-export async function shareFile({ fill }) {
-  const pieces = [];
+/** For an export to deliver to. Resolves to the file's text. */
+export async function textOfFile({ pieces }) {
   // A phone turns each piece into bytes on the JS thread.
-  await fill((text) => pieces.push({ text, size: new TextEncoder().encode(text).length }));
-  shared.push(pieces);
+  await forEachPaced(pieces, (text) => new TextEncoder().encode(text), 1);
+  return pieces.join('');
 }
-
-export const takeShared = () =>
-  shared
-    .pop()
-    .map(({ text }) => text)
-    .join('');
 
 export const fileOf = (bytes) => ({
   size: bytes.length,
   readBytes: async () => bytes,
-  discard() {},
+  async discard() {},
 });
 
-export function clearCachedFiles() {}
-
-export const pickFile = async () => null;
+export async function clearCachedFiles() {}

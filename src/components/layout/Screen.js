@@ -11,7 +11,7 @@ import Banner from '../ui/Banner';
 
 /**
  * The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard.
- * @param {{ error?: import('../../rules/errors').Failure }} props
+ * @param {{ error?: import('../../services/failures').Failure }} props
  */
 export default function Screen({ testID, tone = DAY, error, footer, children }) {
   const insets = useSafeAreaInsets();

@@ -2,6 +2,7 @@ import { MAX_FILE_BYTES, MB } from '../../data/limits';
 import { UnreadableFile } from '../errors';
 import { forEachPaced } from '../pacing';
 import { COPING, SESSION, readRow } from '../schema';
+import { isBadJson } from '../text';
 import { readStamp } from '../time/stamps';
 
 const FORMAT = 'pofu-backup';
@@ -18,16 +19,17 @@ export const emptyBackup = (copings, exportedAt) =>
   JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, copings, sessions: [] });
 
 /**
- * Gives the file's text to `append`, piece by piece.
+ * The file's text, in pieces.
  * @param {{ copings: object[], sessionRuns: string[], exportedAt: string }} contents Each run is a
  *   JSON array of sessions.
  */
-export async function writeBackup({ copings, sessionRuns, exportedAt }, append) {
-  append(emptyBackup(copings, exportedAt).slice(0, -END.length));
-  const runs = sessionRuns.filter((run) => run !== '[]');
-  await forEachPaced(runs, (run, index) => append((index > 0 ? ',' : '') + run.slice(1, -1)), 1);
-  append(END);
-}
+export const backupPieces = ({ copings, sessionRuns, exportedAt }) => [
+  emptyBackup(copings, exportedAt).slice(0, -END.length),
+  ...sessionRuns
+    .filter((run) => run !== '[]')
+    .map((run, index) => (index > 0 ? ',' : '') + run.slice(1, -1)),
+  END,
+];
 
 export function requireFileSize(bytes) {
   if (bytes > MAX_FILE_BYTES)
@@ -39,26 +41,30 @@ async function decode(bytes) {
   const pieces = new Array(Math.ceil(bytes.length / PIECE_BYTES)).fill('');
   const decodePiece = (_, index) => {
     const piece = bytes.subarray(index * PIECE_BYTES, (index + 1) * PIECE_BYTES);
-    // The stream is never ended, so a file cut inside a character fails as JSON that is cut short.
-    pieces[index] = decoder.decode(piece, { stream: true });
+    try {
+      // The stream is never ended, so a file cut inside a character fails as JSON that is cut short.
+      pieces[index] = decoder.decode(piece, { stream: true });
+    } catch (cause) {
+      throw new UnreadableFile(`${NOT_A_BACKUP}, or it is no longer saved as UTF-8 text`, {
+        cause,
+      });
+    }
   };
-  try {
-    await forEachPaced(pieces, decodePiece, 1);
-  } catch {
-    throw new UnreadableFile(`${NOT_A_BACKUP}, or it is no longer saved as UTF-8 text`);
-  }
+  await forEachPaced(pieces, decodePiece, 1);
   return pieces.join('');
 }
 
 function parse(text) {
   try {
     return JSON.parse(text);
-  } catch {
-    if (text.trim() === '') throw new UnreadableFile('It is empty');
+  } catch (cause) {
+    if (!isBadJson(cause)) throw cause;
+    if (text.trim() === '') throw new UnreadableFile('It is empty', { cause });
     throw new UnreadableFile(
       text.includes(FORMAT)
         ? 'It is no longer valid JSON: it was cut short or edited'
         : NOT_A_BACKUP,
+      { cause },
     );
   }
 }

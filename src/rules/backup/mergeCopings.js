@@ -6,13 +6,20 @@ import { forEachPaced } from '../pacing';
 
 const realOf = (copings) => copings.filter((coping) => !isPlaceholder(coping));
 
-/** The file's copings that any of these sessions uses. */
-async function usedBy(sessions, inFile) {
-  const used = new Set();
-  await forEachPaced(sessions, ({ copingIds }) =>
-    copingIds.forEach((id) => used.add(inFile.find(id))),
-  );
-  return used;
+/**
+ * For each id in the file that is not here, the local coping that stands in its place in a session
+ * that both have. That is the trace of an earlier Merge that joined the two.
+ */
+async function standInsOf(sharedSessions, known) {
+  const standIns = new Map();
+  await forEachPaced(sharedSessions, ([here, inFile]) => {
+    if (here.copingIds.length !== inFile.copingIds.length) return;
+    inFile.copingIds.forEach((id, place) => {
+      if (!known.find(id) && !standIns.has(id.toLowerCase()))
+        standIns.set(id.toLowerCase(), known.find(here.copingIds[place]));
+    });
+  });
+  return standIns;
 }
 
 /** By name, the local copings that one in the file may join: those that the file lacks. */
@@ -24,33 +31,42 @@ async function joinableByName(local, incoming) {
   return new Map(ranked.map((coping) => [nameKey(coping.name), coping]));
 }
 
+/** No coping comes in active beside an active one of its name. */
+function withNamesakesArchived(added, kept) {
+  const taken = new Set(activeCopings(kept).map(({ name }) => nameKey(name)));
+  return added.map((coping) => {
+    if (coping.archived) return coping;
+    if (taken.has(nameKey(coping.name))) return { ...coping, archived: true };
+    taken.add(nameKey(coping.name));
+    return coping;
+  });
+}
+
 /**
  * The local copings and the file's as one list.
  * @param {import('../schema').Coping[]} local
- * @param {import('../schema').Data} backup
- * @param {import('../schema').Session[]} newSessions Those in the file that are not here yet.
- * @returns The `copings`, the id there that `idOf` gives for any other, and how many were `joined`.
+ * @param {import('../schema').Coping[]} incoming
+ * @param {import('../schema').Session[][]} sharedSessions Each is the local row and the file's.
+ * @returns The `copings`, the id there that `idOf` gives for any other, the ids that were `joined`
+ *   to another by name, and how many `namesakes` came in archived.
  */
-export async function mergeCopings(local, backup, newSessions) {
+export async function mergeCopings(local, incoming, sharedSessions) {
   const known = await indexById(local);
-  const inFile = await indexById(backup.copings);
-  const joinable = await joinableByName(local, backup.copings);
-  const used = await usedBy(backup.sessions, inFile);
-  const needed = await usedBy(newSessions, inFile);
+  const standIns = await standInsOf(sharedSessions, known);
+  const joinable = await joinableByName(local, incoming);
+  const entryOf = (id) => standIns.get(id.toLowerCase()) ?? known.find(id);
 
   const placeholders = new Set(local.filter(isPlaceholder));
   const replaced = new Set();
   const joinedTo = new Map();
   const added = [];
 
-  await forEachPaced(inOrder(backup.copings), (coping) => {
-    const same = known.find(coping.id);
+  await forEachPaced(inOrder(incoming), (coping) => {
+    const same = entryOf(coping.id);
     if (same) {
       if (isPlaceholder(coping) || !placeholders.delete(same)) return;
       replaced.add(same);
     } else {
-      // Its sessions are all here under another id: an earlier Merge joined it.
-      if (used.has(coping) && !needed.has(coping)) return;
       known.add(coping);
     }
     const entry = same ?? coping;
@@ -60,11 +76,13 @@ export async function mergeCopings(local, backup, newSessions) {
   });
 
   const kept = replaced.size > 0 ? local.filter((coping) => !replaced.has(coping)) : local;
+  const arriving = withNamesakesArchived(added, kept);
   return {
-    copings: appendCopings(kept, added),
-    joined: joinedTo.size,
+    copings: appendCopings(kept, arriving),
+    joined: [...joinedTo.keys()].map(({ id }) => id),
+    namesakes: arriving.filter((coping, index) => coping !== added[index]).length,
     idOf(id) {
-      const entry = known.find(id);
+      const entry = entryOf(id);
       return (joinedTo.get(entry) ?? entry)?.id ?? id;
     },
   };

@@ -5,7 +5,6 @@ import { mergeCopings } from './mergeCopings';
 import { MAX_ACTIVE_COPINGS, MAX_EXPORT_BYTES, MAX_VALUE_BYTES, MB } from '../../data/limits';
 import { activeCopings } from '../copings/list';
 import { withPlaceholders } from '../copings/placeholders';
-import { UnreadableFile } from '../errors';
 import { forEachPaced, forEachRunPaced } from '../pacing';
 import { utf8Size } from '../text';
 
@@ -13,7 +12,8 @@ import { utf8Size } from '../text';
  * @typedef {object} Plan
  * @property {import('../schema').Coping[]} copings
  * @property {import('../schema').Session[]} sessions
- * @property {number} joined How many of the file's copings became a local one of their name.
+ * @property {number} joined How many of the file's copings bring records to a local one of their name.
+ * @property {number} namesakes How many come in archived, as an active one has their name.
  * @property {number} archivedOverLimit
  * @property {string | null} tooLarge The size limit that it passes, as "your data past 40 MB".
  */
@@ -40,7 +40,7 @@ function repointed(session, idOf) {
 }
 
 /** @returns {Promise<Plan>} */
-async function toPlan({ copings: listed, idOf, joined = 0 }, rows) {
+async function toPlan({ copings: listed, idOf, joined = 0, namesakes = 0 }, rows) {
   const sessions = [];
   await forEachPaced(rows, (session) => sessions.push(repointed(session, idOf)));
 
@@ -50,28 +50,38 @@ async function toPlan({ copings: listed, idOf, joined = 0 }, rows) {
     sessions,
   );
   const tooLarge = await limitPassedBy(copings, sessions);
-  return { copings, sessions, joined, archivedOverLimit: overLimit.size, tooLarge };
+  return { copings, sessions, joined, namesakes, archivedOverLimit: overLimit.size, tooLarge };
+}
+
+/** A join that moves no record changes nothing, and may have been made long ago. */
+async function countUsed(ids, sessions) {
+  const unseen = new Set(ids.map((id) => id.toLowerCase()));
+  if (unseen.size > 0)
+    await forEachPaced(sessions, ({ copingIds }) =>
+      copingIds.forEach((id) => unseen.delete(id.toLowerCase())),
+    );
+  return ids.length - unseen.size;
 }
 
 export async function planMerge(local, backup) {
   const known = await indexById(local.sessions);
-  const newSessions = [];
+  const arrived = await indexById([]);
+  const [shared, newSessions] = [[], []];
   await forEachPaced(backup.sessions, (session) => {
-    if (known.find(session.id)) return;
-    known.add(session);
-    newSessions.push(session);
+    const here = known.find(session.id);
+    if (here) shared.push([here, session]);
+    else if (!arrived.find(session.id)) {
+      arrived.add(session);
+      newSessions.push(session);
+    }
   });
-  const merged = await mergeCopings(local.copings, backup, newSessions);
-  return toPlan(merged, local.sessions.concat(newSessions));
+
+  const merged = await mergeCopings(local.copings, backup.copings, shared);
+  const sessions = local.sessions.concat(newSessions);
+  return toPlan({ ...merged, joined: await countUsed(merged.joined, sessions) }, sessions);
 }
 
 export async function planReplace({ copings, sessions }) {
   const known = await indexById(copings);
   return toPlan({ copings, idOf: (id) => known.find(id)?.id ?? id }, sessions);
-}
-
-/** The plan, unless it passes a size limit. */
-export function withinLimits(plan) {
-  if (plan.tooLarge) throw new UnreadableFile(`It would bring ${plan.tooLarge}`);
-  return plan;
 }

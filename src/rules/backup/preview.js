@@ -1,6 +1,7 @@
 import { indexById } from './ids';
-import { planMerge, planReplace, withinLimits } from './plans';
+import { planMerge, planReplace } from './plans';
 import { inOrder } from '../copings/list';
+import { UnreadableFile } from '../errors';
 import { forEachPaced } from '../pacing';
 import { COPING, SESSION, fieldsOf } from '../schema';
 
@@ -48,13 +49,15 @@ async function effectOf(plan, local) {
 }
 
 /**
- * Throws an UnreadableFile if the size limits leave no way to import the file.
+ * Both plans, with what each would do. Throws an UnreadableFile if the size limits leave no
+ * way to import the file.
  * @param {import('../schema').Data | null} local Null if it could not be read.
  * @returns {Promise<{ merge: Effect | null, replace: Effect }>} With no `local` there is no Merge.
  */
 export async function previewImport(local, backup) {
   const merge = local && (await effectOf(await planMerge(local, backup), local));
   const replace = await effectOf(await planReplace(backup), local ?? { copings: [], sessions: [] });
-  if (!merge || merge.plan.tooLarge) withinLimits(replace.plan);
+  if (replace.plan.tooLarge && (!merge || merge.plan.tooLarge))
+    throw new UnreadableFile(`It would bring ${replace.plan.tooLarge}`);
   return { merge, replace };
 }

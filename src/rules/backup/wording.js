@@ -26,7 +26,7 @@ const tooLargeText = (way, { tooLarge }) =>
   tooLarge && `${way} isn't possible: it would bring ${tooLarge}.`;
 
 function mergeText(effect) {
-  const { joined } = effect.plan;
+  const { joined, namesakes } = effect.plan;
   // All that Merge changes or removes are placeholders.
   const named = effect.copings.changed + effect.copings.removed;
   return sentences(
@@ -34,6 +34,7 @@ function mergeText(effect) {
     named > 0 &&
       `It would bring back the ${nounFor(named, 'name')} of ${countOf(named, 'coping')}.`,
     joined > 0 && `It would join ${countOf(joined, 'coping')} to yours of the same name.`,
+    namesakes > 0 && `It would archive ${countOf(namesakes, 'coping')} whose name is in use.`,
     archivingText(effect.plan),
   );
 }

@@ -6,7 +6,8 @@ const DATE = /[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/.source;
 const HOUR = /(?:[01]\d|2[0-3])/.source;
 const SIXTY = /[0-5]\d/.source;
 const STAMP = new RegExp(`^${DATE}T${HOUR}:${SIXTY}:${SIXTY}\\.\\d{3}[+-]${HOUR}:${SIXTY}$`);
-const ISO_TIME = /^(.{10})[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:(Z)|([+-]\d\d):?(\d\d)?)?$/i;
+const ISO_TIME =
+  /^(.{10})[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d{1,30}))?)?(?:(Z)|([+-]\d\d):?(\d\d)?)?$/i;
 
 /** A time as the app writes it: `2027-01-05T23:59:00.000+09:00`. */
 export const toStamp = (date) => formatRFC3339(date, { fractionDigits: 3 }).replace('Z', '+00:00');

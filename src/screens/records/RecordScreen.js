@@ -9,7 +9,7 @@ import Button from '../../components/ui/Button';
 import useAnnotation from '../../hooks/useAnnotation';
 import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
-import { failureOf } from '../../rules/errors';
+import { failureOf } from '../../services/failures';
 import { confirmLoss } from '../../stores/dialogs';
 import { findSession, removeSession } from '../../stores/savedSessions';
 

@@ -13,8 +13,8 @@ import Heading from '../../components/ui/Heading';
 import useExport from '../../hooks/useExport';
 import useGoBack from '../../hooks/useGoBack';
 import useSavedData from '../../hooks/useSavedData';
-import { failureOf } from '../../rules/errors';
 import { countOf } from '../../rules/wording';
+import { failureOf } from '../../services/failures';
 import { deleteAllData, exportBackup, exportSetAside } from '../../stores/backups';
 import { confirmLoss, useIsCovered, whileBusy } from '../../stores/dialogs';
 

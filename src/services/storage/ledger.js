@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { removeKey, writeKey } from './device';
 
 /** The key may exist, and may hold anything. A call that is rejected may still have taken effect. */
 export const UNKNOWN = Symbol('unknown');
@@ -21,14 +21,14 @@ export function createLedger(contents) {
     const value = padded(key, text);
     if (held.get(key) === value) return;
     held.set(key, UNKNOWN);
-    await AsyncStorage.setItem(key, value);
+    await writeKey(key, value);
     held.set(key, value);
   }
 
   async function drop(key) {
     if (!held.has(key)) return;
     held.set(key, UNKNOWN);
-    await AsyncStorage.removeItem(key);
+    await removeKey(key);
     held.delete(key);
   }
 

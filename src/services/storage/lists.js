@@ -1,8 +1,9 @@
 // Reads one key as a list of rows.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { readKey } from './device';
 import { forEachPaced } from '../../rules/pacing';
 import { readRow } from '../../rules/schema';
+import { isBadJson } from '../../rules/text';
 
 /**
  * @typedef {object} List What one key holds.
@@ -17,14 +18,15 @@ import { readRow } from '../../rules/schema';
 function parse(text) {
   try {
     return JSON.parse(text);
-  } catch {
-    return null;
+  } catch (error) {
+    if (isBadJson(error)) return null;
+    throw error;
   }
 }
 
 /** @returns {Promise<List>} `kind` is COPING or SESSION. */
 export async function readList(key, kind) {
-  const text = await AsyncStorage.getItem(key);
+  const text = await readKey(key);
   const parsed = parse(text);
   if (!Array.isArray(parsed))
     return { key, text, parsed, rows: [], isWhole: false, unread: text || null };

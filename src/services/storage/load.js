@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
+import { listKeys, readKey } from './device';
 import { readHistory } from './history';
 import { COPINGS, NEXT_COPINGS, NEXT_SESSIONS, SESSIONS, isPageKey, isSetAsideKey } from './keys';
 import { UNKNOWN } from './ledger';
@@ -57,7 +56,7 @@ async function readPair(copingsKey, sessionsKey, keys) {
 /** The pair that is the data. What a damaged `next` pair holds beyond that joins its `damaged`. */
 async function choosePair(keys) {
   // A kill can leave `next.copings` alone, or `next.sessions` with no value. Neither is damage.
-  const hasNext = keys.includes(NEXT_SESSIONS) && (await AsyncStorage.getItem(NEXT_SESSIONS));
+  const hasNext = keys.includes(NEXT_SESSIONS) && (await readKey(NEXT_SESSIONS));
   const next = hasNext && (await readPair(NEXT_COPINGS, NEXT_SESSIONS, keys));
   if (next && next.damaged.length === 0 && keys.includes(NEXT_COPINGS)) return next;
 
@@ -70,7 +69,7 @@ async function choosePair(keys) {
 }
 
 function contentsOf({ copings, head, wholePages, readKeys }, keys, isDamaged) {
-  const listKeys = [COPINGS, SESSIONS, NEXT_COPINGS, NEXT_SESSIONS].filter((key) =>
+  const ofLists = [COPINGS, SESSIONS, NEXT_COPINGS, NEXT_SESSIONS].filter((key) =>
     keys.includes(key),
   );
   // After damage, a page that was not read is left alone. A launch that reads cleanly sweeps it.
@@ -79,7 +78,7 @@ function contentsOf({ copings, head, wholePages, readKeys }, keys, isDamaged) {
     ({ key, text }) => keys.includes(key) && text !== null,
   );
   return [
-    ...[...listKeys, ...pageKeys].map((key) => [key, UNKNOWN]),
+    ...[...ofLists, ...pageKeys].map((key) => [key, UNKNOWN]),
     ...known.map(({ key, text }) => [key, text]),
   ];
 }
@@ -89,7 +88,7 @@ function contentsOf({ copings, head, wholePages, readKeys }, keys, isDamaged) {
  * @returns {Promise<Found>}
  */
 export async function load() {
-  const keys = await AsyncStorage.getAllKeys();
+  const keys = await listKeys();
   const pair = await choosePair(keys);
   const { copings, head, rows: sessions, wholePages, damaged } = pair;
 

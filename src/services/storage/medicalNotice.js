@@ -1,6 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
+import { readKey, writeKey } from './device';
 import { NOTICE_SEEN } from './keys';
 
-export const readNoticeSeen = async () => (await AsyncStorage.getItem(NOTICE_SEEN)) !== null;
-export const writeNoticeSeen = () => AsyncStorage.setItem(NOTICE_SEEN, 'true');
+export const readNoticeSeen = async () => (await readKey(NOTICE_SEEN)) !== null;
+export const writeNoticeSeen = () => writeKey(NOTICE_SEEN, 'true');

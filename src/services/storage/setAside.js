@@ -1,9 +1,9 @@
 // Text that could not be read is kept under keys of its own, for its owner to export.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { MAX_VALUE_BYTES } from '../../data/limits';
 import { utf8Size } from '../../rules/text';
 import { newId } from '../ids';
+import { listKeys, readKey } from './device';
 import { SET_ASIDE_PREFIX, isSetAsideKey } from './keys';
 
 function splitToFit(text) {
@@ -16,7 +16,7 @@ function splitToFit(text) {
 /** The `[key, text]` of each of these keys that has any text. */
 export async function readSetAside(keys) {
   const entries = [];
-  for (const key of keys) entries.push([key, await AsyncStorage.getItem(key)]);
+  for (const key of keys) entries.push([key, await readKey(key)]);
   return entries.filter(([, text]) => text);
 }
 
@@ -37,7 +37,7 @@ export function entriesToSetAside(damaged, existing) {
 
 /** All such text, each piece under its key's name. `pending` entries may not be written yet. */
 export async function setAsideAsText(pending) {
-  const stored = await readSetAside((await AsyncStorage.getAllKeys()).filter(isSetAsideKey));
+  const stored = await readSetAside((await listKeys()).filter(isSetAsideKey));
   const texts = new Map([...stored, ...pending]);
   return [...texts.keys()]
     .sort()

@@ -13,6 +13,7 @@ import { layOut, paginate } from './pages';
 import { MAX_VALUE_BYTES } from '../../data/limits';
 import { Refusal } from '../../rules/errors';
 import { utf8Size } from '../../rules/text';
+import { reportIfFault } from '../failures';
 
 const MAIN = { copings: COPINGS, sessions: SESSIONS };
 const NEXT = { copings: NEXT_COPINGS, sessions: NEXT_SESSIONS };
@@ -62,10 +63,7 @@ export function createWriter(found) {
   }
 
   /** Whatever fails here is tried again with the next write, or at the next launch. */
-  const tidy = () =>
-    settle()
-      .then(dropUnlistedPages)
-      .catch(() => {});
+  const tidy = () => settle().then(dropUnlistedPages).catch(reportIfFault);
 
   /** A list that has not changed keeps its text. */
   async function layOutChange(data) {

@@ -8,6 +8,7 @@ export const device = {
     // Writes under this URI find no room.
     this.fullAt = null;
     this.canDelete = true;
+    this.isCacheLocked = false;
     this.hasCrashed = false;
     this.openHandles = 0;
     // The folder that the user will pick on Android. Null cancels.
@@ -15,7 +16,7 @@ export const device = {
     // What the user will pick: its bytes and, to pretend, its size. Null cancels.
     this.toPick = null;
     this.reads = 0;
-    // Awaited before the picker answers, and before a file is read.
+    // Awaited before a picker answers, and before a file is read.
     this.pickerGate = null;
     this.gate = null;
     this.bytesCopiedByPicker = 0;
@@ -23,9 +24,13 @@ export const device = {
 };
 device.reset();
 
+const CACHE = 'file:///app/Library/Caches';
 const DOCUMENT = 'content://documents/picked';
 
-function store(uri, content, append) {
+// Writes take effect later, as they do from SDK 58 on.
+async function store(uri, content, append, handle) {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  if (handle?.isClosed) throw new Error('The file handle is closed');
   if (device.fullAt && uri.startsWith(device.fullAt)) throw new Error('No space left on device');
   const kept = append ? [device.files.get(uri)] : [];
   device.files.set(uri, Buffer.concat([...kept, Buffer.from(content)]));
@@ -65,12 +70,14 @@ class File extends Entry {
   }
 
   create() {
+    if (device.isCacheLocked && this.uri.startsWith(CACHE))
+      throw new Error('No space left on device');
     device.files.set(this.uri, Buffer.alloc(0));
   }
 
-  write(text, { append } = {}) {
+  async write(text, { append } = {}) {
     try {
-      store(this.uri, text, append);
+      await store(this.uri, text, append);
     } catch (error) {
       // FileSystemFile.swift appends with a call that raises an exception, which Swift can't catch.
       device.hasCrashed ||= Boolean(append) && process.env.EXPO_OS === 'ios';
@@ -81,10 +88,14 @@ class File extends Entry {
   open() {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     device.openHandles += 1;
-    return {
-      writeBytes: (bytes) => store(this.uri, bytes, true),
-      close: () => void (device.openHandles -= 1),
+    const handle = {
+      writeBytes: (bytes) => store(this.uri, bytes, true, handle),
+      close() {
+        handle.isClosed = true;
+        device.openHandles -= 1;
+      },
     };
+    return handle;
   }
 
   async bytes() {
@@ -96,6 +107,7 @@ class File extends Entry {
 
 class Directory extends Entry {
   static async pickDirectoryAsync() {
+    await device.pickerGate;
     if (device.folderToPick) return new Directory(device.folderToPick);
     throw Object.assign(new Error('The file picker was cancelled by the user'), {
       code: 'ERR_PICKER_CANCELLED',
@@ -108,8 +120,6 @@ class Directory extends Entry {
     return file;
   }
 }
-
-const CACHE = 'file:///app/Library/Caches';
 
 export const fileSystem = { File, Directory, Paths: { cache: new Entry(CACHE) } };
 

@@ -10,12 +10,12 @@ import { dayOfDate, shiftDay } from '../../../src/rules/time/days';
 import { readStamp, toStamp } from '../../../src/rules/time/stamps';
 import { dayHeading } from '../../../src/rules/time/wording';
 import { averageText, levelText, numberText, percentText } from '../../../src/rules/wording';
-import { exportBackup, mergeBackup, openBackup } from '../../../src/stores/backups';
+import { exportBackup, openBackup } from '../../../src/stores/backups';
 import { deriveAhead, monthsOf } from '../../../src/stores/derived';
 import { annotateSession, saveSession } from '../../../src/stores/savedSessions';
 import { COPINGS, aBackup, aSession, idOf } from '../../support/histories';
-import { aLongHistory, relaunch, shownData } from '../../support/launch';
-import { fileOf, takeShared } from '../../support/memoryFiles';
+import { aLongHistory, mergeBackup, relaunch, shownData } from '../../support/launch';
+import { fileOf, textOfFile } from '../../support/memoryFiles';
 import { disk } from '../../support/memoryStorage';
 import sentencesOf from '../../support/statsSentences';
 
@@ -97,7 +97,6 @@ export async function roundTrip() {
   await saveSession(aSession(1));
   await annotateSession(sessions[300].id, { triggerId: 'work', note: ' 🇯🇵 é ' });
   await relaunch();
-  await exportBackup();
-  const { exportedAt, ...exported } = JSON.parse(takeShared());
+  const { exportedAt, ...exported } = JSON.parse(await exportBackup(textOfFile));
   return { exported, pageSizes: disk.read('sessions').pages.map((key) => disk.read(key).length) };
 }

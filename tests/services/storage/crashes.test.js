@@ -1,9 +1,15 @@
 // Fails, and kills the app at, every single storage call of every kind of change.
-import { mergeBackup, replaceWithBackup } from '../../../src/stores/backups';
 import { savedData, wipeSavedData } from '../../../src/stores/savedData';
 import { annotateSession, removeSession, saveSession } from '../../../src/stores/savedSessions';
 import { COPINGS, aCoping, aHistory, aSession } from '../../support/histories';
-import { aLongHistory, launchWith, relaunch, shownData } from '../../support/launch';
+import {
+  aLongHistory,
+  launchWith,
+  mergeBackup,
+  relaunch,
+  replaceWithBackup,
+  shownData,
+} from '../../support/launch';
 import { disk } from '../../support/memoryStorage';
 
 const NEW_COPING = aCoping(50);

@@ -3,13 +3,18 @@
 import * as fc from 'fast-check';
 
 import { storageProblemText } from '../../../src/rules/backup/wording';
-import { mergeBackup, replaceWithBackup } from '../../../src/stores/backups';
 import { saveCoping } from '../../../src/stores/savedCopings';
 import { readSetAsideText, savedData, wipeSavedData } from '../../../src/stores/savedData';
 import { annotateSession, removeSession, saveSession } from '../../../src/stores/savedSessions';
 import { SEEDED } from '../../support/arbitraries';
 import { COPINGS, aCoping, aHistory, aSession } from '../../support/histories';
-import { launchWith, relaunch, shownData } from '../../support/launch';
+import {
+  launchWith,
+  mergeBackup,
+  relaunch,
+  replaceWithBackup,
+  shownData,
+} from '../../support/launch';
 import { disk } from '../../support/memoryStorage';
 
 // With a small limit, 300 sessions need pages and the test stays quick.

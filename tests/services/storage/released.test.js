@@ -1,12 +1,12 @@
 // What a released version stored or exported must open, whole, in every later one.
 import { brotliDecompressSync } from 'node:zlib';
 
-import { openBackup, replaceWithBackup } from '../../../src/stores/backups';
+import { openBackup } from '../../../src/stores/backups';
 import { savedData } from '../../../src/stores/savedData';
 import { saveSession } from '../../../src/stores/savedSessions';
 import { fixtureBytes, fixtureJson } from '../../support/fixtures';
 import { aSession } from '../../support/histories';
-import { relaunch } from '../../support/launch';
+import { relaunch, replaceWithBackup } from '../../support/launch';
 import { fileOf } from '../../support/memoryFiles';
 import { disk } from '../../support/memoryStorage';
 

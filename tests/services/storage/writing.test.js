@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { failureOf } from '../../../src/rules/errors';
+import { failureOf } from '../../../src/services/failures';
 import { saveCoping } from '../../../src/stores/savedCopings';
 import {
   changeSavedData,

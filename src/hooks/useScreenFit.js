@@ -1,16 +1,19 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import useTextScale from './useTextScale';
+/**
+ * @typedef {object} Fit How tight the screen is, for the few layouts that flexbox can't adapt.
+ * @property {{ top: number, right: number, bottom: number, left: number }} insets The system's bars.
+ * @property {number} width The app's column, which lies between the side insets.
+ * @property {number} textScale
+ * @property {boolean} isCramped Half of a split screen.
+ * @property {boolean} isShort
+ * @property {boolean} isNarrow
+ * @property {boolean} isLargeText
+ */
 
-/** How tight the screen is, for the few layouts that flexbox can't adapt by itself. */
+export const FitContext = createContext(null);
+
+/** @returns {Fit} */
 export default function useScreenFit() {
-  const { width, height } = useWindowDimensions();
-  const textScale = useTextScale();
-  return {
-    // Half of a split screen.
-    isCramped: height < 480,
-    isShort: height / textScale < 700,
-    isNarrow: width / textScale < 360,
-    isLargeText: width / textScale < 310,
-  };
+  return useContext(FitContext);
 }

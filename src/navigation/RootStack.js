@@ -7,14 +7,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import AndroidButtons from './AndroidButtons';
 import { followDraft, initialStack, stepListeners } from './draftStack';
 import SessionGate from './SessionGate';
-import SystemBars from './SystemBars';
 import TabNavigator from './TabNavigator';
 import useBrowserBack from './useBrowserBack';
 import useLaunch from './useLaunch';
 import { ROUTES } from '../data/routes';
-import { STEP } from '../data/steps';
+import { STEP, toneOfStep } from '../data/steps';
 import CopingFormScreen from '../screens/copings/CopingFormScreen';
 import CopingManagerScreen from '../screens/copings/CopingManagerScreen';
 import RecordScreen from '../screens/records/RecordScreen';
@@ -61,6 +61,8 @@ export default function RootStack() {
       animation: reduceMotion ? 'fade' : slide,
       animationDuration: SLIDE_MS,
       fullScreenGestureEnabled: false,
+      // iOS 27 ignores an app-wide status bar style, so each screen has its own.
+      statusBarStyle: toneOfStep(route.name).statusBar,
     };
   };
 
@@ -71,7 +73,7 @@ export default function RootStack() {
       theme={THEME}
       documentTitle={TITLE}
     >
-      <SystemBars />
+      <AndroidButtons />
       <Stack.Navigator screenOptions={optionsFor}>
         <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
         <Stack.Group screenLayout={gateSession}>

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import ButtonGradient from '../components/ui/ButtonGradient';
 import Icon from '../components/ui/Icon';
 import Squishy from '../components/ui/Squishy';
+import useScreenFit from '../hooks/useScreenFit';
 import { roleProps } from '../services/accessibility';
+import useReduceMotion from '../stores/reduceMotion';
 import { DAY } from '../theme/colors';
 import { BUTTON_HEIGHT, COLUMN_WIDTH, SPACE } from '../theme/measures';
 import { FADE_MS, glide } from '../theme/motion';
@@ -13,8 +15,10 @@ import { FIXED_TYPE } from '../theme/type';
 
 const MARK_WIDTH = 36;
 
-export default function TabBar({ state, descriptors, navigation, insets }) {
-  const tabWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) / state.routes.length;
+export default function TabBar({ state, descriptors, navigation }) {
+  const { insets, width } = useScreenFit();
+  const reduceMotion = useReduceMotion();
+  const tabWidth = width / state.routes.length;
   const position = useSharedValue(state.index);
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: (position.get() + 0.5) * tabWidth - MARK_WIDTH / 2 }],
@@ -27,12 +31,20 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
     navigation.navigate(name);
   }
 
-  useEffect(() => position.set(glide(state.index, FADE_MS)), [position, state.index]);
+  useEffect(
+    () => position.set(reduceMotion ? state.index : glide(state.index, FADE_MS)),
+    [position, state.index, reduceMotion],
+  );
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom },
+      ]}
+    >
       <View {...roleProps('tablist')} style={styles.tabs}>
-        <Animated.View style={[styles.mark, slide]}>
+        <Animated.View testID="current-tab" style={[styles.mark, slide]}>
           <ButtonGradient />
         </Animated.View>
         {state.routes.map(({ key, name }, index) => {

@@ -26,3 +26,6 @@ export const levelText = (average) => (average === null ? NO_VALUE : String(Math
 /** "A", "A and B" or "A, B and C". */
 export const listText = (items) =>
   [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+
+/** "from 65% to 42%", of two levels or two averages. */
+export const changeText = (before, after) => `from ${levelText(before)}% to ${levelText(after)}%`;

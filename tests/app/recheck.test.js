@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import { Platform } from 'react-native';
 
-import { launch, reach, stroke } from './support/app';
+import { launch, nativeScreens, reach, stroke } from './support/app';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
 const all = (testID) => screen.queryAllByTestId(testID, HIDDEN_TOO);
@@ -29,4 +29,14 @@ test("Android's slider stretches, and its three buttons follow the tone", async 
   expect(buttons()).toBe('light');
   const { style } = screen.UNSAFE_getByType(Slider).props;
   expect(style).toEqual({ height: 44, flexDirection: IS_IOS ? undefined : 'row' });
+});
+
+test('each screen sets the status bar, which is light under the night sky', async () => {
+  await launch();
+  await reach('result');
+  expect(
+    nativeScreens()
+      .map(({ props }) => props.statusBarStyle)
+      .join(),
+  ).toBe('dark,dark,dark,dark,light,light');
 });

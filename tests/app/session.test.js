@@ -60,7 +60,9 @@ test('a whole session on a fresh install is in Records and Stats after a restart
   ]);
   await press('tab-records');
   expect(textOf(/^record-/)).toMatch(/^Worry· \d\d:\d\d8040Deep breath· WorkLong day$/);
-  expect(screen.getByLabelText('from 80% to 40%')).toBeOnTheScreen();
+  expect(
+    button(/^Worry, \d\d:\d\d, from 80% to 40%, Deep breath, Work, Long day$/),
+  ).toBeOnTheScreen();
   await press('tab-stats');
   expect(['stat-sessions', 'stat-taps', 'stat-calm-rate'].map(textOf)).toEqual(['1', '16', '100%']);
 });

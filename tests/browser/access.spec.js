@@ -86,3 +86,13 @@ test('reduce motion takes effect without a restart, and taps still count', async
     'matrix(0.8, 0, 0, 0.8, 0, 0)',
   );
 });
+
+test("a browser's forced dark mode changes nothing", async ({ phone, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await phone.open({ copings: COPINGS });
+  await phone.press('tab-about');
+  const picture = () => page.screenshot({ animations: 'disabled' });
+  const plain = await picture();
+  await phone.send('Emulation.setAutoDarkModeOverride', { enabled: true });
+  expect((await picture()).equals(plain)).toBe(true);
+});

@@ -4,6 +4,8 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { version } from '../../package.json';
+
 const ROOT = path.join(__dirname, '../..');
 const node = (cwd, args, input) =>
   execFileSync(process.execPath, args, { cwd, input, encoding: 'utf8', stdio: 'pipe' });
@@ -61,6 +63,30 @@ describe('the generated projects', () => {
     expect(strings).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
     expect(strings).toMatch(/"expo_system_ui_user_interface_style"[^>]*>light</);
     expect(read('ios/CopingSkills/Info.plist')).toMatch(/supportsRTL<\/key>\s*<false/);
+  });
+
+  test('no Android theme can be forced dark', () => {
+    const themes = read('android/app/src/main/res/values/styles.xml').split('<style ').slice(1);
+    expect(themes.length).toBeGreaterThan(1);
+    for (const theme of themes) expect(theme).toMatch(/"android:forceDarkAllowed"[^>]*>false</);
+  });
+
+  test('iOS uses scenes, and takes the status bar from each screen', () => {
+    const plist = read('ios/CopingSkills/Info.plist');
+    expect(plist).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    expect(read('ios/CopingSkills/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(plist).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true/);
+  });
+
+  test('both build numbers follow the one version, and iOS declares no encryption', () => {
+    const [major, minor, patch] = version.split('.').map(Number);
+    const build = major * 1e6 + minor * 1e3 + patch;
+    const plist = read('ios/CopingSkills/Info.plist');
+    expect(read('android/app/build.gradle')).toMatch(
+      new RegExp(`versionCode ${build}\\s+versionName "${version}"`),
+    );
+    expect(plist).toMatch(new RegExp(`CFBundleVersion</key>\\s*<string>${build}<`));
+    expect(plist).toMatch(/ITSAppUsesNonExemptEncryption<\/key>\s*<false/);
   });
 
   test('iOS keeps storage out of iCloud, and allows no arbitrary loads', () => {

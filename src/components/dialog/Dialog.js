@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import useScreenFit from '../../hooks/useScreenFit';
 import { MODAL } from '../../services/accessibility';
 import { takeFocus } from '../../services/focus';
 import { backOutOfDialog } from '../../stores/dialogs';
@@ -18,7 +18,7 @@ const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FA
 
 /** A question or, with no `choices`, a sign that the app is busy. */
 export default function Dialog({ title, message, renderOptions, choices, answer }) {
-  const insets = useSafeAreaInsets();
+  const { insets } = useScreenFit();
   const words = useRef(null);
 
   useEffect(() => {
@@ -38,7 +38,12 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
       style={[
         StyleSheet.absoluteFill,
         styles.scrim,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
+        {
+          paddingTop: insets.top,
+          paddingRight: insets.right + SPACE.xl,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left + SPACE.xl,
+        },
         FADE_IN,
       ]}
     >
@@ -81,7 +86,6 @@ const styles = StyleSheet.create({
     backgroundColor: SCRIM,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xl,
   },
   card: {
     width: '100%',

@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useScreenFit from '../../hooks/useScreenFit';
 import { ToneContext } from '../../hooks/useTone';
@@ -14,14 +13,17 @@ import Banner from '../ui/Banner';
  * @param {{ error?: import('../../services/failures').Failure }} props
  */
 export default function Screen({ testID, tone = DAY, error, footer, children }) {
-  const insets = useSafeAreaInsets();
-  const { isShort } = useScreenFit();
+  const { insets, isShort } = useScreenFit();
   const paddingBottom = Math.max(insets.bottom + SPACE.sm, isShort ? SPACE.lg : SPACE.footer);
   const hasFooter = Boolean(footer || error);
 
   return (
     <ToneContext value={tone}>
-      <LinearGradient testID={testID} colors={tone.ground} style={styles.ground}>
+      <LinearGradient
+        testID={testID}
+        colors={tone.ground}
+        style={[styles.ground, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
         <KeyboardAvoidingView
           behavior="padding"
           // The keyboard covers the home bar, so it may cover the footer's room for it too.

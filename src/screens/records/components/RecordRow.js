@@ -15,6 +15,7 @@ import useGoTo from '../../../hooks/useGoTo';
 import { copingNames } from '../../../rules/copings/names';
 import { inline } from '../../../rules/text';
 import { clockText } from '../../../rules/time/wording';
+import { changeText } from '../../../rules/wording';
 import { SPACE } from '../../../theme/measures';
 
 function Fact(props) {
@@ -26,6 +27,10 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
   const goTo = useGoTo();
   const { label, icon, color } = EMOTION_BY_ID[session.emotionId];
   const tag = TRIGGER_BY_ID[session.triggerId]?.label;
+  const clock = clockText(session.startedAt, is24Hour);
+  const names = copingNames(session, copingsById);
+  const noted = session.note && inline(session.note);
+  const spoken = [label, clock, changeText(session.before, session.after), names, tag, noted];
   const { isStacked } = layout;
   const joined = (text) => (isStacked ? text : `· ${text}`);
 
@@ -36,13 +41,13 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
   );
   const time = (
     <Fact key="time" style={styles.time}>
-      {joined(clockText(session.startedAt, is24Hour))}
+      {joined(clock)}
     </Fact>
   );
-  const levels = <LevelChange key="levels" session={session} style={styles.whole} />;
+  const levels = <LevelChange key="levels" session={session} isInRow style={styles.whole} />;
   const copings = (
     <Fact key="copings" style={styles.shrinks}>
-      {copingNames(session, copingsById)}
+      {names}
     </Fact>
   );
   const trigger = tag && (
@@ -50,9 +55,9 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
       {joined(tag)}
     </Fact>
   );
-  const note = session.note && (
+  const note = noted && (
     <Fact key="note" shade="text" style={styles.shrinks}>
-      {inline(session.note)}
+      {noted}
     </Fact>
   );
   const lines = isStacked
@@ -70,6 +75,7 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
       )}
       <Squishy
         testID={`record-${session.id}`}
+        aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => goTo(ROUTES.RECORD, { id: session.id })}
       >
         <Card style={styles.card}>

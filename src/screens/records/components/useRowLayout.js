@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import useScreenFit from '../../../hooks/useScreenFit';
-import useTextScale from '../../../hooks/useTextScale';
 import { SPACE } from '../../../theme/measures';
 
 export const ROW_PADDING = SPACE.md;
@@ -13,8 +12,8 @@ const LINE = 23;
  * rows before it. With large text, each fact has a line of its own.
  */
 export default function useRowLayout() {
-  const line = Math.ceil(LINE * useTextScale());
-  const { isNarrow, isLargeText: isStacked } = useScreenFit();
+  const { textScale, isNarrow, isLargeText: isStacked } = useScreenFit();
+  const line = Math.ceil(LINE * textScale);
 
   return useMemo(
     () => ({

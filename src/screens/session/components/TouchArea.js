@@ -11,7 +11,11 @@ const KEY_PRESS = Platform.OS === 'web' ? PointerType.KEY : null;
 function activationProps(onActivate) {
   return Platform.select({
     ios: { onAccessibilityTap: onActivate },
-    android: { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: onActivate },
+    // TalkBack, a switch and a keyboard each click the view. A finger's click has a pointer type.
+    android: {
+      focusable: true,
+      onClick: ({ nativeEvent }) => !nativeEvent.pointerType && onActivate(),
+    },
     // A click with no pointer behind it comes from a keyboard or a screen reader.
     web: { onClick: (event) => event.detail === 0 && onActivate() },
   });

@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import Bar from './Bar';
 import AppText from '../../../components/ui/AppText';
-import useTextScale from '../../../hooks/useTextScale';
+import useScreenFit from '../../../hooks/useScreenFit';
 import { SPACE } from '../../../theme/measures';
 
 const BAR_LABEL_WIDTH = 66;
 
 /** A label, with a muted `mark` if it has one, and a figure, over a Bar with any `barLabel`. */
 export default function BarRow({ label, mark, figure, barLabel, testID, ...bar }) {
-  const minWidth = BAR_LABEL_WIDTH * useTextScale();
+  const minWidth = BAR_LABEL_WIDTH * useScreenFit().textScale;
 
   return (
     <View accessible testID={testID} style={!barLabel && styles.spaced}>

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/ui/AppText';
-import useTextScale from '../../../hooks/useTextScale';
+import useScreenFit from '../../../hooks/useScreenFit';
 import { levelsText, overviewOpening } from '../../../rules/stats/wording/overview';
 import { levelText } from '../../../rules/wording';
 import { SPACE } from '../../../theme/measures';
 
 /** In pieces, since a phone gives a Text inside another no view, and so no test id, of its own. */
 export default function OverviewTitle({ stats }) {
-  const columnGap = SPACE.xs * useTextScale();
+  const columnGap = SPACE.xs * useScreenFit().textScale;
   const opening = overviewOpening(stats);
   const isEmpty = stats.totalSessions === 0;
 

@@ -24,6 +24,7 @@ const figuresOf = ({ sessions, averageBefore, averageAfter, averageRelief }) => 
     <LevelChange
       session={{ before: levelText(averageBefore), after: levelText(averageAfter) }}
       variant="small"
+      isInRow
     />
   ) : (
     figure(NO_VALUE)

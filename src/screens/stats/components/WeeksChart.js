@@ -4,7 +4,6 @@ import LevelDot from './LevelDot';
 import WeekMark from './WeekMark';
 import AppText from '../../../components/ui/AppText';
 import useScreenFit from '../../../hooks/useScreenFit';
-import useTextScale from '../../../hooks/useTextScale';
 import { chartEnds, weeksInWords } from '../../../rules/stats/wording/overview';
 import { CHART } from '../../../theme/colors';
 import { SPACE } from '../../../theme/measures';
@@ -22,7 +21,7 @@ const caption = (text, style) => (
 
 export default function WeeksChart({ stats }) {
   const { weeks } = stats;
-  const scale = useTextScale();
+  const scale = useScreenFit().textScale;
   const { isNarrow } = useScreenFit();
   const height = HEIGHT * scale;
   const [start, end] = chartEnds(stats);

@@ -1,6 +1,5 @@
 // React Native runs Yoga with all its errata: old departures from CSS that apps have come to rely
 // on. Where they move a box, a phone shows something that no browser test can see.
-import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { Errata } from 'yoga-layout/load';
 
@@ -40,11 +39,10 @@ function faultsIn(box, onPhone, inCss, names) {
 }
 
 /** Lays out what is rendered with and without the errata, and throws if any box differs. */
-export default function checkLayout() {
-  if (screen.isDetached) return;
+export default function checkLayout(rendered) {
   const window = Dimensions.get('window');
 
-  for (const box of boxesOf(screen.toJSON(), window.fontScale)) {
+  for (const box of boxesOf(rendered, window.fontScale)) {
     const key = JSON.stringify([window, box], withoutWording);
     if (passed.has(key)) continue;
     const frames = [Errata.All, Errata.None].map((errata) => layOut(box, window, errata));

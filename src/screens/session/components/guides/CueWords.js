@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import BreathCount from './BreathCount';
 import AppText from '../../../../components/ui/AppText';
 import useScreenFit from '../../../../hooks/useScreenFit';
-import useTextScale from '../../../../hooks/useTextScale';
 import { LIVE_TEXT } from '../../../../services/accessibility';
 import { SPACE } from '../../../../theme/measures';
 import { FIXED_TYPE } from '../../../../theme/type';
@@ -16,10 +15,10 @@ const ROOM = { title: 68, heading: 50, body: 44 };
  * @param {{ cue: import('../../../../data/guides').Cue }} props
  */
 export default function CueWords({ cue: { text, word, breath, ms }, isRunning }) {
-  const { isCramped, isLargeText } = useScreenFit();
+  const { textScale, isCramped, isLargeText } = useScreenFit();
   const leading = isLargeText || isCramped ? 'heading' : 'title';
   const variant = word ? 'body' : leading;
-  const minHeight = ROOM[variant] * useTextScale();
+  const minHeight = ROOM[variant] * textScale;
 
   return (
     <View style={[styles.words, isCramped && styles.besideBlob]}>

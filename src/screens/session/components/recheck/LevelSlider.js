@@ -1,27 +1,14 @@
 import Slider from '@react-native-community/slider';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import sliderAccess from './sliderAccess';
 import AppText from '../../../../components/ui/AppText';
 import { MAX_LEVEL } from '../../../../data/limits';
-import { roleProps } from '../../../../services/accessibility';
 import { preventFling } from '../../../../services/fling';
 import useDraft, { dispatch } from '../../../../stores/draft';
 import { NIGHT, WHITE } from '../../../../theme/colors';
 import { SPACE, TARGET } from '../../../../theme/measures';
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const STEPS = {
-  increment: 5,
-  decrement: -5,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  PageUp: 10,
-  PageDown: -10,
-  End: MAX_LEVEL,
-  Home: -MAX_LEVEL,
-};
 // How far the thumb's centre stays from each end of the slider.
 const TRACK_INSET = Platform.select({ ios: 14, android: 16, web: 10 });
 const WEB_LOOK = Platform.select({
@@ -33,39 +20,17 @@ const slideTo = (level) => dispatch({ type: 'slide', level });
 export default function LevelSlider() {
   const before = useDraft((draft) => draft.before);
   const after = useDraft((draft) => draft.after);
-
-  function handleStep(name, event) {
-    if (!STEPS[name]) return;
-    event?.preventDefault();
-    slideTo(after + STEPS[name]);
-  }
+  const access = sliderAccess({ before, after }, slideTo);
 
   return (
     <View>
-      {/* The library's slider tells a browser no value and takes no keys, so this view does both. */}
-      <View
-        ref={preventFling}
-        testID="slider"
-        accessible
-        {...roleProps('slider')}
-        tabIndex={0}
-        aria-label="How strong it is now"
-        aria-valuemin={0}
-        aria-valuemax={MAX_LEVEL}
-        aria-valuenow={after}
-        aria-valuetext={`${after}%, was ${before}%`}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={(event) => handleStep(event.nativeEvent.actionName)}
-        onKeyDown={(event) => handleStep(event.key, event)}
-      >
+      <View ref={preventFling} testID="slider" {...access.frame}>
         <View style={styles.track}>
           <View style={[styles.startMark, { left: `${before}%` }]} />
         </View>
         <Slider
           testID="slider-track"
-          aria-hidden
-          accessibilityRole="none"
-          importantForAccessibility="no-hide-descendants"
+          {...access.slider}
           style={styles.slider}
           minimumValue={0}
           maximumValue={MAX_LEVEL}

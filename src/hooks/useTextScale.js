@@ -1,5 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-export default function useTextScale() {
-  return useWindowDimensions().fontScale;
-}

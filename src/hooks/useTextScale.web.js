@@ -1,5 +1,0 @@
-const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
-
-export default function useTextScale() {
-  return scale;
-}

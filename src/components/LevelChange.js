@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './ui/AppText';
 import Arrow from './ui/Arrow';
-import useScreenFit from '../hooks/useScreenFit';
 import useTone from '../hooks/useTone';
 import { changeText } from '../rules/wording';
 import { SPACE } from '../theme/measures';
@@ -26,7 +25,7 @@ export default function LevelChange({
   return (
     <View {...spoken} style={[styles.row, style]}>
       {level(before)}
-      <Arrow scale={useScreenFit().textScale} color={useTone()[shade]} />
+      <Arrow color={useTone()[shade]} />
       {level(after)}
     </View>
   );

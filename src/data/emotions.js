@@ -1,14 +1,15 @@
 import { PASTELS } from '../theme/colors';
 
+/** A feeling's icon is its strongest face in drawings/faces.js. */
 export const EMOTIONS = [
-  { id: 'irritation', label: 'Irritation', color: PASTELS.apricot, icon: 'zap' },
-  { id: 'anxiety', label: 'Anxiety', color: PASTELS.lilac, icon: 'activity' },
-  { id: 'anger', label: 'Anger', color: PASTELS.coral, icon: 'flame' },
-  { id: 'fear', label: 'Fear', color: PASTELS.periwinkle, icon: 'ghost' },
-  { id: 'sadness', label: 'Sadness', color: PASTELS.sky, icon: 'cloud-rain' },
-  { id: 'loneliness', label: 'Loneliness', color: PASTELS.orchid, icon: 'moon' },
-  { id: 'tiredness', label: 'Tiredness', color: PASTELS.olive, icon: 'battery-low' },
-  { id: 'worry', label: 'Worry', color: PASTELS.mint, icon: 'tornado' },
+  { id: 'irritation', label: 'Irritation', color: PASTELS.apricot },
+  { id: 'anxiety', label: 'Anxiety', color: PASTELS.lilac },
+  { id: 'anger', label: 'Anger', color: PASTELS.coral },
+  { id: 'fear', label: 'Fear', color: PASTELS.periwinkle },
+  { id: 'sadness', label: 'Sadness', color: PASTELS.sky },
+  { id: 'loneliness', label: 'Loneliness', color: PASTELS.orchid },
+  { id: 'tiredness', label: 'Tiredness', color: PASTELS.olive },
+  { id: 'worry', label: 'Worry', color: PASTELS.mint },
 ];
 
 export const EMOTION_IDS = EMOTIONS.map(({ id }) => id);

@@ -1,7 +1,9 @@
 export const MB = 1_000_000;
 
 export const MAX_LEVEL = 100;
-// From this level on, Result speaks of support.
+// A feeling is mild below the first of these levels, and heavy or still strong from the others on.
+export const MILD_BELOW = 40;
+export const HEAVY = 50;
 export const STILL_STRONG = 80;
 export const MAX_NAME_LENGTH = 20;
 export const MAX_NOTE_LENGTH = 100;

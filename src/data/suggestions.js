@@ -1,12 +1,12 @@
 import { GUIDE_BY_ID } from './guides';
 
-/** The ideas for a first list. `start` is what the button that starts one says. */
+/** The ideas for a first list. The first is the one that a first visit can start with one touch. */
 export const SUGGESTIONS = [
-  { name: 'Deep breath', guideType: 'breathe', start: 'Breathe with Pofu now' },
-  { name: 'Stretch', guideType: 'stretch', start: 'Stretch with Pofu now' },
-  { name: 'Walk', guideType: 'walk', start: 'Walk now' },
-  { name: 'Music', guideType: 'music', start: 'Put on music now' },
-  { name: 'Warm drink', guideType: 'drink', start: 'Get a warm drink now' },
-  { name: 'Bath', guideType: 'bath', start: 'Take a bath now' },
-  { name: 'Write it out', guideType: 'write', start: 'Write it out now' },
+  { name: 'Deep breath', guideType: 'breathe' },
+  { name: 'Stretch', guideType: 'stretch' },
+  { name: 'Walk', guideType: 'walk' },
+  { name: 'Music', guideType: 'music' },
+  { name: 'Warm drink', guideType: 'drink' },
+  { name: 'Bath', guideType: 'bath' },
+  { name: 'Write it out', guideType: 'write' },
 ].map((suggestion) => ({ ...suggestion, icon: GUIDE_BY_ID[suggestion.guideType].icon }));

@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
 
 import useAppState from './useAppState';
-import { noteProblem, tidyNote } from '../rules/text';
+import { SESSION, checkedRow } from '../rules/schema';
+import { noteProblem } from '../rules/text';
 import { failureOf } from '../services/failures';
 import { ask, confirmLoss } from '../stores/dialogs';
 import { annotateSession, findSession } from '../stores/savedSessions';
 
 /**
- * @typedef {object} Edits
- * @property {string | null} triggerId
- * @property {string} note As typed, so it may be too long.
- * @property {string} earlierNote The record's note when the editing began.
+ * @typedef {Partial<import('../rules/schema').Session> & { note: string, earlierNote: string }} Edits
+ *   The fields that have been edited. `note` is as typed, so it may be too long, and `earlierNote`
+ *   is the record's when the editing began.
  */
 
 const retryQuestion = ({ title, detail = '' }) => ({
@@ -30,25 +30,24 @@ const tooLongQuestion = ({ note, earlierNote }) => ({
   cancel: 'Shorten it',
 });
 
-/** @returns {Edits} */
-function storedEdits(id) {
-  const session = findSession(id);
-  const note = session?.note ?? '';
-  return { triggerId: session?.triggerId ?? null, note, earlierNote: note };
-}
-
-async function store(id, { triggerId, note }) {
+/** Writes nothing unless the record is stored, and would change. */
+async function store(id, edits) {
   const stored = findSession(id);
-  if (stored && (stored.triggerId !== triggerId || stored.note !== tidyNote(note)))
-    await annotateSession(id, { triggerId, note });
+  const edited = stored && checkedRow(SESSION, { ...stored, ...edits });
+  if (JSON.stringify(edited) !== JSON.stringify(stored)) await annotateSession(id, edits);
 }
 
 /**
- * The tag and note being edited for the session with this id.
+ * The editing of a session's fields. `values` has all of them, and `edit` takes any.
+ * @param {import('../rules/schema').Session} session
  * @param {Edits} [initial] Those of an editing that goes on.
  */
-export default function useAnnotation(id, initial) {
-  const [edits, setEdits] = useState(() => initial ?? storedEdits(id));
+export default function useAnnotation(session, initial) {
+  const { id } = session;
+  const [opened] = useState(() => findSession(id) ?? session);
+  const [edits, setEdits] = useState(
+    initial ?? { note: opened.note ?? '', earlierNote: opened.note ?? '' },
+  );
   // A save can be slow and typing goes on meanwhile, so saving reads these and not a render's state.
   const latest = useRef(edits);
   const lastFittingNote = useRef('');
@@ -60,12 +59,10 @@ export default function useAnnotation(id, initial) {
     setEdits(latest.current);
   }
 
-  /** Saves the tag and this note, after any earlier save. Resolves to a Failure, or null. */
+  /** Saves the edits with this note, after any earlier save. Resolves to a Failure, or null. */
   function trySave(note) {
-    const { triggerId } = latest.current;
-    lastSave.current = lastSave.current
-      .then(() => store(id, { triggerId, note }))
-      .then(() => null, failureOf);
+    const saving = { ...latest.current, note };
+    lastSave.current = lastSave.current.then(() => store(id, saving)).then(() => null, failureOf);
     return lastSave.current;
   }
 
@@ -74,7 +71,7 @@ export default function useAnnotation(id, initial) {
     if (state !== 'background') return;
     const { note } = latest.current;
     // What came before a note that is too long is better than nothing, but replaces nothing.
-    trySave(noteProblem(note) ? storedEdits(id).note || lastFittingNote.current : note);
+    trySave(noteProblem(note) ? findSession(id)?.note || lastFittingNote.current : note);
   });
 
   /** Resolves to whether the screen may close. */
@@ -91,5 +88,5 @@ export default function useAnnotation(id, initial) {
     return latest.current === saving || saveBeforeLeaving();
   }
 
-  return { edits, edit, saveBeforeLeaving };
+  return { values: { ...opened, ...edits }, edits, edit, saveBeforeLeaving };
 }

@@ -9,8 +9,8 @@ import { savedData } from '../stores/savedData';
 
 const MINUTE_MS = 60_000;
 
-// With its offset, so that a change of zone counts as a change.
-const thisMinute = () => currentStamp().replace(/\d\d\.\d{3}/, '00.000');
+// As text, so that the same minute compares equal. With its offset, a change of zone is a change.
+const readClock = () => `${currentStamp().replace(/\d\d\.\d{3}/, '00.000')} ${uses24HourClock()}`;
 
 function watchMinutes(onChange) {
   let timer;
@@ -39,12 +39,12 @@ export default function useHistory() {
     isFocused ? savedData.subscribe : watchNothing,
     savedData.getState,
   );
-  const minute = useSyncExternalStore(isFocused ? watchMinutes : watchNothing, thisMinute);
-  const is24Hour = useSyncExternalStore(isFocused ? watchMinutes : watchNothing, uses24HourClock);
+  const clock = useSyncExternalStore(isFocused ? watchMinutes : watchNothing, readClock);
+  const [minute, is24Hour] = clock.split(' ');
 
   return {
     sessions,
-    is24Hour,
+    is24Hour: is24Hour === 'true',
     copingsById: useMemo(() => byId(copings), [copings]),
     now: useMemo(() => new Date(minute), [minute]),
   };

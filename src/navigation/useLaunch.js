@@ -13,7 +13,8 @@ const WELCOME = 'Pofu is a blob to tap in a bad moment. Everything stays on this
 
 const MEDICAL_QUESTION = {
   title: 'Before you start',
-  message: `${WELCOME}\n\n${MEDICAL_NOTICE}`,
+  message: `${WELCOME}\n${MEDICAL_NOTICE}`,
+  isLow: true,
   choices: [{ id: 'confirm', label: 'Got it', kind: 'main' }],
 };
 

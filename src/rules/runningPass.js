@@ -4,32 +4,26 @@ import { forEachRunPaced } from './pacing';
 const startsWith = (sessions, start) => start.every((row, index) => row === sessions[index]);
 
 /**
- * A pass over the records that is remembered, so that a save only adds its own record to it.
+ * A pass over the records that is remembered, so that a save only adds its own record to it. A sum
+ * holds until the next is asked for.
  * @param {(sessions: object[], sum?: object) => object} add Adds to `sum`, or else to a new one.
- * @param {(sessions: object[], sum: object) => any} finish Makes a result that outlasts `sum`.
  */
-export function runningPass(add, finish) {
-  let last = null;
-  // A screen that shows during the launch read asks for the result of no records.
-  const hasRun = () => last?.sessions.length > 0;
-  const finished = (sessions, sum) => ({ sessions, sum, result: finish(sessions, sum) });
-
-  const sumOf = (sessions) =>
-    last && startsWith(sessions, last.sessions)
-      ? add(sessions.slice(last.sessions.length), last.sum)
-      : add(sessions);
+export function runningPass(add) {
+  let [seen, sum] = [[], add([])];
 
   return {
-    resultFor(sessions) {
-      if (last?.sessions !== sessions) last = finished(sessions, sumOf(sessions));
-      return last.result;
+    sumOf(sessions) {
+      if (sessions !== seen)
+        sum = startsWith(sessions, seen) ? add(sessions.slice(seen.length), sum) : add(sessions);
+      seen = sessions;
+      return sum;
     },
-    /** Makes the first pass in slices, unless a result is asked for sooner. */
+    /** Makes the first pass in slices, unless the sum is asked for sooner. */
     async runAhead(sessions) {
-      if (hasRun()) return;
-      const sum = add([]);
-      await forEachRunPaced(sessions, (run) => add(run, sum));
-      if (!hasRun()) last = finished(sessions, sum);
+      if (seen.length > 0) return;
+      const ahead = add([]);
+      await forEachRunPaced(sessions, (run) => add(run, ahead));
+      if (seen.length === 0) [seen, sum] = [sessions, ahead];
     },
   };
 }

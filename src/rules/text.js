@@ -27,11 +27,14 @@ const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const RIGHT_TO_LEFT =
   /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
-/** A user's text for showing among other words: on one line, and unable to reorder them. */
+/**
+ * A user's text for showing among other words: on one line, and unable to reorder them. Browsers and
+ * Android take a line's direction from its first letter, even an isolated one, so a mark goes first.
+ */
 export function inline(text) {
   const plain = text
     .replace(DIRECTION_MARKS, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
-  return RIGHT_TO_LEFT.test(plain) ? `\u2068${plain}\u2069` : plain;
+  return RIGHT_TO_LEFT.test(plain) ? `\u200e\u2068${plain}\u2069` : plain;
 }

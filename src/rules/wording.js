@@ -1,4 +1,5 @@
 // How numbers are written on screen.
+import { EMOTION_BY_ID } from '../data/emotions';
 
 export const NO_VALUE = '—';
 
@@ -29,3 +30,5 @@ export const listText = (items) =>
 
 /** "from 65% to 42%", of two levels or two averages. */
 export const changeText = (before, after) => `from ${levelText(before)}% to ${levelText(after)}%`;
+
+export const feelingName = (emotionId) => EMOTION_BY_ID[emotionId].label.toLowerCase();

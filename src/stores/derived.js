@@ -2,19 +2,18 @@
 import { savedData } from './savedData';
 import { dealIntoMonths, newestFirst } from '../rules/recordMonths';
 import { runningPass } from '../rules/runningPass';
-import { prepareStats } from '../rules/stats';
 import { tally } from '../rules/stats/tally';
 
-const stats = runningPass(tally, prepareStats);
-const months = runningPass(dealIntoMonths, (_, dealt) => newestFirst(dealt));
+const counts = runningPass(tally);
+const months = runningPass(dealIntoMonths);
 
-/** @returns {import('../rules/stats').Stats} */
-export const statsOf = (sessions, now) => stats.resultFor(sessions)(now);
+/** @returns {import('../rules/stats/tally').Tally} To be read at once, and not kept. */
+export const tallyOf = counts.sumOf;
 
 /** @returns {import('../rules/recordMonths').Month[]} Newest first. */
-export const monthsOf = (sessions) => months.resultFor(sessions);
+export const monthsOf = (sessions) => newestFirst(months.sumOf(sessions));
 
 /** For after the launch read, so that no screen has to wait for a long history. */
 export async function deriveAhead() {
-  for (const pass of [stats, months]) await pass.runAhead(savedData.getState().sessions);
+  for (const pass of [counts, months]) await pass.runAhead(savedData.getState().sessions);
 }

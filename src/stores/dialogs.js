@@ -6,6 +6,7 @@ import { yieldToUi } from '../rules/pacing';
  * @typedef {object} Question
  * @property {string} title
  * @property {string} [message]
+ * @property {boolean} [isLow] It lies at the foot of the screen, and leaves the rest in view.
  * @property {(answer: Function) => object} [renderOptions] More answers than fit as buttons.
  * @property {{ id: string, label: string, kind: string }[]} [choices] Buttons; `id` is the answer.
  */

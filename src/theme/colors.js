@@ -1,6 +1,7 @@
 export const INK = '#43344A';
 export const WHITE = '#FFFFFF';
 export const SCRIM = 'rgba(43, 30, 52, 0.55)';
+export const FAINT_SCRIM = 'rgba(43, 30, 52, 0.15)';
 export const ALMOST_CLEAR = '#FFFFFF01';
 export const BLUSH = '#F98A96';
 export const POFU = '#FFD6BA';
@@ -33,9 +34,9 @@ export const PROP = { violet: '#9A82E6', water: '#DDF0FA', tea: '#DE9B6B', soft:
 export const CHART = {
   bar: '#9C84E4',
   peak: '#5F41C4',
-  before: '#E26F58',
+  before: '#C4482F',
   after: '#5F41C4',
-  stem: '#D5C8D6',
+  band: '#FFEEDF',
   empty: '#ECE6E2',
 };
 

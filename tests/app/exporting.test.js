@@ -54,7 +54,9 @@ test('the wipe page offers the damaged text, which a backup leaves out', async (
   await share('export-first');
   await share('export-set-aside');
   expect(device.shared.map((text) => text.includes('[{"cut'))).toEqual([false, true]);
-  await press('confirm', 'confirm', 'wipe');
+  await press('confirm', 'confirm');
+  expect(screen.queryByTestId('wipe')).toBeNull();
+  await press('tab-about');
   expect(screen.queryByTestId('export-set-aside')).toBeNull();
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { GUIDES } from '../../src/data/guides';
+import { GUIDES, GUIDE_BY_ID } from '../../src/data/guides';
 import { aCoping } from '../support/histories';
 import {
   coping,
@@ -19,7 +19,7 @@ import { motor } from './support/deviceHaptics';
 
 test.each(GUIDES)(
   '$id renders, and goes through three or more cues of its own',
-  async ({ id, cues }) => {
+  async ({ id, cues, holdsIcon }) => {
     const own = aCoping(0, { guideType: id, icon: 'constructor' });
     await launch({ copings: [own] });
     reduceMotion();
@@ -30,12 +30,11 @@ test.each(GUIDES)(
       seen.push(textOf('cue'));
       await wait(ms);
     }
-    // Only stretching has no opening cue.
-    const again = cues[id === 'stretch' ? 0 : 1];
+    const again = cues.find(({ opens }) => !opens);
     expect([...seen, textOf('cue')]).toEqual([...cues, again].map(({ text }) => text));
     expect(new Set(seen).size).toBeGreaterThanOrEqual(3);
     expect(screen.queryAllByTestId('held-icon', { includeHiddenElements: true })).toHaveLength(
-      id === 'generic' ? 1 : 0,
+      holdsIcon ? 1 : 0,
     );
   },
 );
@@ -99,8 +98,14 @@ describe.each([
   });
 });
 
+test('breathing and stretching, which are followed with no hands, keep the screen on', () => {
+  expect([GUIDE_BY_ID.breathe, GUIDE_BY_ID.stretch]).toMatchObject(
+    Array(2).fill({ keepsScreenOn: true }),
+  );
+});
+
 test('the three stretches have three poses', () => {
-  const lefts = GUIDES[1].cues.filter(({ to }) => to < 0);
+  const lefts = GUIDE_BY_ID.stretch.cues.filter(({ to }) => to < 0);
   for (const partOf of [
     ({ motion }) => motion,
     ({ faceMotion }) => faceMotion,
@@ -125,15 +130,12 @@ test('stretching says what to stretch, left and then right', async () => {
   expect(textOf('cue')).toBe('Arms up, and lean to the right.');
 });
 
-test.each([
-  ['breathing', 0, 1],
-  ['stretching', 1, 1],
-  ['a walk', 2, 0],
-])(
-  'the screen is kept on during %s only as needed, and only in view',
-  async (name, index, held) => {
-    await launch();
-    await reach('guide', index);
+test.each(GUIDES)(
+  'the screen is kept on during $id only as needed, and only in view',
+  async ({ id, keepsScreenOn }) => {
+    const held = keepsScreenOn ? 1 : 0;
+    await launch({ copings: [aCoping(0, { guideType: id })] });
+    await reach('guide');
     const counts = [display.awakeTags.size];
     for (const move of [
       () => press('close'),

@@ -21,7 +21,7 @@ const MOVES = {
   next: () => (shownScreen() === 'recheck' ? press('next', 'next') : press('next')),
   back: ({ level }) => WAYS_BACK[level % 2][1](),
   tap: () => tap(),
-  stroke,
+  stroke: () => stroke(),
   slide: ({ level }) => slide(level),
   // At 0%, the hint has its place.
   reset: () => (textOf('percent') === '0%' ? textOf('hint') : press('reset')),

@@ -3,12 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import { Platform } from 'react-native';
 
-import { launch, nativeScreens, reach, stroke } from './support/app';
-
-const HIDDEN_TOO = { includeHiddenElements: true };
-const all = (testID) => screen.queryAllByTestId(testID, HIDDEN_TOO);
-const opacityOf = (view) => view.props.jestAnimatedStyle.value.opacity;
-const countSeen = (views) => views.filter((view) => opacityOf(view) > 0).length;
+import { launch, nativeScreens, reach, reduceMotion, stroke, textOf, wait } from './support/app';
+import { all, countSeen, styleOf } from './support/views';
 
 const IS_IOS = Platform.OS === 'ios';
 
@@ -39,4 +35,34 @@ test('each screen sets the status bar, which is light under the night sky', asyn
       .map(({ props }) => props.statusBarStyle)
       .join(),
   ).toBe('dark,dark,dark,dark,light,light');
+});
+
+describe('a tap', () => {
+  const hand = () => styleOf(all('hand')[0]).transform;
+
+  async function tapOnRecheck() {
+    await launch();
+    await reach('recheck');
+    await stroke(3);
+  }
+
+  test('shows a stroke for a moment, and changes no value', async () => {
+    await tapOnRecheck();
+    const start = hand();
+    await wait(500);
+    expect(hand()).not.toEqual(start);
+    await wait(1500);
+    expect([all('stroke-hint'), textOf('percent')]).toEqual([[], '60%']);
+  });
+
+  test('shows it still under reduce motion, and a real stroke ends it', async () => {
+    await tapOnRecheck();
+    reduceMotion();
+    await wait(100);
+    const start = hand();
+    await wait(500);
+    expect(hand()).toEqual(start);
+    await stroke();
+    expect([all('stroke-hint'), textOf('percent')]).toEqual([[], '58%']);
+  });
 });

@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import AppText from '../../src/components/ui/AppText';
 import { ICONS } from '../../src/components/ui/icons';
 import { COPING_ICONS } from '../../src/data/copingIcons';
-import { EMOTIONS } from '../../src/data/emotions';
 import { GUIDES } from '../../src/data/guides';
 import { COPINGS, aSession } from '../support/histories';
 import { button, coping, launch, press, reach, shownScreen, tap, textOf } from './support/app';
@@ -62,10 +61,7 @@ test('a rendering error shows a calm screen, and the app carries on with its rec
 });
 
 test('every icon that the data names can be drawn', () => {
-  const names = [
-    ...COPING_ICONS.map(({ name }) => name),
-    ...[...EMOTIONS, ...GUIDES].map(({ icon }) => icon),
-  ];
+  const names = [...COPING_ICONS.map(({ name }) => name), ...GUIDES.map(({ icon }) => icon)];
   expect(names.filter((name) => !ICONS.get(name))).toEqual([]);
 });
 

@@ -45,7 +45,7 @@ test('a whole session on a fresh install is in Records and Stats after a restart
 
   await restart();
   expect(disk.read('sessions')).toEqual([
-    {
+    aSession(0, {
       id: expect.any(String),
       startedAt: expect.stringMatching(/T\d\d:\d\d:\d\d\.\d{3}[+-]\d\d:\d\d$/),
       endedAt: expect.any(String),
@@ -56,7 +56,7 @@ test('a whole session on a fresh install is in Records and Stats after a restart
       copingIds: [disk.read('copings')[0].id],
       triggerId: 'work',
       note: 'Long day',
-    },
+    }),
   ]);
   await press('tab-records');
   expect(textOf(/^record-/)).toMatch(/^Worry· \d\d:\d\d8040Deep breath· WorkLong day$/);

@@ -16,11 +16,7 @@ import {
   wait,
 } from './support/app';
 import { motor } from './support/deviceHaptics';
-
-const HIDDEN_TOO = { includeHiddenElements: true };
-const all = (testID) => screen.queryAllByTestId(testID, HIDDEN_TOO);
-const opacityOf = (view) => view.props.jestAnimatedStyle.value.opacity;
-const countSeen = (views) => views.filter((view) => opacityOf(view) > 0).length;
+import { HIDDEN_TOO, all, countSeen } from './support/views';
 
 const IS_IOS = Platform.OS === 'ios';
 
@@ -120,4 +116,19 @@ test('a cancelled touch ends the gesture', async () => {
   const manager = { end: jest.fn() };
   blobHandlers().onTouchesCancelled({ changedTouches: [{ id: 0 }], numberOfTouches: 1 }, manager);
   expect(manager.end).toHaveBeenCalledTimes(1);
+});
+
+test('the burst covers the screen until it ends, and taps during it count', async () => {
+  await launch();
+  await press('emotion-tiredness');
+  await tap(19);
+  expect(all('burst')).toEqual([]);
+  await tap(3);
+  await wait(300);
+  expect([countSeen(all('burst')), countSeen(all('burst-layer'))]).toEqual([1, 3]);
+  await wait(2100);
+  await tap();
+  expect(all('burst')).toEqual([]);
+  await press('next', 'start', 'next', 'next');
+  expect(disk.read('sessions')).toMatchObject([{ tapCount: 23 }]);
 });

@@ -17,9 +17,9 @@ import {
   textOf,
   type,
 } from './support/app';
+import { HIDDEN_TOO } from './support/views';
 
 const IS_IOS = Platform.OS === 'ios';
-const HIDDEN_TOO = { includeHiddenElements: true };
 const goBack = IS_IOS ? swipeBack : hardwareBack;
 
 test.each([

@@ -1,6 +1,7 @@
 // What has to be in view without scrolling.
-import { COPINGS, aBackup, aHistory, aSession } from '../support/histories';
+import { COPINGS, aBackup, aCoping, aHistory, aSession } from '../support/histories';
 import { expect, test } from './support/journey';
+import wordsOn from './support/wordsOn';
 
 const WHOLE = { ratio: 1 };
 
@@ -35,19 +36,68 @@ for (const [width, height] of [
   });
 }
 
-for (const after of [20, 95]) {
-  test(`seven copings, and the tags and note of a Result at ${after}, fit at 390×844`, async ({
+test('at 360×640, Pofu, seven copings and the button are in view, in 40 words', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.open({ copings: COPINGS, sessions: aHistory(400) });
+  await phone.reachCopingPick();
+  await expectInView(
     phone,
+    'pofu',
+    'track-record',
+    'start',
+    ...COPINGS.map(({ id }) => `coping-${id}`),
+  );
+  expect(await wordsOn(phone, 'coping')).toBeLessThanOrEqual(40);
+});
+
+test('with 30 copings, Pofu gives way, the tiles scroll and the button stays', async ({
+  phone,
+}) => {
+  const more = Array.from({ length: 23 }, (_, number) => aCoping(10 + number));
+  await phone.open({ copings: [...COPINGS, ...more] });
+  await phone.reachCopingPick();
+  await phone.find('manage').scrollIntoViewIfNeeded();
+  await expect(phone.find('pofu')).toHaveCount(0);
+  await expectInView(phone, 'start');
+});
+
+for (const after of [20, 95]) {
+  test(`at 360×780, a Result at ${after} needs no scrolling, and has two rows of four tags`, async ({
+    phone,
+    page,
   }) => {
+    await page.setViewportSize({ width: 360, height: 780 });
     await phone.open({ copings: COPINGS, sessions: aHistory(200) });
-    await phone.reachCopingPick();
-    await expect(phone.find(/^coping-/).nth(6)).toBeInViewport(WHOLE);
-    await phone.press(phone.coping('Walk'), 'next');
-    await phone.slideTo(after);
-    await phone.press('next');
-    await expectInView(phone, 'result-blob', 'trigger-other', 'note');
+    await phone.reachResult({ after });
+    await expectInView(phone, 'result-blob', 'totals', 'note');
+    const tops = await phone
+      .find(/^trigger-/)
+      .evaluateAll((tags) => tags.map((tag) => tag.getBoundingClientRect().top));
+    expect(tops).toEqual([...Array(4).fill(tops[0]), ...Array(4).fill(tops[7])]);
   });
 }
+
+test('the note is one line, and grows to show all of a long one', async ({ phone }) => {
+  await phone.open({ copings: COPINGS, sessions: [aSession(1)] });
+  await phone.press('tab-records', `record-${aSession(1).id}`);
+  expect((await phone.boxOf('note')).height).toBeLessThan(56);
+  await phone.find('note').fill('Wow, what a long day. '.repeat(4));
+  expect(await phone.find('note').evaluate((note) => note.scrollHeight - note.clientHeight)).toBe(
+    0,
+  );
+});
+
+test('the first-launch notice leaves Pofu in view', async ({ phone, page }) => {
+  await phone.open({}, { isFirstLaunch: true });
+  const [pofu, notice] = [
+    await phone.find('pofu').boundingBox(),
+    await page.getByRole('dialog').boundingBox(),
+  ];
+  expect(pofu.y + pofu.height).toBeLessThan(notice.y);
+});
 
 test('at 375×667, a short list comes first, and the ideas follow it', async ({ phone, page }) => {
   await page.setViewportSize({ width: 375, height: 667 });

@@ -20,7 +20,16 @@ for (const textSize of [100, 200]) {
       ['2017-01', 'January 2017'],
       ['2021-02', 'February 2021'],
     ]) {
-      await phone.press('month', `month-${month}`);
+      await phone.press('month');
+      // The older years are drawn as the list is scrolled.
+      await expect(async () => {
+        await phone
+          .find(/^month-/)
+          .last()
+          .scrollIntoViewIfNeeded();
+        await expect(phone.find(`month-${month}`)).toHaveCount(1, { timeout: 200 });
+      }).toPass({ intervals: [0] });
+      await phone.press(`month-${month}`);
       await expect(phone.find('month')).toHaveText(name);
       await expect(row(newestIn(month))).toBeInViewport({ ratio: 1 });
       const [top, first] = await Promise.all(
@@ -30,7 +39,7 @@ for (const textSize of [100, 200]) {
     }
 
     await phone.press('month');
-    await expect(phone.find('month-2021-02')).toBeInViewport({ ratio: 1 });
+    await expect(phone.find('month-2027-01')).toBeInViewport({ ratio: 1 });
     await phone.press('cancel');
 
     await phone.find('records').evaluate((list) => (list.scrollTop -= 200));

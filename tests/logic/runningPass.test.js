@@ -9,7 +9,8 @@ const afresh = (sessions) => newestFirst(dealIntoMonths(sessions));
 function aPass() {
   const add = jest.fn(dealIntoMonths);
   const rowsRead = () => add.mock.calls.flatMap(([rows]) => rows).length;
-  return { ...runningPass(add, (_, dealt) => newestFirst(dealt)), rowsRead };
+  const { runAhead, sumOf } = runningPass(add);
+  return { runAhead, resultFor: (sessions) => newestFirst(sumOf(sessions)), rowsRead };
 }
 
 test('a pass made ahead is used, and a save adds one row and changes no earlier result', async () => {

@@ -41,7 +41,8 @@ test.each(Object.entries({ DAY, NIGHT }))(
   },
 );
 
-test("a chart's marks have 3 to 1 on its card", () => {
+test("a chart's marks have 3 to 1 on its card, and the colours of its figures 4.5", () => {
   const { bar, peak, before, after } = CHART;
-  expect([bar, peak, before, after].filter((mark) => contrast(mark, DAY.surface) < 3)).toEqual([]);
+  expect([bar, peak].filter((mark) => contrast(mark, DAY.surface) < 3)).toEqual([]);
+  expect([before, after].filter((ink) => contrast(ink, DAY.surface) < 4.5)).toEqual([]);
 });

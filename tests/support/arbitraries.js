@@ -38,8 +38,8 @@ export const stampsNear = (instant) =>
 
 export function sessionsNear(instant) {
   const level = fc.integer({ min: 0, max: 100 });
-  const session = fc.record(
-    {
+  const session = fc
+    .record({
       id: fc.integer({ min: 0, max: 200 }).map((number) => idOf(number)),
       startedAt: stampsNear(instant),
       endedAt: stampsNear(instant),
@@ -50,9 +50,8 @@ export function sessionsNear(instant) {
       copingIds: fc.array(fc.constantFrom(...COPING_IDS), { minLength: 1, maxLength: 4 }),
       triggerId: fc.option(fc.constantFrom(...TRIGGER_IDS), { freq: 2 }),
       note: fc.option(text(100)),
-    },
-    { noNullPrototype: true },
-  );
+    })
+    .map((fields) => aSession(0, fields));
   return fc.uniqueArray(session, { selector: ({ id }) => id, maxLength: 80, size: 'max' });
 }
 

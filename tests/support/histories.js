@@ -2,6 +2,7 @@
 import { EMOTION_IDS } from '../../src/data/emotions';
 import { SUGGESTIONS } from '../../src/data/suggestions';
 import { TRIGGER_IDS } from '../../src/data/triggers';
+import { COPING, SESSION, checkedRow } from '../../src/rules/schema';
 
 const DAY_MS = 86_400_000;
 const NOTES = [null, null, null, 'Long meeting', 'Slept badly again', '会議が長すぎた'];
@@ -9,14 +10,22 @@ const NOTES = [null, null, null, 'Long meeting', 'Slept badly again', '会議が
 export const idOf = (number, kind = 0) =>
   `${number.toString(16).padStart(8, '0')}-0000-4000-8000-${kind.toString(16).padStart(12, '0')}`;
 
-export const aCoping = (number, fields) => ({
-  id: idOf(number, 0xc0),
-  name: `Coping ${number}`,
+// Every row is built on one that the schema has read, and so has the default of any optional field.
+const A_COPING = checkedRow(COPING, {
+  id: idOf(0),
+  name: 'Coping',
   icon: 'heart',
   guideType: 'generic',
-  order: number,
+  order: 0,
   archived: false,
   createdAt: '2021-01-01T09:00:00.000+00:00',
+});
+
+export const aCoping = (number, fields) => ({
+  ...A_COPING,
+  id: idOf(number, 0xc0),
+  name: `Coping ${number}`,
+  order: number,
   ...fields,
 });
 
@@ -24,8 +33,8 @@ export const COPINGS = SUGGESTIONS.map(({ name, icon, guideType }, index) =>
   aCoping(index, { name, icon, guideType }),
 );
 
-export const aSession = (number, fields) => ({
-  id: idOf(number),
+const A_SESSION = checkedRow(SESSION, {
+  id: idOf(0),
   startedAt: '2027-01-05T10:00:00.000+00:00',
   endedAt: '2027-01-05T10:01:30.000+00:00',
   emotionId: 'anger',
@@ -33,9 +42,14 @@ export const aSession = (number, fields) => ({
   after: 30,
   tapCount: 12,
   copingIds: [COPINGS[0].id],
-  triggerId: null,
-  note: null,
-  ...fields,
+});
+
+export const aSession = (number, fields) => ({ ...A_SESSION, id: idOf(number), ...fields });
+
+/** The rows of a fixture as today's app holds them, with the default of any field that is newer. */
+export const withDefaults = ({ copings, sessions }) => ({
+  copings: copings.map((coping) => aCoping(0, coping)),
+  sessions: sessions.map((session) => aSession(0, session)),
 });
 
 function seeded(seed) {

@@ -1,5 +1,6 @@
 // The stats that depend on dates or order, worked out the slow way with none of the app's code.
 const dateOf = ({ startedAt }) => startedAt.slice(0, 10);
+const digitsOf = (date) => Number(String(date).replaceAll('-', ''));
 const plusDays = (date, days) =>
   new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
 const relief = ({ before, after }) => (before > after ? before - after : 0);
@@ -27,35 +28,60 @@ const rankingOf = (sessions) =>
     .sort((a, b) => b.uses - a.uses)
     .sort((a, b) => b.averageRelief - a.averageRelief);
 
-function directionOf(halves) {
-  const means = halves.map((some) => levels(some).averageBefore);
-  const [first, second] = halves.map((some, at) => {
+const shown = (some, field = 'averageBefore') => Math.round(levels(some)[field]);
+
+function compare(kind, runs, least) {
+  const means = runs.map((some) => levels(some).averageBefore);
+  const [first, second] = runs.map((some, at) => {
     const spread = some.reduce((sum, { before }) => sum + (before - means[at]) ** 2, 0);
     return spread / (some.length - 1) / some.length;
   });
-  const shown = Math.round(means[1]) - Math.round(means[0]);
-  if (Math.abs(shown) < 5 || (means[1] - means[0]) ** 2 < 4 * (first + second)) return 'unclear';
-  return shown < 0 ? 'milder' : 'stronger';
+  const change = shown(runs[1]) - shown(runs[0]);
+  const differ = Math.abs(change) >= least && (means[1] - means[0]) ** 2 >= 4 * (first + second);
+  const side = change < 0 ? 'milder' : 'stronger';
+  return {
+    kind,
+    direction: differ ? side : 'unclear',
+    earlier: period(runs[0]),
+    later: period(runs[1]),
+  };
 }
 
-function overTime(sessions) {
-  const dates = sessions.map(dateOf).sort();
-  const last = dates.at(-1);
-  if (!last) return { weeks: [], trend: null };
-  const first = dates.find((date) => date >= plusDays(last, -83));
-  const count = (Date.parse(last) - Date.parse(first)) / 86_400_000 + 1;
-  const half = Math.floor(count / 2);
-  const halves = [
-    within(sessions, first, plusDays(first, half - 1)),
-    within(sessions, plusDays(last, 1 - half), last),
-  ];
-  const [earlier, later] = halves.map(period);
-  const isEnough = count >= 14 && earlier.sessions >= 4 && later.sessions >= 4;
+function trendOf(past) {
+  const n = past.length;
+  if (n < 8 || plusDays(dateOf(past[0]), 13) > dateOf(past.at(-1))) return null;
+  const k = Math.min(20, Math.max(4, Math.floor(n / 3)));
+  const overall = compare('overall', [past.slice(0, k), past.slice(n - k)], 5);
+  const lately = shown(past.slice(-4)) - shown(past.slice(0, k));
+  if (!{ milder: lately <= -5, stronger: lately >= 5 }[overall.direction])
+    overall.direction = 'unclear';
+
+  for (const r of [4, 12]) {
+    if (n < 2 * r) break;
+    const turn = compare('turn', [past.slice(0, n - r).slice(-20), past.slice(n - r)], 25);
+    if (turn.direction !== 'unclear') return turn.direction === overall.direction ? overall : turn;
+  }
+  return overall;
+}
+
+/** `today` is a number such as 20270106, or that date as text. */
+export const pastOf = (sessions, today) =>
+  sessions
+    .filter((session) => digitsOf(dateOf(session)) <= digitsOf(today))
+    .sort((a, b) => (a.startedAt + a.id < b.startedAt + b.id ? -1 : 1));
+
+function overTime(past, today) {
+  const [n, m] = [past.length, Math.min(past.length, 12)];
+  const trend = trendOf(past);
   return {
-    weeks: Array.from({ length: Math.ceil(count / 7) }, (_, back) =>
-      period(within(sessions, plusDays(last, -7 * back - 6), plusDays(last, -7 * back))),
-    ).reverse(),
-    trend: isEnough ? { direction: directionOf(halves), earlier, later } : null,
+    trend,
+    course: Array.from({ length: m }, (_, i) =>
+      period(past.slice(Math.floor((i * n) / m), Math.floor(((i + 1) * n) / m))),
+    ),
+    needsSupport:
+      n >= 3 &&
+      plusDays(dateOf(past.at(-1)), 28) > today &&
+      (trend?.direction === 'stronger' || shown(past.slice(-5), 'averageAfter') >= 70),
   };
 }
 
@@ -74,6 +100,7 @@ export default function referenceStats(sessions, now, timeZone) {
   const monthBefore = plusDays(first, -1).slice(0, 7);
 
   return {
+    today: digitsOf(today),
     ...levels(sessions),
     totalDays: dates.size,
     thisMonth: between(first, today),
@@ -89,6 +116,6 @@ export default function referenceStats(sessions, now, timeZone) {
         rankingOf(sessions.filter(({ emotionId }) => emotionId === id)),
       ]),
     ),
-    ...overTime(sessions.filter((session) => dateOf(session) <= today)),
+    ...overTime(pastOf(sessions, today), today),
   };
 }

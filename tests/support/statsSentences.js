@@ -1,66 +1,61 @@
 import { COPINGS } from './histories';
 import { EMOTION_IDS } from '../../src/data/emotions';
 import { byId } from '../../src/rules/records';
-import {
-  bestCoping,
-  bestCopingText,
-  easedText,
-  trackRecordText,
-} from '../../src/rules/stats/helps';
+import { suggestedCoping } from '../../src/rules/session/suggested';
+import { trackRecordText } from '../../src/rules/session/wording';
+import { statsAt } from '../../src/rules/stats';
+import { tally } from '../../src/rules/stats/tally';
+import { countingNotes } from '../../src/rules/stats/wording/counting';
 import { busiestText, hoursInWords } from '../../src/rules/stats/wording/hours';
-import {
-  careText,
-  chartEnds,
-  levelsText,
-  overviewOpening,
-  trendText,
-  weeksInWords,
-} from '../../src/rules/stats/wording/overview';
-import {
-  noHelpText,
-  rankingKey,
-  rankingTitle,
-  unrankedText,
-} from '../../src/rules/stats/wording/ranking';
+import { easedText, rankingNote, rankingTitle } from '../../src/rules/stats/wording/ranking';
 import { recentRows } from '../../src/rules/stats/wording/recent';
-import { tileTexts } from '../../src/rules/stats/wording/tiles';
-import { averageText } from '../../src/rules/wording';
+import { figuresOf } from '../../src/rules/stats/wording/totals';
+import {
+  chartDates,
+  courseInWords,
+  needText,
+  runsOf,
+  verdictText,
+} from '../../src/rules/stats/wording/trend';
+import { averageText, changeText } from '../../src/rules/wording';
 
-/** The first is archived. */
-export const SOME_COPINGS = COPINGS.map((coping, index) => ({ ...coping, archived: index === 0 }));
-export const ACTIVE = SOME_COPINGS.slice(1);
+/** The fifth is archived. */
+export const SOME_COPINGS = COPINGS.map((coping, index) => ({ ...coping, archived: index === 4 }));
+export const ACTIVE = SOME_COPINGS.filter(({ archived }) => !archived);
 
 const rankingSentences = (ranking, emotionId) => ({
   emotionId,
   rows: ranking.map((rank) => [rank.copingId, easedText(rank), averageText(rank.averageRelief)]),
-  noHelp: noHelpText(ranking, emotionId),
-  key: rankingKey(ranking),
+  note: rankingNote(ranking, emotionId),
 });
 
-function pickSentences(stats, emotionId) {
-  const best = bestCoping(stats, ACTIVE, emotionId);
-  return {
-    emotionId,
-    best: best ? bestCopingText(best, emotionId) : null,
-    lines: ACTIVE.map(({ id }) => [id, trackRecordText(stats, id, emotionId)]),
-  };
+function pickSentences(counts, emotionId) {
+  const { coping, rank } = suggestedCoping(counts, emotionId, ACTIVE) ?? {};
+  return { emotionId, id: coping?.id, line: rank && trackRecordText(rank, emotionId) };
 }
 
-/** Every sentence that Stats and Coping pick make of these stats, which have at least one session. */
-export default (stats, is24Hour = true) => ({
-  overview: `${overviewOpening(stats)} ${levelsText(stats)}`,
-  trend: trendText(stats),
-  care: careText(stats),
-  chart: stats.timeline && { ends: chartEnds(stats), spoken: weeksInWords(stats) },
-  tiles: tileTexts(stats),
-  rankingTitle: rankingTitle(stats.ranking),
-  rankings: [
-    rankingSentences(stats.ranking, null),
-    ...EMOTION_IDS.map((id) => rankingSentences(stats.rankingByEmotion[id], id)),
-  ],
-  unranked: unrankedText(stats.unranked, byId(SOME_COPINGS)),
-  recent: recentRows(stats).map(({ label, dates, summary }) => ({ label, dates, summary })),
-  busiest: busiestText(stats.hours, is24Hour),
-  spokenHours: hoursInWords(stats.hours, is24Hour),
-  picks: EMOTION_IDS.map((id) => pickSentences(stats, id)),
-});
+/** Every sentence that Stats and Coping pick make of one or more sessions. */
+export default function sentencesOf(sessions, now, is24Hour = true) {
+  const counts = tally(sessions);
+  const stats = statsAt(counts, now);
+  return {
+    verdict: verdictText(stats),
+    need: needText(stats),
+    runs: runsOf(stats).map(({ label, period }) => [
+      label,
+      changeText(period.averageBefore, period.averageAfter),
+    ]),
+    chart: stats.past && { dates: chartDates(stats), spoken: courseInWords(stats) },
+    figures: Object.values(figuresOf(stats)).flat(),
+    rankingTitle: rankingTitle(stats.ranking),
+    rankings: [
+      rankingSentences(stats.ranking, null),
+      ...EMOTION_IDS.map((id) => rankingSentences(stats.rankingByEmotion[id], id)),
+    ],
+    notes: countingNotes(stats, byId(SOME_COPINGS)).join(' '),
+    recent: recentRows(stats).map(({ label, dates, summary }) => ({ label, dates, summary })),
+    busiest: busiestText(stats.hours, is24Hour),
+    spokenHours: hoursInWords(stats.hours, is24Hour),
+    picks: EMOTION_IDS.map((id) => pickSentences(counts, id)),
+  };
+}

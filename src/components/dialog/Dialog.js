@@ -6,7 +6,7 @@ import useScreenFit from '../../hooks/useScreenFit';
 import { MODAL } from '../../services/accessibility';
 import { takeFocus } from '../../services/focus';
 import { backOutOfDialog } from '../../stores/dialogs';
-import { DAY, SCRIM, WHITE } from '../../theme/colors';
+import { DAY, FAINT_SCRIM, SCRIM, WHITE } from '../../theme/colors';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { FADE_MS } from '../../theme/motion';
 import AppText from '../ui/AppText';
@@ -17,8 +17,9 @@ import Heading from '../ui/Heading';
 const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_MS };
 
 /** A question or, with no `choices`, a sign that the app is busy. */
-export default function Dialog({ title, message, renderOptions, choices, answer }) {
+export default function Dialog({ title, message, isLow, renderOptions, choices, answer }) {
   const { insets } = useScreenFit();
+  const margin = isLow ? SPACE.sm : SPACE.xl;
   const words = useRef(null);
 
   useEffect(() => {
@@ -38,11 +39,12 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
       style={[
         StyleSheet.absoluteFill,
         styles.scrim,
+        isLow && styles.low,
         {
           paddingTop: insets.top,
-          paddingRight: insets.right + SPACE.xl,
+          paddingRight: insets.right + margin,
           paddingBottom: insets.bottom,
-          paddingLeft: insets.left + SPACE.xl,
+          paddingLeft: insets.left + margin,
         },
         FADE_IN,
       ]}
@@ -53,7 +55,7 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
         aria-label={title}
         onAccessibilityEscape={backOutOfDialog}
         onKeyDown={(event) => event.key === 'Escape' && backOutOfDialog()}
-        style={styles.card}
+        style={[styles.card, isLow && styles.lowCard]}
       >
         <ScrollView
           alwaysBounceVertical={false}
@@ -66,7 +68,7 @@ export default function Dialog({ title, message, renderOptions, choices, answer 
               {title}{' '}
             </Heading>
             {message && (
-              <AppText shade="muted" centered>
+              <AppText variant={isLow ? 'small' : 'body'} shade="muted" centered>
                 {message}
               </AppText>
             )}
@@ -97,6 +99,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xl,
     backgroundColor: WHITE,
   },
+  low: { justifyContent: 'flex-end', backgroundColor: FAINT_SCRIM },
+  lowCard: { marginVertical: SPACE.xs, paddingVertical: SPACE.md },
   // As wide as the card, so that it does not cut off a button's shadow.
   scroller: { flexGrow: 0, marginHorizontal: -SPACE.xxl },
   content: { paddingHorizontal: SPACE.xxl, gap: SPACE.sm },

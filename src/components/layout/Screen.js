@@ -9,10 +9,11 @@ import { FADE_MS } from '../../theme/motion';
 import Banner from '../ui/Banner';
 
 /**
- * The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard.
+ * The frame of every screen. The `footer`, with any `error` over it, stays above the keyboard. A
+ * `backdrop` lies behind all that, and may fill the window.
  * @param {{ error?: import('../../services/failures').Failure }} props
  */
-export default function Screen({ testID, tone = DAY, error, footer, children }) {
+export default function Screen({ testID, tone = DAY, backdrop, error, footer, children }) {
   const { insets, isShort } = useScreenFit();
   const paddingBottom = Math.max(insets.bottom + SPACE.sm, isShort ? SPACE.lg : SPACE.footer);
   const hasFooter = Boolean(footer || error);
@@ -24,6 +25,7 @@ export default function Screen({ testID, tone = DAY, error, footer, children }) 
         colors={tone.ground}
         style={[styles.ground, { paddingLeft: insets.left, paddingRight: insets.right }]}
       >
+        {backdrop}
         <KeyboardAvoidingView
           behavior="padding"
           // The keyboard covers the home bar, so it may cover the footer's room for it too.

@@ -21,6 +21,6 @@ export default function AppText({ variant = 'body', shade = 'text', centered, st
 }
 
 const styles = StyleSheet.create({
-  text: { maxWidth: '100%' },
+  text: { minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

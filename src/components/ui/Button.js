@@ -15,6 +15,7 @@ function lookOf(kind, tone) {
     second: { surface: outlined, color: tone.text, variant: 'strong' },
     danger: { surface: outlined, color: tone.accent, variant: 'strong' },
     quiet: { surface: styles.quiet, color: tone.muted, variant: 'body' },
+    link: { surface: styles.quiet, color: tone.accent, variant: 'label' },
   }[kind];
 }
 

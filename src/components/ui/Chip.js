@@ -8,8 +8,20 @@ import useTone from '../../hooks/useTone';
 import { INK } from '../../theme/colors';
 import { ICON, RADIUS, SPACE, TARGET } from '../../theme/measures';
 
-/** A button, or with `isChosen` and a `role`, one choice among several. */
-export default function Chip({ label, icon, iconFill, isChosen, isFilled = isChosen, ...props }) {
+/**
+ * A button, or with `isChosen` and a `role`, one choice among several.
+ * `isSnug` is for one whose `style` sets its width.
+ */
+export default function Chip({
+  label,
+  icon,
+  iconFill,
+  isChosen,
+  isFilled = isChosen,
+  isSnug,
+  style,
+  ...props
+}) {
   const tone = useTone();
   const color = isFilled ? INK : tone.text;
   const fill = isFilled
@@ -19,8 +31,13 @@ export default function Chip({ label, icon, iconFill, isChosen, isFilled = isCho
   return (
     <Squishy
       aria-checked={isChosen}
-      style={styles.target}
-      surfaceStyle={[styles.surface, fill, label && styles.labelled, iconFill && styles.withDisc]}
+      style={[styles.target, style]}
+      surfaceStyle={[
+        styles.surface,
+        fill,
+        label && (isSnug ? styles.snug : styles.labelled),
+        iconFill && styles.withDisc,
+      ]}
       {...props}
     >
       {iconFill ? (
@@ -50,6 +67,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   labelled: { paddingHorizontal: SPACE.lg },
+  snug: { paddingHorizontal: 6 },
   withDisc: { paddingLeft: 6, paddingRight: SPACE.md, gap: 6 },
   label: { flexShrink: 1 },
 });

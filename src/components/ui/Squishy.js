@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
 
 import { roleProps } from '../../services/accessibility';
@@ -13,16 +13,17 @@ export default function Squishy({
   role = 'button',
   onPress,
   disabled,
-  shieldsUntilPause = false,
+  shieldsUntilPause,
   surfaceStyle,
   children,
   ...props
 }) {
+  const target = useRef(null);
   const [scale] = useState(() => new Animated.Value(1));
   const springTo = (toValue) => Animated.spring(scale, { ...SPRING, toValue }).start();
 
   function handlePress(event) {
-    raiseShield(event, shieldsUntilPause);
+    raiseShield(event, shieldsUntilPause ? target.current : null);
     onPress();
   }
 
@@ -35,6 +36,7 @@ export default function Squishy({
 
   return (
     <Pressable
+      ref={target}
       {...roleProps(role)}
       onKeyDown={handleKeyDown}
       disabled={disabled}

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import AppText from './AppText';
 import Banner from './Banner';
@@ -7,24 +7,33 @@ import { lengthOf } from '../../rules/text';
 import { RADIUS, SPACE, TARGET } from '../../theme/measures';
 import { TYPE } from '../../theme/type';
 
-/** A labelled field. With a `limit`, it counts the characters of its `value`. */
-export default function TextField({ label, limit, error, style, ...props }) {
+// A phone's field of many lines grows with its text. A browser's has to be told to.
+const GROWING = Platform.select({
+  web: { rows: 1, style: { fieldSizing: 'content' } },
+  default: {},
+});
+
+/** With a `limit`, it counts characters beside its `label`. One that `grows` starts as one line. */
+export default function TextField({ label, limit, grows, error, style, ...props }) {
   const tone = useTone();
 
   return (
     <View style={styles.field}>
-      <View style={styles.labels}>
-        <AppText variant="strong" style={styles.label}>
-          {label}
-        </AppText>
-        {limit && (
-          <AppText variant="caption" shade="muted">
-            {lengthOf(props.value)}/{limit}
+      {label && (
+        <View style={styles.labels}>
+          <AppText variant="strong" style={styles.label}>
+            {label}
           </AppText>
-        )}
-      </View>
+          {limit && (
+            <AppText variant="caption" shade="muted">
+              {lengthOf(props.value)}/{limit}
+            </AppText>
+          )}
+        </View>
+      )}
       <TextInput
         aria-label={label}
+        {...(grows && { multiline: true, rows: GROWING.rows })}
         autoComplete="off"
         importantForAutofill="no"
         placeholderTextColor={tone.muted}
@@ -32,6 +41,7 @@ export default function TextField({ label, limit, error, style, ...props }) {
         style={[
           styles.input,
           { color: tone.text, backgroundColor: tone.surface, borderColor: tone.outline },
+          grows && GROWING.style,
           style,
         ]}
         {...props}

@@ -1,13 +1,8 @@
-import Activity from 'lucide-react-native/icons/activity';
 import Archive from 'lucide-react-native/icons/archive';
 import Bath from 'lucide-react-native/icons/bath';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Bed from 'lucide-react-native/icons/bed';
 import Bike from 'lucide-react-native/icons/bike';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Calendar from 'lucide-react-native/icons/calendar';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -15,13 +10,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Download from 'lucide-react-native/icons/download';
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
-import Flame from 'lucide-react-native/icons/flame';
 import Footprints from 'lucide-react-native/icons/footprints';
-import Ghost from 'lucide-react-native/icons/ghost';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -39,24 +31,17 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
-import Tornado from 'lucide-react-native/icons/tornado';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
-import Zap from 'lucide-react-native/icons/zap';
 
 export const ICONS = new Map([
-  ['activity', Activity],
   ['archive', Archive],
   ['bath', Bath],
-  ['battery-low', BatteryLow],
   ['bed', Bed],
   ['bike', Bike],
   ['book-open', BookOpen],
-  ['calendar', Calendar],
-  ['calendar-check', CalendarCheck],
-  ['calendar-range', CalendarRange],
   ['chart-column', ChartColumn],
   ['check', Check],
   ['chevron-down', ChevronDown],
@@ -64,13 +49,10 @@ export const ICONS = new Map([
   ['chevron-right', ChevronRight],
   ['chevron-up', ChevronUp],
   ['circle-alert', CircleAlert],
-  ['cloud-rain', CloudRain],
   ['coffee', Coffee],
   ['download', Download],
   ['face-slightly-smiling', FaceSlightlySmiling],
-  ['flame', Flame],
   ['footprints', Footprints],
-  ['ghost', Ghost],
   ['heart', Heart],
   ['info', Info],
   ['leaf', Leaf],
@@ -88,10 +70,8 @@ export const ICONS = new Map([
   ['shield-check', ShieldCheck],
   ['sparkles', Sparkles],
   ['sun', Sun],
-  ['tornado', Tornado],
   ['trash', Trash],
   ['upload', Upload],
   ['wind', Wind],
   ['x', X],
-  ['zap', Zap],
 ]);

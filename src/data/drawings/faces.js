@@ -1,4 +1,4 @@
-import { line, oval, solid } from './parts';
+import { joined, line, oval, solid } from './parts';
 import { DAY, WHITE } from '../../theme/colors';
 
 const eyes = (radius, dx = 0, dy = 0) =>
@@ -133,6 +133,6 @@ const FEELINGS = {
 export const FEELING_FACES = Object.fromEntries(
   Object.entries(FEELINGS).map(([id, draw]) => [
     id,
-    [0.35, 0.7, 1].map((t) => draw(t).filter(Boolean)),
+    [0.35, 0.7, 1].map((t) => joined(draw(t).filter(Boolean))),
   ]),
 );

@@ -1,6 +1,6 @@
 import { line, solid } from './parts';
 
-/** A ring of particles is drawn in this box. */
+/** A ring or a field of particles is drawn in this box. */
 export const RING_BOX = { x: -50, y: -50, width: 100, height: 100 };
 
 // Each lies within about 10 of its centre. Relative commands without arcs, so every number scales.
@@ -15,20 +15,30 @@ export const SHAPES = {
   knot: { d: 'm-11 4c8 4 16 -4 13 -9c-3 -4 -8 3 -2 8q5 4 11 0', isLine: true },
 };
 
-const REACHES = [43, 36, 41, 38, 42, 35, 31];
+const REACHES = [43, 36, 41, 38, 42, 35];
 const SIZES = [1, 0.7, 0.85];
 
 /**
- * `count` upright shapes in a ring, as one path: scaling its sheet throws them all at once.
+ * Upright shapes at these `[x, y]`, as one path: moving its sheet moves them all at once.
  * @returns {import('./parts').Drawing}
  */
-export function ringOf({ d, isLine }, color, count, scale) {
+function scattered({ d, isLine }, color, places, scale) {
   const shapes = SIZES.map((size) => d.replace(/\d+/g, (n) => (n * size * scale).toFixed(2)));
-  const path = Array.from({ length: count }, (_, index) => {
-    const angle = (2 * Math.PI * index) / count;
-    const reach = REACHES[index % REACHES.length];
-    const [x, y] = [Math.cos(angle), Math.sin(angle)].map((unit) => Math.round(unit * reach));
-    return `M${x} ${y}${shapes[index % SIZES.length]}`;
-  }).join('');
+  const path = places
+    .map((place, index) => `M${place.map(Math.round).join(' ')}${shapes[index % SIZES.length]}`)
+    .join('');
   return [{ ...(isLine ? line(path, color, 2.6 * scale) : solid(path, color)), opacity: 0.65 }];
 }
+
+const RING = REACHES.map((reach, index) => {
+  const angle = (2 * Math.PI * index) / REACHES.length;
+  return [Math.cos(angle) * reach, Math.sin(angle) * reach];
+});
+
+// Irrational steps scatter them evenly, and the same way each time.
+const FIELD = Array.from({ length: 20 }, (_, index) =>
+  [0.754878, 0.56984].map((step) => 88 * (((0.5 + index * step) % 1) - 0.5)),
+);
+
+export const ringOf = (shape, color) => scattered(shape, color, RING, 0.52);
+export const fieldOf = (shape, color) => scattered(shape, color, FIELD, 0.36);

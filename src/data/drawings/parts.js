@@ -23,3 +23,14 @@ export function box(x, y, width, height, radius) {
   const corner = (dx, dy) => `a${radius} ${radius} 0 0 1 ${dx * radius} ${dy * radius}`;
   return `M${x + radius} ${y}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`;
 }
+
+/** The same picture in fewer paths, which are slow to mount: neighbours of one style become one. */
+export function joined(drawing) {
+  const styleOf = (part) => JSON.stringify({ ...part, d: '' });
+  return drawing.reduce((parts, part) => {
+    const last = parts.at(-1);
+    return last && styleOf(last) === styleOf(part)
+      ? [...parts.slice(0, -1), { ...last, d: last.d + part.d }]
+      : [...parts, part];
+  }, []);
+}

@@ -1,5 +1,4 @@
 import { PASTELS } from '../../theme/colors';
-import { FACES } from '../drawings/faces';
 
 /** @type {import('.').Guide} */
 export default {
@@ -14,7 +13,6 @@ export default {
     { text: 'Even a little of it counts.' },
     { text: 'Pofu is right here.' },
   ],
-  face: FACES.smile,
   periodMs: 4000,
   motion: { widen: 0.07, heighten: 0.07 },
   props: [],

@@ -54,7 +54,7 @@ import write from './write';
  * @property {string} color
  * @property {string} line Under the coping's name.
  * @property {Cue[]} cues Shown in turn, again and again. The first says what to do first.
- * @property {import('../drawings/parts').Drawing} face
+ * @property {import('../drawings/parts').Drawing} [face] Without one, it follows the level.
  * @property {number} periodMs
  * @property {Motion} [motion] Pofu's own.
  * @property {Prop[]} props

@@ -1,5 +1,4 @@
 import { PASTELS, PROP, WHITE } from '../../theme/colors';
-import { FACES } from '../drawings/faces';
 import { box, line, solid } from '../drawings/parts';
 
 const shoe = (x) => [solid(box(x, 152, 46, 22, 11)), solid(box(x, 168, 46, 7, 3.5), WHITE)];
@@ -17,7 +16,6 @@ export default {
     { text: 'You might notice the ground under you.' },
     { text: 'A few steps are enough.' },
   ],
-  face: FACES.smile,
   periodMs: 1700,
   motion: { tilt: 4, hop: 10 },
   props: [

@@ -21,7 +21,6 @@ export default [
   'Well done for trying something.',
   'You were gentle with yourself.',
   'You gave yourself a moment.',
-  'Less than before is worth noticing.',
   'You deserved that moment of care.',
   'Thank you for making the time.',
   'You met it with some kindness.',
@@ -49,6 +48,7 @@ export default [
   ]),
   ...when(isPartlyLeft, [
     'You set some of it down.',
+    'Less than before is worth noticing.',
     'It eased, even if only in part.',
     'Whatever is left can take its time.',
     'Some of it has lifted.',

@@ -1,10 +1,8 @@
 // The endings that a phrase on Result may depend on.
-import { STILL_STRONG } from '../limits';
+import { HEAVY, STILL_STRONG } from '../limits';
 
 /** Phrases that are drawn only for a session of which `isTrueOf` holds. */
 export const when = (isTrueOf, texts) => texts.map((text) => ({ text, isTrueOf }));
-
-const HEAVY = 50;
 
 export const wasHard = ({ before, after }) => Math.max(before, after) >= HEAVY;
 export const isHeavy = ({ after }) => after >= HEAVY;

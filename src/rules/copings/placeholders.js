@@ -1,5 +1,6 @@
 import { appendCopings } from './list';
 import { DEFAULT_ICON } from '../../data/copingIcons';
+import { COPING, checkedRow } from '../schema';
 
 const PLACEHOLDER = { name: 'Unknown coping', icon: DEFAULT_ICON, guideType: 'generic' };
 
@@ -15,7 +16,9 @@ export function withPlaceholders(copings, sessions) {
       const id = copingIds[index];
       if (known.has(id)) continue;
       known.add(id);
-      placeholders.push({ id, ...PLACEHOLDER, order: 0, archived: true, createdAt: startedAt });
+      placeholders.push(
+        checkedRow(COPING, { id, ...PLACEHOLDER, order: 0, archived: true, createdAt: startedAt }),
+      );
     }
   });
   return appendCopings(copings, placeholders);

@@ -22,8 +22,7 @@ export const openSuggestions = (copings) =>
 /**
  * What Coping pick offers once the ideas in `pressed` have been taken on it. Those stay among the
  * ideas, so that nothing moves under a finger.
- * @returns {{ rows: Coping[], ideas: { suggestion: object, coping?: Coping }[], main?: object }}
- *   `main` is the idea that the main button starts: the last one taken, or the first of an empty list.
+ * @returns {{ rows: Coping[], ideas: { suggestion: object, coping?: Coping }[] }}
  */
 export function choicesOnPick(copings, pressed) {
   const active = activeCopings(copings);
@@ -35,12 +34,14 @@ export function choicesOnPick(copings, pressed) {
 
   const ideas = offered.map((suggestion) => ({ suggestion, coping: copingOf(suggestion) }));
   const rows = active.filter((coping) => !ideas.some((idea) => idea.coping === coping));
-  const latest = pressed.findLast((suggestion) => offered.includes(suggestion));
-  return { rows, ideas, main: latest ?? (rows.length === 0 ? offered[0] : undefined) };
+  return { rows, ideas };
 }
 
-/** Brings back an archived coping of the same name, so that its history stays in one place. */
+/** An archived coping of the idea's name comes back with the idea's guide, and keeps its history. */
 export function takeSuggestion(copings, suggestion) {
   const namesake = namesakeOf(suggestion, copings);
-  return namesake ? restoreCoping(copings, namesake.id) : putCoping(copings, suggestion);
+  if (!namesake) return putCoping(copings, suggestion);
+  if (!namesake.archived) return copings;
+  const { guideType } = suggestion;
+  return putCoping(restoreCoping(copings, namesake.id), { ...namesake, guideType });
 }

@@ -34,6 +34,10 @@ const BLANK = {
 export const canLeaveStrength = (draft) => draft.before >= TAP_POINTS;
 export const canTryAnother = (draft) => draft.copingIds.length < MAX_COPINGS_PER_SESSION;
 
+/** Whether the change from `previous` brought the strength to 100. */
+export const hasJustPeaked = (draft, previous) =>
+  previous?.before < MAX_LEVEL && draft?.before === MAX_LEVEL;
+
 const clamp = (level) => Math.min(MAX_LEVEL, Math.max(0, Math.round(level)));
 
 // Each step's actions return the fields that they change, or null to end the draft.

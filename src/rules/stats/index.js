@@ -1,12 +1,11 @@
 import { frequencies } from './frequencies';
 import { rankCopings } from './ranking';
 import { recentChange, recentWindows } from './recentChange';
-import { currentStreak, longestStreak } from './streaks';
-import { tally } from './tally';
+import { streaks } from './streaks';
+import { daysInOrder, tally } from './tally';
 import { totals } from './totals';
 import { overTime } from './trend';
-import { dayOfDate, latestDay } from '../time/days';
-import { dayOf } from '../time/stamps';
+import { dayOfDate } from '../time/days';
 
 /** @typedef {Record<'averageBefore' | 'averageAfter' | 'averageRelief', number | null>} Averages */
 /** @typedef {Averages & { sessions: number }} Period */
@@ -18,8 +17,8 @@ import { dayOf } from '../time/stamps';
  *   totalSessions: number, totalDays: number, totalTaps: number, totalRelief: number,
  *   clearedWorries: number, calmSessions: number, calmRate: number | null,
  *   windows: Record<PeriodName, import('../time/days').Range>, today: number,
- *   weeks: Period[], timeline: import('./trend').Timeline | null,
- *   trend: { direction: 'milder' | 'stronger' | 'unclear', earlier: Period, later: Period } | null,
+ *   past: (import('../time/days').Range & { sessions: number, isRecent: boolean }) | null,
+ *   course: Period[], trend: import('./trend').Trend | null, needsSupport: boolean,
  *   ranking: Rank[], rankingByEmotion: Record<string, Rank[]>,
  *   unranked: { copingId: string, uses: number }[],
  *   emotions: { emotionId: string, count: number }[],
@@ -30,46 +29,35 @@ import { dayOf } from '../time/stamps';
  */
 
 /** The device's date or, after flying west, the latest day on which a session has happened. */
-function todayOf(sessions, lastDay, now) {
-  let today = dayOfDate(now);
-  if (lastDay <= today) return today;
-  for (const { startedAt } of sessions) {
-    const day = dayOf(startedAt);
-    if (day > today && Date.parse(startedAt) <= now.getTime()) today = day;
-  }
-  return today;
+function todayOf(days, now) {
+  const onDevice = dayOfDate(now);
+  const hasHappened = ({ startedAt }) => Date.parse(startedAt) <= now.getTime();
+  const latest = days.findLast(({ day, rows }) => day <= onDevice || rows.some(hasHappened));
+  return Math.max(onDevice, latest?.day ?? 0);
 }
 
 /**
- * Returns a quick function for the stats of some sessions at any moment.
- * @param {import('../schema').Session[]} sessions In any order.
- * @param {ReturnType<typeof tally>} counts Their tally.
- * @returns {(now: Date) => Stats}
+ * @param {import('./tally').Tally} counts
+ * @returns {Stats}
  */
-export function prepareStats(sessions, counts) {
-  const { days } = counts;
-  const timeless = {
+export function statsAt(counts, now) {
+  const days = daysInOrder(counts);
+  const today = todayOf(days, now);
+  const windows = recentWindows(today);
+  const past = days.slice(0, days.findLastIndex(({ day }) => day <= today) + 1);
+
+  return {
+    today,
+    windows,
+    hours: [...counts.hours],
     ...totals(counts),
     ...rankCopings(counts.copings),
     ...frequencies(counts.emotions, counts.pairs),
-    hours: [...counts.hours],
-    longestStreak: longestStreak(days),
-  };
-  const lastDay = latestDay(days) ?? 0;
-
-  return (now) => {
-    const today = todayOf(sessions, lastDay, now);
-    const windows = recentWindows(today);
-    return {
-      ...timeless,
-      today,
-      windows,
-      ...recentChange(days, windows),
-      ...overTime(days, today),
-      currentStreak: currentStreak(days, today),
-    };
+    ...recentChange(counts.byDay, windows),
+    ...overTime(past, today),
+    ...streaks(days, today),
   };
 }
 
-/** All of it in one call, for tests and outside checks. The app calls `statsOf`, which remembers. */
-export const summarize = (sessions, now) => prepareStats(sessions, tally(sessions))(now);
+/** The stats of some sessions, in any order. The screens keep the tally, and call `statsAt`. */
+export const summarize = (sessions, now) => statsAt(tally(sessions), now);

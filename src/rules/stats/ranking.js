@@ -1,4 +1,3 @@
-import { noUses } from './tally';
 import { EMOTION_IDS } from '../../data/emotions';
 
 export const USES_TO_RANK = 3;
@@ -8,7 +7,7 @@ export const USES_TO_RANK = 3;
 const byUsesThenId = (a, b) => b.uses - a.uses || (a.copingId < b.copingId ? -1 : 1);
 
 /** @returns {Rank[]} */
-const ranked = (copings) =>
+export const ranked = (copings) =>
   [...copings]
     .filter(([, { uses }]) => uses >= USES_TO_RANK)
     .map(([copingId, { uses, eased, relief }]) => ({
@@ -23,7 +22,7 @@ function overAllFeelings(byEmotion) {
   const all = new Map();
   for (const copings of byEmotion) {
     copings.forEach(({ uses, eased, relief }, id) => {
-      const total = all.get(id) ?? noUses();
+      const total = all.get(id) ?? { uses: 0, eased: 0, relief: 0 };
       all.set(id, {
         uses: total.uses + uses,
         eased: total.eased + eased,
@@ -49,9 +48,6 @@ export function rankCopings(byEmotion) {
 
 /** @param {Rank} rank */
 export const usuallyEased = ({ eased, uses }) => 2 * eased > uses;
-
-export const rankedFeelings = ({ rankingByEmotion }) =>
-  EMOTION_IDS.filter((id) => rankingByEmotion[id].length > 0);
 
 /** Where a ranking bar is full. It is fixed, so that the best of a poor lot does not look complete. */
 export const rankingScale = (ranking) => (ranking[0]?.averageRelief > 50 ? 100 : 50);

@@ -1,4 +1,4 @@
-import { periodOf, sumOver } from './sums';
+import { addSum, emptySum, periodOf } from './sums';
 import { firstOfMonth, shiftDay } from '../time/days';
 
 export function recentWindows(today) {
@@ -12,7 +12,15 @@ export function recentWindows(today) {
   };
 }
 
-export const recentChange = (days, windows) =>
+function periodIn(byDay, { from, to }) {
+  const sum = emptySum();
+  for (let day = from; day <= to; day = shiftDay(day, 1)) {
+    if (byDay.has(day)) addSum(sum, byDay.get(day));
+  }
+  return periodOf(sum);
+}
+
+export const recentChange = (byDay, windows) =>
   Object.fromEntries(
-    Object.entries(windows).map(([name, range]) => [name, periodOf(sumOver(days, range))]),
+    Object.entries(windows).map(([name, range]) => [name, periodIn(byDay, range)]),
   );

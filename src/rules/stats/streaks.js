@@ -1,18 +1,15 @@
 import { shiftDay } from '../time/days';
 
-function runEndingOn(days, lastDay) {
-  let length = 0;
-  for (let day = lastDay; days.has(day); day = shiftDay(day, -1)) length += 1;
-  return length;
-}
-
-export const currentStreak = (days, today) =>
-  runEndingOn(days, days.has(today) ? today : shiftDay(today, -1));
-
-export function longestStreak(days) {
-  let longest = 0;
-  days.forEach((_, day) => {
-    if (!days.has(shiftDay(day, 1))) longest = Math.max(longest, runEndingOn(days, day));
+/** @param {import('./tally').Day[]} days Oldest first. */
+export function streaks(days, today) {
+  const yesterday = shiftDay(today, -1);
+  let [currentStreak, longestStreak, run, previous] = [0, 0, 0, null];
+  days.forEach(({ day }) => {
+    // Within a month, the next day is the next number.
+    run = previous && (day === previous + 1 || day === shiftDay(previous, 1)) ? run + 1 : 1;
+    previous = day;
+    if (run > longestStreak) longestStreak = run;
+    if (day === yesterday || day === today) currentStreak = run;
   });
-  return longest;
+  return { currentStreak, longestStreak };
 }

@@ -1,29 +1,27 @@
-import { shiftDay } from '../time/days';
+import { reliefOf } from '../records';
 
-/**
- * @typedef {{ sessions: number, before: number, after: number, relief: number, squares: number }} Sum
- *   What some sessions add up to. `squares` sums the squares of `before`, for its variance.
- */
+/** @typedef {{ sessions: number, before: number, after: number, relief: number }} Sum */
 
 /** @returns {Sum} */
-export const emptySum = () => ({ sessions: 0, before: 0, after: 0, relief: 0, squares: 0 });
+export const emptySum = () => ({ sessions: 0, before: 0, after: 0, relief: 0 });
 
-export function addSum(total, { sessions, before, after, relief, squares }) {
-  total.sessions += sessions;
-  total.before += before;
-  total.after += after;
-  total.relief += relief;
-  total.squares += squares;
+export function addSum(total, sum) {
+  total.sessions += sum.sessions;
+  total.before += sum.before;
+  total.after += sum.after;
+  total.relief += sum.relief;
+  return total;
 }
 
-/** @param {Map<number, Sum>} days @param {import('../time/days').Range} range */
-export function sumOver(days, { from, to }) {
-  const sum = emptySum();
-  for (let day = from; day <= to; day = shiftDay(day, 1)) {
-    if (days.has(day)) addSum(sum, days.get(day));
-  }
-  return sum;
-}
+export const totalOf = (sums) => sums.reduce(addSum, emptySum());
+
+/** @returns {Sum} That of one session. */
+export const sumOf = (session) => ({
+  sessions: 1,
+  before: session.before,
+  after: session.after,
+  relief: reliefOf(session),
+});
 
 const meanOf = (sum, field) => (sum.sessions > 0 ? sum[field] / sum.sessions : null);
 

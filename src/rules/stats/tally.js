@@ -1,63 +1,84 @@
-import { emptySum } from './sums';
 import { EMOTION_IDS } from '../../data/emotions';
 import { TRIGGER_IDS } from '../../data/triggers';
 import { reliefOf } from '../records';
 import { dayReader, hourOf } from '../time/stamps';
 
-/** @typedef {{ uses: number, eased: number, relief: number }} Uses Those of one coping. */
+/**
+ * @typedef {object} Uses Those of one coping, for one feeling.
+ * @property {number} uses
+ * @property {number} relief
+ * @property {number} drop Like `relief`, but a rise counts against it.
+ * @property {number} eased
+ * @property {number} easedLast How many of those that eased had it as their last coping.
+ */
+
+/**
+ * @typedef {import('./sums').Sum & { day: number, rows: import('../schema').Session[] }} Day
+ *
+ * @typedef {object} Tally The counts that every stat is worked out from. None depends on the time.
+ * @property {Day[]} days In any order.
+ * @property {Map<number, Day>} byDay
+ * @property {Map<string, Uses>[]} copings These three are by position in the list of feelings.
+ * @property {number[]} emotions
+ * @property {number[][]} pairs And then in the list of triggers.
+ * @property {number[]} hours
+ * @property {number} taps
+ * @property {number} calmed
+ */
 
 const zeroes = (length) => new Array(length).fill(0);
 const positionsIn = (ids) => new Map(ids.map((id, position) => [id, position]));
 const EMOTION_AT = positionsIn(EMOTION_IDS);
 const TRIGGER_AT = positionsIn(TRIGGER_IDS);
 
-/** @returns {Uses} */
-export const noUses = () => ({ uses: 0, eased: 0, relief: 0 });
-
-function started(map, key, value) {
-  map.set(key, value);
-  return value;
-}
-
-/** `days` maps a day to its Sum. `copings` has, for each feeling, a map from an id to its Uses. */
 const emptyTally = () => ({
-  days: new Map(),
+  days: [],
+  byDay: new Map(),
   copings: EMOTION_IDS.map(() => new Map()),
-  hours: zeroes(24),
   emotions: zeroes(EMOTION_IDS.length),
   pairs: EMOTION_IDS.map(() => zeroes(TRIGGER_IDS.length)),
+  hours: zeroes(24),
   taps: 0,
   calmed: 0,
 });
 
+function startDay({ days, byDay }, day) {
+  const started = { day, rows: [], sessions: 0, before: 0, after: 0, relief: 0 };
+  days.push(started);
+  byDay.set(day, started);
+  return started;
+}
+
+function startUses(copings, id) {
+  const started = { uses: 0, relief: 0, drop: 0, eased: 0, easedLast: 0 };
+  copings.set(id, started);
+  return started;
+}
+
 /**
- * The one pass over the records, which adds them to `counts`. Every stat is worked out from these
- * counts, which do not depend on the time.
+ * The one pass over the records, which adds them to `counts`.
+ * @returns {Tally}
  */
 export function tally(sessions, counts = emptyTally()) {
-  const { days, copings, hours, emotions, pairs } = counts;
+  const { byDay, copings, hours, emotions, pairs } = counts;
   const readDay = dayReader();
-  let lastDay = null;
-  let daySum = null;
+  let current = null;
 
   // Plain loops and few calls: Hermes has no JIT to inline them.
   for (let index = 0; index < sessions.length; index += 1) {
     const session = sessions[index];
-    const { startedAt, before, triggerId, copingIds } = session;
+    const { startedAt, before, after, triggerId, copingIds } = session;
     const relief = reliefOf(session);
     const eased = relief > 0 ? 1 : 0;
     const emotion = EMOTION_AT.get(session.emotionId);
 
     const day = readDay(startedAt);
-    if (day !== lastDay) {
-      daySum = days.get(day) ?? started(days, day, emptySum());
-      lastDay = day;
-    }
-    daySum.sessions += 1;
-    daySum.before += before;
-    daySum.after += session.after;
-    daySum.relief += relief;
-    daySum.squares += before * before;
+    if (day !== current?.day) current = byDay.get(day) ?? startDay(counts, day);
+    current.rows.push(session);
+    current.sessions += 1;
+    current.before += before;
+    current.after += after;
+    current.relief += relief;
 
     counts.taps += session.tapCount;
     counts.calmed += eased;
@@ -65,15 +86,24 @@ export function tally(sessions, counts = emptyTally()) {
     emotions[emotion] += 1;
     if (triggerId) pairs[emotion][TRIGGER_AT.get(triggerId)] += 1;
 
-    for (let at = 0; at < copingIds.length; at += 1) {
+    const last = copingIds.length - 1;
+    for (let at = last; at >= 0; at -= 1) {
       const id = copingIds[at];
       // A coping that is tried twice in a session is one use.
-      if (at > 0 && copingIds.indexOf(id) < at) continue;
-      const coping = copings[emotion].get(id) ?? started(copings[emotion], id, noUses());
+      if (at < last && copingIds.lastIndexOf(id) > at) continue;
+      const coping = copings[emotion].get(id) ?? startUses(copings[emotion], id);
       coping.uses += 1;
-      coping.eased += eased;
       coping.relief += relief;
+      coping.drop += before - after;
+      coping.eased += eased;
+      if (at === last) coping.easedLast += eased;
     }
   }
   return counts;
+}
+
+/** Oldest first. They are sorted in place, and only when they need it: Hermes's sort is never quick. */
+export function daysInOrder({ days }) {
+  const isSorted = days.every(({ day }, index) => index === 0 || days[index - 1].day < day);
+  return isSorted ? days : days.sort((a, b) => a.day - b.day);
 }

@@ -1,18 +1,16 @@
-import { addSum, averagesOf, emptySum } from './sums';
+import { averagesOf, totalOf } from './sums';
 
 export const RELIEF_PER_WORRY = 100;
 
-export const worriesCleared = (relief) => Math.floor(relief / RELIEF_PER_WORRY);
-
+/** @param {import('./tally').Tally} counts */
 export function totals({ days, taps, calmed }) {
-  const all = emptySum();
-  days.forEach((sum) => addSum(all, sum));
+  const all = totalOf(days);
   return {
     totalSessions: all.sessions,
-    totalDays: days.size,
+    totalDays: days.length,
     totalTaps: taps,
     totalRelief: all.relief,
-    clearedWorries: worriesCleared(all.relief),
+    clearedWorries: Math.floor(all.relief / RELIEF_PER_WORRY),
     calmSessions: calmed,
     calmRate: all.sessions > 0 ? calmed / all.sessions : null,
     ...averagesOf(all),

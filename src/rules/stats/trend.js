@@ -1,66 +1,103 @@
-import { periodOf, sumOver } from './sums';
-import { daysIn, latestDay, shiftDay } from '../time/days';
+// How strongly feelings start, over time. Relief would mislead: a milder one leaves less to relieve.
+import { courseOf, firstSessions, lastSessions } from './course';
+import { periodOf, sumOf, totalOf } from './sums';
+import { daysIn } from '../time/days';
 
-const MOST_WEEKS = 12;
+export const SESSIONS_FOR_TREND = 8;
 export const DAYS_FOR_TREND = 14;
-export const SESSIONS_PER_HALF = 4;
+const [SHORTEST_RUN, LONGEST_RUN] = [4, 20];
 const LEAST_CHANGE = 5;
+const TURN = { runs: [4, 12], leastChange: 25 };
 const STANDARD_ERRORS = 2;
+const RECENT_DAYS = 28;
+const SUPPORT = { leastSessions: 3, run: 5, level: 70 };
 
-/** @typedef {import('../time/days').Range} Range */
-/** @typedef {{ whole: Range, weeks: Range[], earlier: Range, later: Range }} Timeline */
+/**
+ * @typedef {object} Trend
+ * @property {'overall' | 'turn'} kind
+ * @property {'milder' | 'stronger' | 'unclear'} direction
+ * @property {import('.').Period} earlier The two runs of sessions that were compared.
+ * @property {import('.').Period} later
+ */
 
-/** It ends on the last recorded day, so someone who has stopped still has one. @returns {?Timeline} */
-function timelineOf(days, today) {
-  const last = latestDay(days, today);
-  if (last === null) return null;
-  let first = shiftDay(last, 1 - 7 * MOST_WEEKS);
-  while (!days.has(first)) first = shiftDay(first, 1);
+const periodOfRun = (run) => periodOf(totalOf(run.map(sumOf)));
+const shownBefore = (run) => Math.round(periodOfRun(run).averageBefore);
 
-  const whole = { from: first, to: last };
-  const half = Math.floor(daysIn(whole) / 2);
-  const weeks = [];
-  for (let to = last; to >= first; to = shiftDay(to, -7))
-    weeks.unshift({ from: shiftDay(to, -6), to });
-  return {
-    whole,
-    weeks,
-    earlier: { from: first, to: shiftDay(first, half - 1) },
-    later: { from: shiftDay(last, 1 - half), to: last },
-  };
+/** A run's `before`: its mean is sum / size, and that mean's squared error is spread / weight. */
+function momentsOf(run) {
+  const size = run.length;
+  const sum = run.reduce((total, { before }) => total + before, 0);
+  const squares = run.reduce((total, { before }) => total + before ** 2, 0);
+  return { size, sum, spread: size * squares - sum ** 2, weight: size ** 2 * (size - 1) };
 }
 
-/** The squared standard error of the mean of `before`. */
-const squaredError = ({ sessions, before, squares }) =>
-  (sessions * squares - before * before) / (sessions * sessions * (sessions - 1));
-
-/** A change counts if it is large enough to matter, and too large to be put down to chance. */
-function directionOf(earlier, later) {
-  const [from, to] = [earlier, later].map(({ before, sessions }) => before / sessions);
-  const isLarge = Math.abs(Math.round(to) - Math.round(from)) >= LEAST_CHANGE;
-  const isSure =
-    (to - from) ** 2 >= STANDARD_ERRORS ** 2 * (squaredError(earlier) + squaredError(later));
-  if (!isLarge || !isSure) return 'unclear';
-  return to < from ? 'milder' : 'stronger';
+/** Whether d² ≥ 4(s₁²/n₁ + s₂²/n₂). It is multiplied out into whole numbers, so a tie is exact. */
+function isBeyondChance(earlier, later) {
+  const [a, b] = [earlier, later].map(momentsOf);
+  const gap = (b.sum * a.size - a.sum * b.size) ** 2 * (a.size - 1) * (b.size - 1);
+  return gap >= STANDARD_ERRORS ** 2 * (a.spread * b.weight + b.spread * a.weight);
 }
 
-function trendOf(days, timeline) {
-  const [earlier, later] = [timeline.earlier, timeline.later].map((half) => sumOver(days, half));
-  if (daysIn(timeline.whole) < DAYS_FOR_TREND) return null;
-  if (Math.min(earlier.sessions, later.sessions) < SESSIONS_PER_HALF) return null;
-  return {
-    direction: directionOf(earlier, later),
-    earlier: periodOf(earlier),
-    later: periodOf(later),
-  };
+function sideOf(earlier, later, leastChange) {
+  const change = shownBefore(later) - shownBefore(earlier);
+  if (Math.abs(change) < leastChange) return 'unclear';
+  return change < 0 ? 'milder' : 'stronger';
 }
 
-/** How strongly feelings start over time. Relief would mislead: a milder one leaves less to relieve. */
+/** @returns {Trend} */
+const compared = (kind, earlier, later, leastChange) => ({
+  kind,
+  direction: isBeyondChance(earlier, later) ? sideOf(earlier, later, leastChange) : 'unclear',
+  earlier: periodOfRun(earlier),
+  later: periodOfRun(later),
+});
+
+function overallOf(days, count, latest) {
+  const length = Math.min(LONGEST_RUN, Math.max(SHORTEST_RUN, Math.floor(count / 3)));
+  const earlier = firstSessions(days, length);
+  const overall = compared('overall', earlier, latest.slice(-length), LEAST_CHANGE);
+  const stillHolds =
+    sideOf(earlier, latest.slice(-SHORTEST_RUN), LEAST_CHANGE) === overall.direction;
+  return stillHolds ? overall : { ...overall, direction: 'unclear' };
+}
+
+const turnOf = (count, latest) =>
+  TURN.runs
+    .filter((run) => count >= 2 * run)
+    .map((run) =>
+      compared(
+        'turn',
+        latest.slice(-run - LONGEST_RUN, -run),
+        latest.slice(-run),
+        TURN.leastChange,
+      ),
+    )
+    .find(({ direction }) => direction !== 'unclear');
+
+function trendOf(days, count, latest) {
+  const overall = overallOf(days, count, latest);
+  const turn = turnOf(count, latest);
+  return turn && turn.direction !== overall.direction ? turn : overall;
+}
+
+/** @param {import('./tally').Day[]} days Those up to today, oldest first. */
 export function overTime(days, today) {
-  const timeline = timelineOf(days, today);
+  if (days.length === 0) return { past: null, course: [], trend: null, needsSupport: false };
+
+  const count = days.reduce((total, { sessions }) => total + sessions, 0);
+  const range = { from: days[0].day, to: days.at(-1).day };
+  const isRecent = daysIn({ from: range.to, to: today }) <= RECENT_DAYS;
+  const latest = lastSessions(days, Math.max(...TURN.runs) + LONGEST_RUN);
+  const hasTrend = count >= SESSIONS_FOR_TREND && daysIn(range) >= DAYS_FOR_TREND;
+  const trend = hasTrend ? trendOf(days, count, latest) : null;
+  const staysHigh =
+    Math.round(periodOfRun(latest.slice(-SUPPORT.run)).averageAfter) >= SUPPORT.level;
+
   return {
-    timeline,
-    weeks: timeline?.weeks.map((week) => periodOf(sumOver(days, week))) ?? [],
-    trend: timeline && trendOf(days, timeline),
+    past: { ...range, sessions: count, isRecent },
+    course: courseOf(days, count),
+    trend,
+    needsSupport:
+      count >= SUPPORT.leastSessions && isRecent && (trend?.direction === 'stronger' || staysHigh),
   };
 }

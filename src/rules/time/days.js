@@ -27,13 +27,6 @@ export function shiftDay(day, amount) {
 /** @param {Range} range */
 export const daysIn = ({ from, to }) => (inUtc(to, 1) - inUtc(from, 0)) / DAY_MS;
 
-/** The latest of a map's days that is not after `limit`, or null. */
-export function latestDay(days, limit = Infinity) {
-  let latest = 0;
-  days.forEach((_, day) => (latest = day > latest && day <= limit ? day : latest));
-  return latest || null;
-}
-
 export const firstOfMonth = (day) => day - dayOfMonth(day) + 1;
 
 export const isRealDay = (day) => shiftDay(day, 0) === day;

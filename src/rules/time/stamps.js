@@ -47,4 +47,6 @@ export function dayReader() {
   };
 }
 
-export const hourOf = (stamp) => parseInt(stamp.slice(11, 13), 10);
+const ZERO = '0'.charCodeAt(0);
+
+export const hourOf = (stamp) => 10 * (stamp.charCodeAt(11) - ZERO) + stamp.charCodeAt(12) - ZERO;

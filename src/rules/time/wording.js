@@ -18,10 +18,10 @@ export function dayHeading(day, today) {
   return yearOf(day) === yearOf(today) ? dayText(day) : fullDayText(day);
 }
 
-export function rangeText({ from, to }, withYear) {
-  if (from === to) return shortDayText(to, withYear);
+export function rangeText({ from, to }) {
+  if (from === to) return shortDayText(to);
   const start = monthOf(from) === monthOf(to) ? `${dayOfMonth(from)}–` : `${shortDayText(from)} – `;
-  return start + shortDayText(to, withYear);
+  return start + shortDayText(to);
 }
 
 export const monthText = (day) => `${monthName(day)} ${yearOf(day)}`;
@@ -34,10 +34,10 @@ const padded = (hour) => String(hour % 24).padStart(2, '0');
 export const hourText = (hour, is24Hour) =>
   is24Hour ? `${padded(hour)}:00` : `${onDial(hour)}${halfOfDay(hour)}`;
 
-/** "between 22:00 and 23:00", "between 10 and 11 PM" or "between 11 PM and 12 AM". */
+/** "22:00–23:00", "10–11 PM" or "11 PM–12 AM". */
 export function hourSpanText(hour, is24Hour) {
   const isOneHalf = !is24Hour && halfOfDay(hour) === halfOfDay(hour + 1);
-  return `between ${isOneHalf ? onDial(hour) : hourText(hour, is24Hour)} and ${hourText(hour + 1, is24Hour)}`;
+  return `${isOneHalf ? onDial(hour) : hourText(hour, is24Hour)}–${hourText(hour + 1, is24Hour)}`;
 }
 
 /** The time written in a stamp: "22:05" or "10:05 PM". */

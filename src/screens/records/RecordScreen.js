@@ -27,10 +27,10 @@ function retryQuestion(error) {
 
 export default function RecordScreen({ route }) {
   const { id, edits } = route.params;
-  // Only the tag and note can change, and the screen outlives a deleted record by a moment.
+  // The screen outlives a deleted record by a moment.
   const [session] = useState(() => findSession(id));
   const [isDeleted, setIsDeleted] = useState(false);
-  const annotation = useAnnotation(id, edits);
+  const annotation = useAnnotation(session, edits);
   const goBack = useGoBack();
 
   useLeaveGuard(!isDeleted, annotation.saveBeforeLeaving, annotation.edits);

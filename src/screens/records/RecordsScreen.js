@@ -11,23 +11,30 @@ import Button from '../../components/ui/Button';
 import { ROUTES } from '../../data/routes';
 import useGoTo from '../../hooks/useGoTo';
 import useHistory from '../../hooks/useHistory';
+import useSavedData from '../../hooks/useSavedData';
 import { SPACE } from '../../theme/measures';
+
+const holdsAnything = ({ sessions, copings, problem, hasSetAside }) =>
+  sessions.length > 0 || copings.length > 0 || problem !== null || hasSetAside;
 
 export default function RecordsScreen() {
   const goTo = useGoTo();
   const history = useHistory();
+  const canWipe = useSavedData(holdsAnything);
 
   return (
     <Screen testID="screen-records">
       <View style={styles.header}>
         <TabTitle title="Records">
-          <Button
-            testID="wipe"
-            kind="quiet"
-            icon="trash"
-            label="Delete all data"
-            onPress={() => goTo(ROUTES.WIPE)}
-          />
+          {canWipe && (
+            <Button
+              testID="wipe"
+              kind="quiet"
+              icon="trash"
+              label="Delete all data"
+              onPress={() => goTo(ROUTES.WIPE)}
+            />
+          )}
         </TabTitle>
       </View>
       <OnceLoaded>

@@ -10,18 +10,25 @@ import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import StorageBanner from '../../components/StorageBanner';
 import { EMOTIONS } from '../../data/emotions';
+import { STEP } from '../../data/steps';
 import useAppState from '../../hooks/useAppState';
 import usePhrase from '../../hooks/usePhrase';
 import useScreenFit from '../../hooks/useScreenFit';
-import { dispatch, useDraftEmotion } from '../../stores/draft';
+import { companionFace } from '../../rules/session/faces';
+import useDraft, { dispatch, useDraftEmotion } from '../../stores/draft';
 import { SPACE } from '../../theme/measures';
 
 // The draft ignores this unless it is resting on this screen.
 const leaveTab = () => dispatch({ type: 'leaveTab' });
 
+// Back from Strength, the feeling is as strong as it was there.
+const faceAtHome = (draft) =>
+  draft?.step === STEP.EMOTION ? companionFace({ ...draft, after: draft.before }) : undefined;
+
 export default function EmotionPickScreen({ navigation }) {
   const greeting = usePhrase('greet', { visit: useVisit() });
   const chosen = useDraftEmotion();
+  const face = useDraft(faceAtHome);
   const { isShort, isLargeText } = useScreenFit();
 
   useEffect(() => navigation.addListener('blur', leaveTab), [navigation]);
@@ -34,7 +41,7 @@ export default function EmotionPickScreen({ navigation }) {
         <StorageBanner />
         {!isLargeText && (
           <BlobStage largest={210}>
-            {(size) => <PokeBlob size={size} color={chosen?.color} />}
+            {(size) => <PokeBlob size={size} color={chosen?.color} face={face} />}
           </BlobStage>
         )}
         <View style={styles.grid}>

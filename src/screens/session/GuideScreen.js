@@ -1,4 +1,4 @@
-import Button from '../../components/ui/Button';
+import StepButton from './components/StepButton';
 import { GUIDE_BY_ID } from '../../data/guides';
 import { STEP } from '../../data/steps';
 import { useCopingsById } from '../../hooks/useSavedData';
@@ -16,15 +16,7 @@ export default function GuideScreen({ route }) {
   // The box has to start in view.
   const hasLine = !(guide.hasWritingBox && (isCramped || isLargeText));
 
-  // "See result" comes to lie under this button, so a run of taps must not reach it.
-  const footer = (
-    <Button
-      testID="next"
-      label="Done!"
-      shieldsUntilPause
-      onPress={() => dispatch({ type: 'finishGuide' })}
-    />
-  );
+  const footer = <StepButton label="Done!" onPress={() => dispatch({ type: 'finishGuide' })} />;
 
   return (
     <StepScreen

@@ -7,6 +7,7 @@ import LevelSlider from './components/recheck/LevelSlider';
 import StrokeBlob from './components/recheck/StrokeBlob';
 import Showcase from './components/Showcase';
 import Stars from './components/Stars';
+import StepButton from './components/StepButton';
 import StepScreen from './components/StepScreen';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
@@ -39,14 +40,7 @@ export default function RecheckScreen() {
         style={isCramped && styles.half}
         onPress={() => dispatch({ type: 'tryAnother' })}
       />
-      {/* Finish comes to lie under this button. */}
-      <Button
-        testID="next"
-        label="See result"
-        shieldsUntilPause
-        style={isCramped && styles.half}
-        onPress={seeResult}
-      />
+      <StepButton label="See result" style={isCramped && styles.half} onPress={seeResult} />
     </View>
   );
 

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import StepScreen from './components/StepScreen';
 import TagAndNote from '../../components/TagAndNote';
-import Button from '../../components/ui/Button';
 import { STEP } from '../../data/steps';
 import useAnnotation from '../../hooks/useAnnotation';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
@@ -10,12 +9,13 @@ import useDraft from '../../stores/draft';
 import { askToQuit, closeSession, saveDraft, useSaveAttempt } from '../../stores/sessionFlow';
 import { SPACE } from '../../theme/measures';
 import Outcome from './components/result/Outcome';
+import StepButton from './components/StepButton';
 
 /** Result: the session is saved on the way in, and its tag and note on the way out. */
 export default function SessionResultScreen() {
   const draft = useDraft();
   const failure = useSaveAttempt((attempt) => attempt.failure);
-  const annotation = useAnnotation(draft.id);
+  const annotation = useAnnotation(draft);
   const hasFailed = Boolean(failure);
 
   async function handleFinish() {
@@ -28,10 +28,8 @@ export default function SessionResultScreen() {
   useLeaveGuard(true, () => handleClose().then(() => false));
 
   const footer = (
-    <Button
-      testID="next"
+    <StepButton
       label={hasFailed ? 'Try again' : 'Finish'}
-      shieldsUntilPause
       onPress={hasFailed ? saveDraft : handleFinish}
     />
   );
@@ -53,5 +51,5 @@ export default function SessionResultScreen() {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: 0, paddingHorizontal: SPACE.xxl, gap: SPACE.sm },
+  body: { paddingTop: 0, gap: SPACE.sm },
 });

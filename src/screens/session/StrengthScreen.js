@@ -12,15 +12,23 @@ import { STEP } from '../../data/steps';
 import useScreenFit from '../../hooks/useScreenFit';
 import { useDraftEmotion } from '../../stores/draft';
 import { SPACE } from '../../theme/measures';
+import Burst from './components/strength/Burst';
+import { feelingName } from '../../rules/wording';
 
 export default function StrengthScreen() {
   const emotion = useDraftEmotion();
   const { isLargeText } = useScreenFit();
   // A long title in large text would push the blob down against Next.
-  const title = isLargeText ? 'How strong?' : `How strong is the ${emotion.label.toLowerCase()}?`;
+  const title = isLargeText ? 'How strong?' : `How strong is the ${feelingName(emotion.id)}?`;
 
   return (
-    <StepScreen step={STEP.STRENGTH} title={title} footer={<NextButton />} style={styles.body}>
+    <StepScreen
+      step={STEP.STRENGTH}
+      title={title}
+      backdrop={<Burst emotion={emotion} />}
+      footer={<NextButton />}
+      style={styles.body}
+    >
       <StrengthLine />
       <Showcase>
         <BigPercent field="before" />

@@ -8,11 +8,11 @@ import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TabTitle from '../../components/layout/TabTitle';
 import StorageBanner from '../../components/StorageBanner';
-import useStats from '../../hooks/useStats';
+import useHistory from '../../hooks/useHistory';
 import { SPACE } from '../../theme/measures';
 
 export default function StatsScreen() {
-  const { stats, copingsById, is24Hour } = useStats();
+  const history = useHistory();
   const scroller = useRef(null);
   useScrollToTop(scroller);
 
@@ -22,7 +22,7 @@ export default function StatsScreen() {
         <TabTitle title="Stats" />
         <StorageBanner />
         <OnceLoaded>
-          <Panels stats={stats} copingsById={copingsById} is24Hour={is24Hour} />
+          <Panels {...history} />
         </OnceLoaded>
       </ScrollBody>
     </Screen>
@@ -30,5 +30,5 @@ export default function StatsScreen() {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingBottom: SPACE.xl },
+  body: { paddingTop: 0, gap: SPACE.sm },
 });

@@ -115,11 +115,11 @@ export async function tap(times = 1, fingers = 1) {
   await wait();
 }
 
-export async function stroke() {
+export async function stroke(length = 60) {
   const { onTouchesDown, onTouchesMove, onFinalize } = blobHandlers();
   await act(async () => {
     onTouchesDown({ changedTouches: [{ id: 0, x: 50, y: 80 }], numberOfTouches: 1 }, MANAGER);
-    onTouchesMove({ allTouches: [{ id: 0, x: 110, y: 80 }] });
+    onTouchesMove({ allTouches: [{ id: 0, x: 50 + length, y: 80 }] });
     onFinalize();
   });
   await wait();

@@ -69,7 +69,6 @@ export default class Phone {
     return this.page.getByRole('button', { name, exact: true });
   }
 
-  /** A row of Coping pick. Its accessible name may go on to say how much it has helped. */
   coping(name) {
     return this.find(/^coping-/).filter({ has: this.page.getByText(name, { exact: true }) });
   }

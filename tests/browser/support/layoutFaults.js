@@ -9,6 +9,10 @@ export default function layoutFaults() {
     );
   // A row of Records is single lines, and its record has the rest.
   const endsInDots = (element) => getComputedStyle(element).textOverflow === 'ellipsis';
+  const scrollsSideways = (element) => {
+    const group = element.closest('[role=radiogroup]');
+    return group && getComputedStyle(group).overflowX === 'auto';
+  };
   const report = (fault, selector, isFaulty) =>
     shown(selector)
       .filter((element) => isFaulty(element.getBoundingClientRect(), element))
@@ -24,8 +28,7 @@ export default function layoutFaults() {
       'clipped',
       '[dir=auto]:not(input, textarea)',
       (box, element) =>
-        box.left < left ||
-        box.right > right ||
+        (!scrollsSideways(element) && (box.left < left || box.right > right)) ||
         (element.scrollWidth > element.clientWidth + 1 && !endsInDots(element)),
     ),
     ...report(

@@ -25,9 +25,10 @@ export const stats = (cases) =>
   cases.map(({ sessions, now }) => summarize(sessions, new Date(now)));
 
 export const statsWithWords = (cases) =>
-  stats(cases).map((numbers) => [
-    numbers,
-    numbers.totalSessions > 0 && [true, false].map((is24Hour) => sentencesOf(numbers, is24Hour)),
+  cases.map(({ sessions, now }) => [
+    summarize(sessions, new Date(now)),
+    sessions.length > 0 &&
+      [true, false].map((is24Hour) => sentencesOf(sessions, new Date(now), is24Hour)),
   ]);
 
 export async function recordRows(sessions) {

@@ -6,7 +6,7 @@ import { UnreadableFile } from '../../../src/rules/errors';
 import { summarize } from '../../../src/rules/stats';
 import { SEEDED, anySavedData } from '../../support/arbitraries';
 import { REJECTION_CAUSES, fixtureBytes, fixtureJson, fixtureNames } from '../../support/fixtures';
-import { COPINGS, aBackup, aCoping, aSession } from '../../support/histories';
+import { COPINGS, aBackup, aCoping, aSession, withDefaults } from '../../support/histories';
 
 const AT = '2027-01-06T09:00:00.000+00:00';
 const SMALL = fixtureJson('backups/accept/small.json');
@@ -36,7 +36,7 @@ describe('reading a file', () => {
     'utc-time.json',
   ])('%s reads as the clean file does', async (name) => {
     setTimeZone('Asia/Tokyo');
-    expect(dataOf(await readAccepted(name))).toEqual(dataOf(SMALL));
+    expect(dataOf(await readAccepted(name))).toEqual(withDefaults(SMALL));
   });
 
   test.each(fixtureNames('backups/reject'))('%s is refused with its own cause', async (name) => {

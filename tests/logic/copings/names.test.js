@@ -18,5 +18,5 @@ test.each([
 test('an imported name is shown on one line, and reorders nothing around it', () => {
   expect(
     ['Tea\r\nand\tcake', '\u202eTea', 'שלום', '\u200b'].map((name) => shownName({ name })),
-  ).toEqual(['Tea and cake', 'Tea', '\u2068שלום\u2069', 'Unnamed coping']);
+  ).toEqual(['Tea and cake', 'Tea', '\u200e\u2068שלום\u2069', 'Unnamed coping']);
 });

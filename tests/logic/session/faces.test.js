@@ -1,10 +1,11 @@
 import { EASING_FACES, FACES } from '../../../src/data/drawings/faces';
 import { ringOf } from '../../../src/data/drawings/particles';
 import { EMOTION_IDS } from '../../../src/data/emotions';
+import { GUIDES } from '../../../src/data/guides';
 import { VENTING } from '../../../src/data/venting';
 import {
   faceAt,
-  faceOnRecheck,
+  companionFace,
   faceOnResult,
   sizeOnResult,
 } from '../../../src/rules/session/faces';
@@ -18,7 +19,7 @@ test('each feeling has three faces that no other has', () => {
 });
 
 test('each feeling has particles of its own, and only anger and irritation hurt', () => {
-  const rings = EMOTION_IDS.map((id) => ringOf(VENTING[id].shape, VENTING[id].ink, 7, 0.5)[0]);
+  const rings = EMOTION_IDS.map((id) => ringOf(VENTING[id].shape, VENTING[id].ink)[0]);
   expect(new Set(rings.map(({ d }) => d)).size).toBe(8);
   expect(new Set(rings.map(({ fill, stroke }) => stroke ?? fill)).size).toBe(8);
   expect(rings.map(({ d }) => d).join()).not.toMatch(/NaN|undefined/);
@@ -29,19 +30,42 @@ test('each feeling has particles of its own, and only anger and irritation hurt'
 });
 
 test("Recheck's face eases with the number", () => {
-  const steps = [100, 74, 49, 16, 0].map((after) => EASING_FACES.indexOf(faceOnRecheck({ after })));
+  const steps = [100, 74, 49, 16, 0].map((after) => EASING_FACES.indexOf(companionFace({ after })));
   expect(steps).toEqual([4, 3, 2, 1, 0]);
-  expect(faceOnRecheck({ after: 16 })).toBe(FACES.smile);
+  expect(companionFace({ after: 16 })).toBe(FACES.smile);
 });
 
 test.each([
-  [100, 98, FACES.gentle],
-  [30, 30, FACES.gentle],
-  [80, 50, FACES.smile],
-  [40, 37, FACES.smile],
-  [80, 20, FACES.happy],
-])('from %i to %i, Pofu is only as glad as the numbers allow', (before, after, face) => {
-  expect(faceOnResult({ before, after })).toBe(face);
+  ['anger', 100, 98, EASING_FACES[4]],
+  ['anger', 80, 50, FACES.gentle],
+  ['anger', 40, 40, FACES.gentle],
+  ['anger', 5, 6, FACES.calm],
+  ['anger', 40, 39, FACES.smile],
+  ['anger', 77, 39, FACES.smile],
+  ['anger', 78, 39, FACES.happy],
+  ['sadness', 100, 39, FACES.calm],
+  ['loneliness', 100, 0, FACES.calm],
+])(
+  'with %s from %i to %i, Pofu is only as glad as that allows',
+  (emotionId, before, after, face) => {
+    expect(faceOnResult({ emotionId, before, after })).toBe(face);
+  },
+);
+
+test('Pofu is never glad at sorrow, or while any feeling is more than mild', () => {
+  const GLAD = [FACES.smile, FACES.happy, EASING_FACES[0]];
+  const glad = EMOTION_IDS.flatMap((emotionId) =>
+    Array.from({ length: 101 }, (_, after) => ({ emotionId, before: 100, after })),
+  ).filter((session) =>
+    [companionFace, faceOnResult].some((faceOf) => GLAD.includes(faceOf(session))),
+  );
+  expect(Math.max(...glad.map(({ after }) => after))).toBe(39);
+  expect(glad.filter(({ emotionId }) => ['sadness', 'loneliness'].includes(emotionId))).toEqual([]);
+  expect(GUIDES.filter(({ face }) => GLAD.includes(face))).toEqual([]);
+});
+
+test('each feeling bursts in its own manner', () => {
+  expect(new Set(EMOTION_IDS.map((id) => JSON.stringify(VENTING[id].manner))).size).toBe(8);
 });
 
 test('Pofu shrinks by as much as the feeling eased, and never grows', () => {

@@ -23,8 +23,8 @@ const CLAIMS = [
     /a little room|a bit|small step|a little\.|a start|helped some/,
     (b, a) => b - a <= 15 && a > b / 2,
   ],
-  [/in part|some of it|is left/, (b, a) => a >= 10 && a < b],
-  [/a lot (less|of)|much quieter|great deal/, (b, a) => b - a >= 30],
+  [/in part|some of it|is left|less than before/, (b, a) => a >= 10 && a < b],
+  [/a lot (less|of)|much quieter|great deal/, (b, a) => b - a >= 30 && a <= b / 2],
   [/has passed|gone quiet/, (b, a) => a === 0],
   [/(it|that|feelings) stay|not every try shifts/, (b, a) => a === b],
   [/grew|grow|rose|stronger/, (b, a) => a > b],
@@ -75,4 +75,14 @@ test('"stroke" always comes with Pofu', () => {
   expect(PHRASES.filter(({ text }) => /strok/i.test(text) && !/Stroke Pofu/.test(text))).toEqual(
     [],
   );
+});
+
+test.each([
+  [60, 30, true],
+  [58, 29, false],
+  [100, 50, true],
+  [100, 51, false],
+])('from %i to %i, "a lot less" may be said: %s', (before, after, isSaid) => {
+  const texts = phrasesFor('praise', { before, after }).map(({ text }) => text);
+  expect(texts.includes('That is a lot less to carry.')).toBe(isSaid);
 });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { summarize } from '../../../src/rules/stats';
-import { statsOf } from '../../../src/stores/derived';
+import { statsAt, summarize } from '../../../src/rules/stats';
+import { tallyOf } from '../../../src/stores/derived';
 import { SEEDED, ZONES, sessionsNear } from '../../support/arbitraries';
 import { fixtureJson, fixtureNames } from '../../support/fixtures';
 import referenceStats from '../../support/referenceStats';
@@ -70,7 +70,7 @@ test('the remembered stats follow saves, edits and deletes, and earlier results 
     const half = sessions.length >> 1;
     const edited = sessions.map((one, index) => (index === half ? { ...one, after: 0 } : one));
     const versions = [sessions.slice(0, half), sessions, edited, edited.slice(0, -1), sessions, []];
-    expect(versions.map((version) => statsOf(version, now))).toEqual(
+    expect(versions.map((version) => statsAt(tallyOf(version), now))).toEqual(
       versions.map((version) => summarize(version, now)),
     );
   });

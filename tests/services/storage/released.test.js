@@ -5,7 +5,7 @@ import { openBackup } from '../../../src/stores/backups';
 import { savedData } from '../../../src/stores/savedData';
 import { saveSession } from '../../../src/stores/savedSessions';
 import { fixtureBytes, fixtureJson } from '../../support/fixtures';
-import { aSession } from '../../support/histories';
+import { aSession, withDefaults } from '../../support/histories';
 import { relaunch, replaceWithBackup } from '../../support/launch';
 import { fileOf } from '../../support/memoryFiles';
 import { disk } from '../../support/memoryStorage';
@@ -28,7 +28,7 @@ const SAMPLES = fixtureJson('storage-1.json');
 
 test.each(Object.keys(SAMPLES.disks))('storage format 1: %s', async (name) => {
   disk.reset(SAMPLES.disks[name]);
-  expect(await relaunch()).toEqual(SAMPLES.data);
+  expect(await relaunch()).toEqual(withDefaults(SAMPLES.data));
 });
 
 test('the cases have pages, and two copings of one name', () => {
@@ -44,7 +44,7 @@ test.each(['1.0.0', '1.1.0'])('the cases of %s have pages behind the next keys',
 });
 
 describe.each(RELEASED)('%s', (name, { stored, exported }) => {
-  const { copings, sessions } = JSON.parse(exported);
+  const { copings, sessions } = withDefaults(JSON.parse(exported));
 
   test('its storage opens, and takes a new record', async () => {
     disk.reset(stored);
@@ -64,7 +64,7 @@ describe.each(RELEASED)('%s', (name, { stored, exported }) => {
 
 test('every export imports', async () => {
   for (const exported of new Set(RELEASED.map(([, found]) => found.exported))) {
-    const { copings, sessions } = JSON.parse(exported);
+    const { copings, sessions } = withDefaults(JSON.parse(exported));
     disk.reset();
     await relaunch();
     await replaceWithBackup(await openBackup(fileOf(Buffer.from(exported))));

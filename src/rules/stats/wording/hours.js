@@ -14,17 +14,11 @@ export function peakHours(hours) {
   return most > 1 && peaks.length <= TIES_TO_NAME ? peaks : [];
 }
 
-/** `hours` has at least one session. */
 export function busiestText(hours, is24Hour) {
-  const count = countOf(Math.max(...hours), 'session');
   const spans = peakHours(hours).map((hour) => hourSpanText(hour, is24Hour));
-  if (spans.length > 0)
-    return `Most often ${spans.join(', and ')}, with ${count}${spans.length > 1 ? ' each' : ''}.`;
-  return hours.reduce((total, each) => total + each) === 1
-    ? `Your one session began ${hourSpanText(hours.indexOf(1), is24Hour)}.`
-    : `No single hour stands out. The tallest bars are ${count} each.`;
+  return spans.length > 0 ? `Most often ${spans.join(' and ')}` : 'No hour stands out';
 }
 
 /** The time-of-day chart, for a screen reader. */
 export const hoursInWords = (hours, is24Hour) =>
-  `Sessions by hour. ${hours.flatMap((count, hour) => (count > 0 ? `${countOf(count, 'session')} ${hourSpanText(hour, is24Hour)}.` : [])).join(' ')}`;
+  `Sessions by hour. ${hours.flatMap((count, hour) => (count > 0 ? `${hourSpanText(hour, is24Hour)}: ${countOf(count, 'session')}.` : [])).join(' ')}`;

@@ -1,7 +1,9 @@
 import { shownName } from '../../copings/names';
-import { listText, nounFor } from '../../wording';
-import { feelingName } from '../helps';
-import { USES_TO_RANK, rankingScale, usuallyEased } from '../ranking';
+import { feelingName, listText, nounFor, numberText } from '../../wording';
+import { USES_TO_RANK, usuallyEased } from '../ranking';
+
+/** "eased 4 of 5". @param {import('../ranking').Rank} rank */
+export const easedText = ({ eased, uses }) => `eased ${numberText(eased)} of ${numberText(uses)}`;
 
 /** It goes by the ranking over all feelings, so that the chips under it never move. */
 export function rankingTitle(ranking) {
@@ -10,15 +12,16 @@ export function rankingTitle(ranking) {
   return ranking.length === 1 ? 'Ranked so far' : 'What helps most';
 }
 
-/** For a ranking in which nothing has eased, or null. `emotionId` is null for all feelings. */
-export function noHelpText(ranking, emotionId) {
-  if (ranking.length === 0 || ranking.some(({ eased }) => eased > 0)) return null;
+/** Why a ranking is empty, or that nothing in it has eased. `emotionId` is null for all feelings. */
+export function rankingNote(ranking, emotionId) {
+  if (ranking.length === 0) {
+    const where = emotionId ? ` for ${feelingName(emotionId)}` : '';
+    return `Try a coping ${USES_TO_RANK} times${where} to rank it`;
+  }
+  if (ranking.some(({ eased }) => eased > 0)) return null;
   const feeling = emotionId ? `your ${feelingName(emotionId)}` : 'a feeling';
   return `${nounFor(ranking.length, "This hasn't", "These haven't")} eased ${feeling} so far. Another coping may suit you better.`;
 }
-
-export const rankingKey = (ranking) =>
-  `Bars are average relief: the points by which a feeling fell, up to ${rankingScale(ranking)}. A rise counts as 0, and copings tried together each get the whole session.`;
 
 /** Names the active copings that have been tried but not ranked, or null if there are none. */
 export function unrankedText(unranked, copingsById) {

@@ -1,4 +1,3 @@
-import { levelsText } from './overview';
 import { monthName, rangeText } from '../../time/wording';
 import { averageText, countOf } from '../../wording';
 
@@ -15,7 +14,7 @@ export function recentRows(stats) {
     const period = stats[name];
     const summary =
       period.sessions > 0
-        ? `${countOf(period.sessions, 'session')}, ${levelsText(period)}, relief ${averageText(period.averageRelief)}`
+        ? `${countOf(period.sessions, 'session')}, average relief ${averageText(period.averageRelief)}`
         : 'No sessions';
     return { name, label, dates: rangeText(windows[name]), period, summary };
   });

@@ -30,7 +30,7 @@ export default function ManagedCoping({ coping, isFirst, isLast, run }) {
           aria-label={`Edit ${name}`}
           disc={!isNarrow && <CopingDisc coping={coping} size={40} />}
           label={name}
-          end={false}
+          isBare
           style={styles.row}
           onPress={() => goTo(ROUTES.COPING_FORM, { coping })}
         />

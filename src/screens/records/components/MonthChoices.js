@@ -1,65 +1,50 @@
-import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import Chip from '../../../components/ui/Chip';
-import ChipGroup from '../../../components/ui/ChipGroup';
+import Heading from '../../../components/ui/Heading';
+import useScreenFit from '../../../hooks/useScreenFit';
 import { monthOf, yearOf } from '../../../rules/time/days';
 import { monthText, shortMonthName } from '../../../rules/time/wording';
 import { SPACE } from '../../../theme/measures';
 
-// So much of the newer years stays in view, to show that they are there.
-const PEEK = 32;
-
 const idOf = (firstDay) =>
   `month-${yearOf(firstDay)}-${String(monthOf(firstDay)).padStart(2, '0')}`;
 
-/**
- * The months that have records, by year, opened at the year of the `current` one. That and
- * `firstDays` are each a month's 1st.
- */
+/** The months that have records, newest first. `current` and `firstDays` are each a month's 1st. */
 export default function MonthChoices({ firstDays, current, onChoose }) {
-  const scroller = useRef(null);
-  const years = [...new Set(firstDays.map(yearOf))];
-  const start = years.indexOf(yearOf(current));
+  const width = useScreenFit().isLargeText ? '50%' : '25%';
 
-  const renderYear = (year) => (
-    <ChipGroup key={year} title={String(year)} role="radiogroup" style={styles.year}>
-      {firstDays
-        .filter((firstDay) => yearOf(firstDay) === year)
-        .map((firstDay) => (
-          <Chip
-            key={firstDay}
-            testID={idOf(firstDay)}
-            role="radio"
-            aria-label={monthText(firstDay)}
-            label={shortMonthName(firstDay)}
-            isChosen={firstDay === current}
-            onPress={() => onChoose(firstDay)}
-          />
-        ))}
-    </ChipGroup>
-  );
-
-  // Years differ in height, so the newer ones are measured as one, and scrolled past.
-  const newerYears = (
-    <View
-      onLayout={({ nativeEvent: { layout } }) =>
-        scroller.current?.scrollToOffset({ offset: layout.height - PEEK, animated: false })
-      }
-    >
-      {years.slice(0, start).map(renderYear)}
+  const renderYear = ({ item: year }) => (
+    <View style={styles.year}>
+      <Heading level={2}>{year}</Heading>
+      <View role="radiogroup" aria-label={String(year)} style={styles.grid}>
+        {firstDays
+          .filter((firstDay) => yearOf(firstDay) === year)
+          .map((firstDay) => (
+            <Chip
+              key={firstDay}
+              testID={idOf(firstDay)}
+              role="radio"
+              aria-label={monthText(firstDay)}
+              label={shortMonthName(firstDay)}
+              isChosen={firstDay === current}
+              isSnug
+              style={[styles.cell, { width }]}
+              onPress={() => onChoose(firstDay)}
+            />
+          ))}
+      </View>
     </View>
   );
 
   return (
     <FlatList
-      ref={scroller}
-      data={years.slice(start)}
+      data={[...new Set(firstDays.map(yearOf))]}
       keyExtractor={String}
-      renderItem={({ item }) => renderYear(item)}
-      ListHeaderComponent={start > 0 ? newerYears : null}
+      renderItem={renderYear}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
+      persistentScrollbar
       style={styles.list}
     />
   );
@@ -68,4 +53,6 @@ export default function MonthChoices({ firstDays, current, onChoose }) {
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 1000 },
   year: { paddingBottom: SPACE.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { padding: SPACE.xs / 2 },
 });

@@ -100,8 +100,9 @@ function RecordList({ sessions, copingsById, now, is24Hour }) {
         keyExtractor={keyOf}
         renderScrollComponent={renderScroller}
         renderItem={renderRow}
-        initialNumToRender={8}
-        windowSize={3}
+        initialNumToRender={7}
+        // Half a screen of rows is ready for the first scroll, and a whole one for each after it.
+        windowSize={monthInView ? 3 : 2}
         scrollEventThrottle={16}
         onScroll={handleScroll}
         onLayout={({ nativeEvent }) =>

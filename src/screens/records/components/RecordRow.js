@@ -2,11 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_GAP, ROW_PADDING } from './useRowLayout';
+import FeelingFace from '../../../components/FeelingFace';
 import LevelChange from '../../../components/LevelChange';
 import AppText from '../../../components/ui/AppText';
-import Card from '../../../components/ui/Card';
 import Heading from '../../../components/ui/Heading';
-import IconDisc from '../../../components/ui/IconDisc';
 import Squishy from '../../../components/ui/Squishy';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { ROUTES } from '../../../data/routes';
@@ -16,7 +15,8 @@ import { copingNames } from '../../../rules/copings/names';
 import { inline } from '../../../rules/text';
 import { clockText } from '../../../rules/time/wording';
 import { changeText } from '../../../rules/wording';
-import { SPACE } from '../../../theme/measures';
+import { DAY } from '../../../theme/colors';
+import { RADIUS, SPACE } from '../../../theme/measures';
 
 function Fact(props) {
   return <AppText variant="small" shade="muted" numberOfLines={1} {...props} />;
@@ -25,7 +25,7 @@ function Fact(props) {
 /** `layout` is from useRowLayout, which counts the lines that are drawn here. */
 function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
   const goTo = useGoTo();
-  const { label, icon, color } = EMOTION_BY_ID[session.emotionId];
+  const { label } = EMOTION_BY_ID[session.emotionId];
   const tag = TRIGGER_BY_ID[session.triggerId]?.label;
   const clock = clockText(session.startedAt, is24Hour);
   const names = copingNames(session, copingsById);
@@ -65,7 +65,7 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
     : [[feeling, time, levels], [copings, trigger], note];
 
   return (
-    <View style={styles.row}>
+    <>
       {heading && (
         <View style={[styles.heading, { height: layout.heading }]}>
           <Heading level={2} variant={isStacked ? 'tag' : 'strong'} numberOfLines={1}>
@@ -76,30 +76,38 @@ function RecordRow({ session, heading, copingsById, is24Hour, layout }) {
       <Squishy
         testID={`record-${session.id}`}
         aria-label={spoken.filter(Boolean).join(', ')}
+        style={styles.row}
+        surfaceStyle={styles.card}
         onPress={() => goTo(ROUTES.RECORD, { id: session.id })}
       >
-        <Card style={styles.card}>
-          {layout.hasDisc && <IconDisc icon={icon} color={color} size={36} />}
-          <View style={styles.words}>
-            {lines.filter(Boolean).map((facts, index) => (
-              <View key={index} style={[styles.line, { height: layout.line }]}>
-                {facts}
-              </View>
-            ))}
-          </View>
-        </Card>
+        {layout.hasDisc && <FeelingFace emotionId={session.emotionId} size={36} />}
+        <View style={styles.words}>
+          {lines.filter(Boolean).map((facts, index) => (
+            <View key={index} style={[styles.line, { height: layout.line }]}>
+              {facts}
+            </View>
+          ))}
+        </View>
       </Squishy>
-    </View>
+    </>
   );
 }
 
 export default memo(RecordRow);
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: ROW_GAP },
+  row: { marginBottom: ROW_GAP },
   heading: { justifyContent: 'center', paddingBottom: SPACE.xs },
   // Tight enough for the longest feeling, time and levels on a phone 360 wide.
-  card: { flexDirection: 'row', alignItems: 'center', padding: ROW_PADDING, gap: SPACE.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: ROW_PADDING,
+    gap: SPACE.sm,
+    borderRadius: RADIUS.lg,
+    backgroundColor: DAY.surface,
+    boxShadow: DAY.shadow,
+  },
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   shrinks: { flexShrink: 1 },

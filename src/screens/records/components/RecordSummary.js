@@ -1,11 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import FeelingFace from '../../../components/FeelingFace';
 import LevelChange from '../../../components/LevelChange';
 import AppText from '../../../components/ui/AppText';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import Heading from '../../../components/ui/Heading';
-import IconDisc from '../../../components/ui/IconDisc';
 import { EMOTION_BY_ID } from '../../../data/emotions';
 import { useCopingsById } from '../../../hooks/useSavedData';
 import { copingNames } from '../../../rules/copings/names';
@@ -18,13 +18,13 @@ import { SPACE } from '../../../theme/measures';
 
 export default function RecordSummary({ session, onDelete }) {
   const { emotionId, startedAt, tapCount } = session;
-  const { label, icon, color } = EMOTION_BY_ID[emotionId];
+  const { label } = EMOTION_BY_ID[emotionId];
   const copingsById = useCopingsById();
   const relief = reliefOf(session);
 
   return (
     <Card style={styles.card}>
-      <IconDisc icon={icon} color={color} />
+      <FeelingFace emotionId={emotionId} size={56} />
       <View style={styles.words}>
         <Heading level={2} variant="title" centered>
           {label}

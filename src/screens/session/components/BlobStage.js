@@ -11,16 +11,16 @@ const SMALLEST_WHEN_SCROLLING = 96;
 /**
  * Takes the screen's spare room, and calls `children` with the width of the largest blob that fits
  * there, once that is known. `scale` is the height that the scene needs, in blob widths. With
- * `isSnug` it takes no more height than the largest blob needs.
+ * `isSnug` it takes no more height than the largest blob needs, and with `canVanish` it needs none.
  */
-export default function BlobStage({ largest, smallest, scale = 1, isSnug, children }) {
+export default function BlobStage({ largest, smallest, scale = 1, isSnug, canVanish, children }) {
   const [size, setSize] = useState(null);
   const { isLargeText } = useScreenFit();
   const least = smallest ?? (isLargeText ? SMALLEST_WHEN_SCROLLING : SMALLEST);
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A browser gives a hidden screen no size.
-    if (layout.height === 0) return;
+    if (layout.width === 0) return;
     setSize(Math.floor(Math.min(largest, layout.width * MOST_OF_WIDTH, layout.height / scale)));
   }
 
@@ -28,9 +28,13 @@ export default function BlobStage({ largest, smallest, scale = 1, isSnug, childr
     <View
       testID="stage"
       onLayout={handleLayout}
-      style={[styles.stage, { minHeight: least * scale }, isSnug && { maxHeight: largest * scale }]}
+      style={[
+        styles.stage,
+        !canVanish && { minHeight: least * scale },
+        isSnug && { maxHeight: largest * scale },
+      ]}
     >
-      {size !== null && (
+      {size !== null && (!canVanish || size >= SMALLEST) && (
         <View style={[StyleSheet.absoluteFill, styles.scene]}>{children(size)}</View>
       )}
     </View>

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 
+import FeelingFace from '../../../components/FeelingFace';
 import AppText from '../../../components/ui/AppText';
-import Icon from '../../../components/ui/Icon';
 import Squishy from '../../../components/ui/Squishy';
 import useScreenFit from '../../../hooks/useScreenFit';
 import { startSession } from '../../../stores/sessionFlow';
 import { DAY, INK } from '../../../theme/colors';
 import { RADIUS, SPACE } from '../../../theme/measures';
 
-export default function EmotionTile({ emotion: { id, label, color, icon }, isChosen }) {
+export default function EmotionTile({ emotion: { id, label, color }, isChosen }) {
   const { isShort, isNarrow, isLargeText } = useScreenFit();
 
   return (
@@ -24,7 +24,7 @@ export default function EmotionTile({ emotion: { id, label, color, icon }, isCho
       ]}
       onPress={() => startSession(id)}
     >
-      <Icon name={icon} />
+      <FeelingFace emotionId={id} size={isShort ? 52 : 64} />
       <AppText variant="tag" centered>
         {label}
       </AppText>
@@ -40,11 +40,10 @@ const styles = StyleSheet.create({
     minHeight: 80,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xs,
-    paddingVertical: SPACE.xs,
+    paddingBottom: SPACE.xs,
     borderRadius: RADIUS.lg,
     borderWidth: 2,
     boxShadow: DAY.shadow,
   },
-  tall: { minHeight: 104, gap: SPACE.sm },
+  tall: { minHeight: 104 },
 });

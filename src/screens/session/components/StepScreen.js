@@ -17,6 +17,7 @@ export default function StepScreen({
   line,
   backLabel,
   onClose = askToQuit,
+  backdrop,
   error,
   footer,
   children,
@@ -25,7 +26,13 @@ export default function StepScreen({
   const isTitleInBar = useScreenFit().isCramped && Boolean(title);
 
   return (
-    <Screen testID={`screen-${step}`} tone={toneOfStep(step)} error={error} footer={footer}>
+    <Screen
+      testID={`screen-${step}`}
+      tone={toneOfStep(step)}
+      backdrop={backdrop}
+      error={error}
+      footer={footer}
+    >
       <TopBar title={title} backLabel={backLabel} onClose={onClose}>
         {isTitleInBar ? null : <StepDots step={step} />}
       </TopBar>

@@ -1,45 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 
-import Bar from './Bar';
 import AppText from '../../../components/ui/AppText';
 import useScreenFit from '../../../hooks/useScreenFit';
-import { SPACE } from '../../../theme/measures';
+import { CHART } from '../../../theme/colors';
+import { RADIUS, SPACE } from '../../../theme/measures';
 
-const BAR_LABEL_WIDTH = 66;
-
-/** A label, with a muted `mark` if it has one, and a figure, over a Bar with any `barLabel`. */
-export default function BarRow({ label, mark, figure, barLabel, testID, ...bar }) {
-  const minWidth = BAR_LABEL_WIDTH * useScreenFit().textScale;
+/** A label with any muted `detail`, and a `figure`, over a bar that is `share` of the way across. */
+export default function BarRow({ label, detail, figure, share, color = CHART.bar, ...props }) {
+  const gap = useScreenFit().isLargeText ? '\n' : '  ';
 
   return (
-    <View accessible testID={testID} style={!barLabel && styles.spaced}>
+    <View accessible style={styles.row} {...props}>
       <View style={styles.words}>
-        <AppText variant="label">
+        <AppText variant="label" style={styles.label}>
           {label}
-          {mark && <AppText variant="small" shade="muted">{` (${mark})`}</AppText>}
+          {detail && (
+            <AppText variant="small" shade="muted">
+              {gap + detail}
+            </AppText>
+          )}
         </AppText>
-        <AppText variant="small">{figure}</AppText>
+        <AppText variant="strong">{figure}</AppText>
       </View>
-      <View style={styles.bar}>
-        <Bar {...bar} />
-        {barLabel && (
-          <AppText variant="caption" shade="muted" style={[styles.barLabel, { minWidth }]}>
-            {barLabel}
-          </AppText>
-        )}
+      <View style={styles.track}>
+        <View
+          testID="bar"
+          style={[styles.bar, { width: `${100 * share}%`, backgroundColor: color }]}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  spaced: { gap: SPACE.xs },
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-  bar: { flexDirection: 'row', alignItems: 'center' },
-  barLabel: { textAlign: 'right' },
+  row: { gap: 2 },
+  words: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  label: { flex: 1 },
+  track: { borderRadius: RADIUS.bar, backgroundColor: CHART.empty },
+  bar: { height: 8, borderRadius: RADIUS.bar },
 });

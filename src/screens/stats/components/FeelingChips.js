@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import AppText from '../../../components/ui/AppText';
 import Squishy from '../../../components/ui/Squishy';
@@ -6,11 +6,18 @@ import { EMOTION_BY_ID } from '../../../data/emotions';
 import { DAY, WHITE } from '../../../theme/colors';
 import { RADIUS, SPACE, TARGET } from '../../../theme/measures';
 
-/** "All", which is null, and some feelings. Slimmer than a Chip, so that all nine fit in two rows. */
-export default function FeelingChips({ emotionIds, chosenId, onChoose }) {
+/** One row of "All", which is null, and the feelings that have records, most frequent first. */
+export default function FeelingChips({ emotions, chosenId, onChoose }) {
   return (
-    <View role="radiogroup" aria-label="Feeling" style={styles.chips}>
-      {[null, ...emotionIds].map((id) => (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Feeling"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {[null, ...emotions.map(({ emotionId }) => emotionId)].map((id) => (
         <Squishy
           key={id ?? 'all'}
           testID={`helps-${id ?? 'all'}`}
@@ -25,13 +32,14 @@ export default function FeelingChips({ emotionIds, chosenId, onChoose }) {
           </AppText>
         </Squishy>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  // Each target has room of its own above and below its pill.
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -SPACE.sm },
+  // It runs to the card's edges, and each target has room of its own above and below its pill.
+  scroller: { flexGrow: 0, marginHorizontal: -SPACE.lg, marginVertical: -6 },
+  chips: { gap: 6, paddingHorizontal: SPACE.lg },
   target: {
     minWidth: TARGET,
     minHeight: TARGET,
@@ -39,7 +47,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pill: {
-    paddingHorizontal: 9,
+    paddingHorizontal: SPACE.md,
     paddingVertical: 7,
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import Note from './Note';
 import Panel from './Panel';
 import AppText from '../../../components/ui/AppText';
 import useScreenFit from '../../../hooks/useScreenFit';
@@ -19,9 +20,7 @@ export default function HoursPanel({ hours, is24Hour }) {
   const ticks = useScreenFit().isLargeText ? [0, 12] : [0, 6, 12, 18];
   const peaks = peakHours(hours);
   const scale = hoursScale(hours);
-  const isEmpty = !hours.some(Boolean);
 
-  // The grey foot is under every bar, so a bar's own height is its count and nothing more.
   const barOf = (count, hour) => ({
     height: count > 0 ? Math.max(1, (CHART_HEIGHT * count) / scale) : 0,
     backgroundColor: peaks.includes(hour) ? CHART.peak : CHART.bar,
@@ -30,18 +29,16 @@ export default function HoursPanel({ hours, is24Hour }) {
   return (
     <Panel
       title="Time of day"
-      detail={!isEmpty && busiestText(hours, is24Hour)}
-      isEmpty={isEmpty}
-      emptyText="Your own rhythm will show here"
+      aside={<Note>{busiestText(hours, is24Hour)}</Note>}
+      emptyText={!hours.some(Boolean) && 'Your own rhythm will show here'}
     >
-      <View accessible role="img" aria-label={hoursInWords(hours, is24Hour)} style={styles.chart}>
+      <View accessible role="img" aria-label={hoursInWords(hours, is24Hour)}>
         <View style={styles.bars}>
           {hours.map((count, hour) => (
-            <View key={hour} style={styles.foot}>
-              <View testID="hour-bar" style={[styles.bar, barOf(count, hour)]} />
-            </View>
+            <View key={hour} testID="hour-bar" style={[styles.bar, barOf(count, hour)]} />
           ))}
         </View>
+        <View style={styles.foot} />
         <View style={styles.ticks}>
           {ticks.map((hour) => (
             <AppText key={hour} variant="caption" shade="muted" style={styles.tick}>
@@ -55,10 +52,9 @@ export default function HoursPanel({ hours, is24Hour }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: SPACE.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
-  foot: { flex: 1, borderBottomWidth: 3, borderBottomColor: CHART.empty },
-  bar: { borderTopLeftRadius: RADIUS.bar, borderTopRightRadius: RADIUS.bar },
+  foot: { height: 2, marginBottom: SPACE.xs, backgroundColor: CHART.empty },
+  bar: { flex: 1, borderTopLeftRadius: RADIUS.bar, borderTopRightRadius: RADIUS.bar },
   ticks: { flexDirection: 'row' },
   tick: { flex: 1 },
 });

@@ -1,27 +1,46 @@
 import { memo } from 'react';
 
-import Encouragement from './Encouragement';
-import FrequencyPanels from './FrequencyPanels';
+import CountingNotes from './CountingNotes';
+import FeelingsPanel from './FeelingsPanel';
+import FiguresPanel from './FiguresPanel';
 import HoursPanel from './HoursPanel';
-import OverviewPanel from './OverviewPanel';
 import RankingPanel from './RankingPanel';
 import RecentPanel from './RecentPanel';
-import Tiles, { LESSER_TILES, MAIN_TILES } from './Tiles';
-import { tileTexts } from '../../../rules/stats/wording/tiles';
+import TrendPanel from './TrendPanel';
+import TriggersPanel from './TriggersPanel';
+import { statsAt } from '../../../rules/stats';
+import { TAGS_FOR_PAIRS } from '../../../rules/stats/frequencies';
+import { figuresOf } from '../../../rules/stats/wording/totals';
+import { tallyOf } from '../../../stores/derived';
 
-function Panels({ stats, copingsById, is24Hour }) {
-  const texts = tileTexts(stats);
+/** Its props are from useHistory. */
+function Panels({ sessions, copingsById, now, is24Hour }) {
+  const stats = statsAt(tallyOf(sessions), now);
+  const { main, counts, streaks } = figuresOf(stats);
+  const isEmpty = sessions.length === 0;
 
   return (
     <>
-      {stats.totalSessions === 0 && <Encouragement />}
-      <OverviewPanel stats={stats} />
-      <Tiles tiles={MAIN_TILES} texts={texts} />
+      <TrendPanel stats={stats} />
+      <FiguresPanel rows={[main, counts]} note={isEmpty && 'One session is enough to begin'} />
       <RankingPanel stats={stats} copingsById={copingsById} />
       <RecentPanel stats={stats} />
+      <FeelingsPanel rows={stats.emotions} />
+      <TriggersPanel
+        title="Frequent triggers"
+        rows={stats.triggers}
+        outOf={stats.taggedSessions}
+        emptyText="Add a tag to a session whenever you feel like it"
+      />
+      <TriggersPanel
+        title="Feelings by trigger"
+        rows={stats.pairs}
+        outOf={stats.taggedSessions}
+        emptyText={`Tag ${TAGS_FOR_PAIRS} sessions to see what goes together`}
+      />
       <HoursPanel hours={stats.hours} is24Hour={is24Hour} />
-      <FrequencyPanels stats={stats} />
-      <Tiles tiles={LESSER_TILES} texts={texts} />
+      <FiguresPanel rows={[streaks]} note={isEmpty && 'Nothing to keep up'} />
+      {!isEmpty && <CountingNotes stats={stats} copingsById={copingsById} />}
     </>
   );
 }

@@ -4,40 +4,47 @@ import BarRow from './BarRow';
 import FeelingChips from './FeelingChips';
 import Note from './Note';
 import Panel from './Panel';
-import ShortList from './ShortList';
+import useShortList from './useShortList';
 import { GUIDE_BY_ID } from '../../../data/guides';
+import useSavedData from '../../../hooks/useSavedData';
 import { shownName } from '../../../rules/copings/names';
-import { easedText } from '../../../rules/stats/helps';
-import { USES_TO_RANK, rankedFeelings, rankingScale } from '../../../rules/stats/ranking';
-import {
-  noHelpText,
-  rankingKey,
-  rankingTitle,
-  unrankedText,
-} from '../../../rules/stats/wording/ranking';
+import { rankingScale } from '../../../rules/stats/ranking';
+import { easedText, rankingNote, rankingTitle } from '../../../rules/stats/wording/ranking';
 import { averageText } from '../../../rules/wording';
 
-const ROWS_AT_FIRST = 10;
+const ROWS_AT_FIRST = 8;
+
+/** The chosen chip, or null for all feelings. It is given up with the last record of its feeling. */
+function useChosenFeeling() {
+  const [chosenId, setChosenId] = useState(null);
+  const isGone = useSavedData(
+    ({ sessions }) =>
+      chosenId !== null && !sessions.some(({ emotionId }) => emotionId === chosenId),
+  );
+  if (isGone) setChosenId(null);
+  return [chosenId, setChosenId];
+}
 
 export default function RankingPanel({ stats, copingsById }) {
-  const [pickedId, setPickedId] = useState(null);
-  const emotionIds = rankedFeelings(stats);
-  // Deleting a record can take away the picked feeling's ranking.
-  const emotionId = emotionIds.includes(pickedId) ? pickedId : null;
+  const [emotionId, setEmotionId] = useChosenFeeling();
   const ranking = emotionId ? stats.rankingByEmotion[emotionId] : stats.ranking;
+  const title = rankingTitle(stats.ranking);
+  const { shown, toggle } = useShortList(title, ranking, ROWS_AT_FIRST);
 
   function renderRow(rank) {
     const coping = copingsById.get(rank.copingId);
+    const [name, figure] = [shownName(coping), averageText(rank.averageRelief)];
+    const detail = easedText(rank) + (coping.archived ? ', archived' : '');
     return (
       <BarRow
         key={coping.id}
         testID={`rank-${coping.id}`}
-        label={shownName(coping)}
-        mark={coping.archived && 'archived'}
-        figure={easedText(rank)}
-        barLabel={`relief ${averageText(rank.averageRelief)}`}
-        value={rank.averageRelief}
-        outOf={rankingScale(ranking)}
+        role="group"
+        aria-label={`${name}, ${detail}, average relief ${figure}`}
+        label={name}
+        detail={detail}
+        figure={figure}
+        share={rank.averageRelief / rankingScale(ranking)}
         color={GUIDE_BY_ID[coping.guideType].color}
       />
     );
@@ -45,17 +52,14 @@ export default function RankingPanel({ stats, copingsById }) {
 
   return (
     <Panel
-      title={rankingTitle(stats.ranking)}
-      isEmpty={ranking.length === 0}
-      emptyText={`Try a coping ${USES_TO_RANK} times to rank it`}
-      footnote={!emotionId && unrankedText(stats.unranked, copingsById)}
+      title={title}
+      aside={<Note variant="caption">average relief</Note>}
+      emptyText={stats.ranking.length === 0 && rankingNote(stats.ranking, null)}
     >
-      {emotionIds.length > 0 && (
-        <FeelingChips emotionIds={emotionIds} chosenId={emotionId} onChoose={setPickedId} />
-      )}
-      <ShortList rows={ranking} limit={ROWS_AT_FIRST} renderRow={renderRow} />
-      <Note shade="text">{noHelpText(ranking, emotionId)}</Note>
-      <Note variant="caption">{rankingKey(ranking)}</Note>
+      <FeelingChips emotions={stats.emotions} chosenId={emotionId} onChoose={setEmotionId} />
+      {shown.map(renderRow)}
+      <Note>{rankingNote(ranking, emotionId)}</Note>
+      {toggle}
     </Panel>
   );
 }

@@ -1,58 +1,56 @@
 import { byId } from '../../../../src/rules/records';
-import { summarize } from '../../../../src/rules/stats';
 import { busiestText } from '../../../../src/rules/stats/wording/hours';
 import { unrankedText } from '../../../../src/rules/stats/wording/ranking';
 import { fixtureJson } from '../../../support/fixtures';
 import { COPINGS, aSession } from '../../../support/histories';
 import sentencesOf from '../../../support/statsSentences';
 
-function trendOf(name, readOn) {
+function cardOf(name, readOn) {
   const { timeZone, now, sessions } = fixtureJson(`stats-cases/trend-${name}.json`);
   setTimeZone(timeZone);
-  const { verdict, reason } = sentencesOf(summarize(sessions, new Date(readOn ?? now))).trend;
-  return `${verdict}: ${reason}`;
+  const { verdict, runs, chart } = sentencesOf(sessions, new Date(readOn ?? now));
+  return [verdict, ...runs.map((run) => run.join(': ')), chart.dates.join(' to ')].join('. ');
 }
 
-test('the trend has both numbers and their dates, and the year once it is past', () => {
+test('the first card gives its verdict, its two runs and its dates, with any other year', () => {
   expect([
-    trendOf('milder'),
-    trendOf('stronger'),
-    trendOf('unclear'),
-    trendOf('stopped', '2029-01-01'),
+    cardOf('two-years'),
+    cardOf('unclear'),
+    cardOf('back-worse'),
+    cardOf('back-worse', '2029-01-01'),
   ]).toEqual([
-    'Feelings got milder over the weeks: on average, sessions began at 80% (3–28 Jan), later at 50% (29 Jan – 23 Feb).',
-    'Feelings got stronger over the weeks: on average, sessions began at 46% (30 Dec – 28 Jan), later at 69% (30 Jan – 28 Feb).',
-    'No clear change over the weeks: on average, sessions began at 61% (5 Dec – 15 Jan), later at 62% (16 Jan – 26 Feb).',
-    'Feelings got milder over the weeks: on average, sessions began at 71% (26 Aug – 27 Sep 2026), later at 43% (28 Sep – 30 Oct 2026).',
+    'Your feelings have got milder. first 20 sessions: from 82% to 66%. last 20 sessions: from 49% to 32%. 7 Mar 2025 to 28 Feb',
+    "No clear change, and that's okay. first 17 sessions: from 67% to 51%. last 17 sessions: from 62% to 45%. 3 Nov 2026 to 26 Feb",
+    'Recently your feelings have been stronger. 20 earlier sessions: from 53% to 37%. last 4 sessions: from 90% to 77%. 7 Dec 2026 to 2 Mar',
+    'Your most recent feelings were stronger. 20 earlier sessions: from 53% to 37%. last 4 sessions: from 90% to 77%. 7 Dec 2026 to 2 Mar 2027',
   ]);
-});
-
-test('a coping that mostly made things worse is never shown by its relief alone', () => {
-  const sessions = [80, 90, 25].map((after) =>
-    aSession(after, { before: 40, after, copingIds: [COPINGS[1].id] }),
-  );
-  const { rankingTitle, rankings, picks } = sentencesOf(
-    summarize(sessions, new Date('2027-01-06')),
-  );
-  const { best, lines } = picks.find(({ emotionId }) => emotionId === 'anger');
-  expect(rankingTitle).toBe('What you have tried');
-  expect(rankings[0].rows).toEqual([[COPINGS[1].id, 'eased 1 of 3 times', '5.0']]);
-  expect([best, lines[0][1]]).toEqual([null, 'Anger eased 1 of 3 times']);
 });
 
 test.each([
-  [[1, 1, 1, 1, 1], 'No single hour stands out. The tallest bars are 1 session each.'],
-  [[3, 0, 3], 'Most often between 12 and 1 AM, and between 2 and 3 AM, with 3 sessions each.'],
-])('hours that tie, %j, do not read as a length of time', (hours, text) => {
-  expect(busiestText(hours, false)).toBe(text);
+  [3, 5, 'It needs 5 more sessions and 14 days from first session to last.'],
+  [7, 14, 'It needs 1 more session.'],
+  [9, 13, 'It needs 14 days from first session to last.'],
+])('with %i sessions over %i days, the card says what a trend needs', (count, days, need) => {
+  const sessions = Array.from({ length: count }, (_, index) =>
+    aSession(index, { startedAt: `2026-12-${index > 0 ? 9 + days : 10}T10:00:00.000+00:00` }),
+  );
+  expect(sentencesOf(sessions, new Date('2027-01-06')).need).toBe(need);
 });
 
-test('the last hour of the day ends at midnight', () => {
-  const hours = [...Array(23).fill(0), 1200];
-  expect([true, false].map((is24Hour) => busiestText(hours, is24Hour))).toEqual([
-    'Most often between 23:00 and 00:00, with 1,200 sessions.',
-    'Most often between 11 PM and 12 AM, with 1,200 sessions.',
-  ]);
+test('a coping that mostly made things worse is never shown by its relief alone', () => {
+  const sessions = [80, 90, 25].map((after) => aSession(after, { before: 40, after }));
+  const { rankingTitle, rankings } = sentencesOf(sessions, new Date('2027-01-06'));
+  expect(rankingTitle).toBe('What you have tried');
+  expect(rankings[0].rows).toEqual([[COPINGS[0].id, 'eased 1 of 3', '5.0']]);
+});
+
+test.each([
+  [[1, 1, 1, 1, 1], false, 'No hour stands out'],
+  [[3, 0, 3], false, 'Most often 12–1 AM and 2–3 AM'],
+  [[...Array(23).fill(0), 9], false, 'Most often 11 PM–12 AM'],
+  [[...Array(23).fill(0), 9], true, 'Most often 23:00–00:00'],
+])('the busiest hours, case %#', (hours, is24Hour, text) => {
+  expect(busiestText(hours, is24Hour)).toBe(text);
 });
 
 test('only active copings are named as not ranked yet', () => {

@@ -1,17 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import CopingRows from './CopingRows';
+import CopingTiles from './CopingTiles';
 import Ideas from './Ideas';
-import ListButtons from './ListButtons';
+import ManageButton from './ManageButton';
+import StartButton from './StartButton';
 import useChoices from './useChoices';
+import AddCopingButton from '../../../../components/AddCopingButton';
 import StorageBanner from '../../../../components/StorageBanner';
-import Button from '../../../../components/ui/Button';
 import { STEP } from '../../../../data/steps';
 import useScreenFit from '../../../../hooks/useScreenFit';
-import useStats from '../../../../hooks/useStats';
-import { faceOnRecheck } from '../../../../rules/session/faces';
-import { copingDetail, pickPrompt } from '../../../../rules/session/wording';
-import { bestCoping } from '../../../../rules/stats/helps';
+import { companionFace } from '../../../../rules/session/faces';
 import useDraft, { useDraftEmotion } from '../../../../stores/draft';
 import { SPACE } from '../../../../theme/measures';
 import BlobStage from '../BlobStage';
@@ -20,48 +18,38 @@ import StepScreen from '../StepScreen';
 
 /** Coping pick. `round` is how many copings the session had tried before it. */
 export default function CopingPick({ round }) {
-  const draft = useDraft();
   const emotion = useDraftEmotion();
-  const { stats } = useStats();
+  const face = useDraft(companionFace);
   const { isShort } = useScreenFit();
-  const choices = useChoices();
-  const { rows, ideas, main, error, start } = choices;
-  const isEmpty = rows.length === 0;
-  const best = bestCoping(stats, rows, emotion.id);
-  const triedIds = draft.copingIds.slice(0, round);
-
-  const footer = (
-    <>
-      {!isEmpty && <ListButtons />}
-      {main && <Button testID="start" label={main.start} onPress={() => start(main)} />}
-    </>
-  );
+  const choices = useChoices(round);
+  const { rows, ideas, main, error } = choices;
 
   return (
     <StepScreen
       step={STEP.COPING}
-      {...pickPrompt(draft, round, best)}
+      title={round === 0 ? 'What will you try?' : 'What will you try next?'}
+      line={!isShort && 'One small thing is enough.'}
       error={error}
-      footer={footer}
+      footer={<StartButton main={main} emotionId={emotion.id} />}
       style={styles.body}
     >
       <StorageBanner />
-      <CopingRows
-        copings={rows}
-        best={best}
-        detailOf={({ id }) => copingDetail(stats, id, emotion.id, triedIds)}
-      />
-      {isEmpty && !isShort && (
-        <BlobStage largest={150}>
-          {(size) => <PokeBlob size={size} color={emotion.color} face={faceOnRecheck(draft)} />}
-        </BlobStage>
-      )}
+      <BlobStage largest={170} canVanish>
+        {(size) => <PokeBlob size={size} color={emotion.color} face={face} />}
+      </BlobStage>
+      {rows.length > 0 && <CopingTiles copings={rows} />}
       {ideas.length > 0 && <Ideas choices={choices} />}
-      {isEmpty && <ListButtons canAdd />}
+      {rows.length === 0 && (
+        <View style={styles.links}>
+          <AddCopingButton kind="quiet" />
+          <ManageButton />
+        </View>
+      )}
     </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACE.sm },
+  body: { gap: SPACE.sm, paddingTop: 0, paddingBottom: SPACE.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.xs },
 });

@@ -8,6 +8,8 @@ import CopingDisc from '../../../../components/CopingDisc';
 import { FACE_BOX, WIDE_BOX, withCheeks } from '../../../../data/drawings/body';
 import Disc from '../Disc';
 import useMotion from './useMotion';
+import { companionFace } from '../../../../rules/session/faces';
+import useDraft from '../../../../stores/draft';
 
 const HALOS = [
   { scale: 1.44, motion: { followsCue: true, widen: 0.17, heighten: 0.17 } },
@@ -39,6 +41,7 @@ function Halo({ halo, color, scene }) {
 /** Pofu, acting out a guide with its props. */
 export default function GuideScene({ guide, cue, swing, coping, color, size }) {
   const scene = { turns: useLoop(guide.periodMs), swing, size };
+  const companion = useDraft(companionFace);
   const pose = useMotion(cue.motion ?? guide.motion, scene);
   const facePose = useMotion(cue.faceMotion, scene);
   const iconPose = useMotion(HELD_ICON, scene);
@@ -67,7 +70,11 @@ export default function GuideScene({ guide, cue, swing, coping, color, size }) {
         HALOS.map((halo) => <Halo key={halo.scale} halo={halo} color={color} scene={scene} />)}
       <Blob size={size} color={color} pose={pose} around={around}>
         {layersOf(true)}
-        <BlobLayer box={FACE_BOX} drawing={withCheeks(cue.face ?? guide.face)} style={facePose} />
+        <BlobLayer
+          box={FACE_BOX}
+          drawing={withCheeks(cue.face ?? guide.face ?? companion)}
+          style={facePose}
+        />
       </Blob>
     </>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -10,7 +10,7 @@ import { FACES } from '../../../../data/drawings/faces';
 import { solid } from '../../../../data/drawings/parts';
 import { MAX_LEVEL } from '../../../../data/limits';
 import { STROKE_POINTS } from '../../../../rules/session/draft';
-import { faceOnRecheck } from '../../../../rules/session/faces';
+import { companionFace } from '../../../../rules/session/faces';
 import { beginPath, followPath } from '../../../../rules/session/strokes';
 import { feelStroke } from '../../../../services/haptics';
 import { dispatch } from '../../../../stores/draft';
@@ -21,15 +21,11 @@ import useDraftMotion from '../../useDraftMotion';
 import Disc from '../Disc';
 import ReactingFace from '../ReactingFace';
 import TouchArea from '../TouchArea';
+import StrokeHint from './StrokeHint';
 
 const PALE_BODY = [solid(BLOB_BODY, WHITE)];
 
 const softness = ({ after }) => 1 - after / MAX_LEVEL;
-
-function countStroke() {
-  dispatch({ type: 'stroke' });
-  feelStroke();
-}
 
 /** The blob of Recheck. It leans into the finger, and pales and settles as the value falls. */
 export default function StrokeBlob({ size, emotion: { color } }) {
@@ -40,10 +36,21 @@ export default function StrokeBlob({ size, emotion: { color } }) {
   const held = useSharedValue(0);
   const glow = useSharedValue(0);
   const strokes = useSharedValue(0);
+  const strokesAtDown = useSharedValue(0);
+  const [showsHint, setShowsHint] = useState(false);
+  const hideHint = useCallback(() => setShowsHint(false), []);
   const [stars] = useState(createStars);
   const soft = useDraftMotion(softness, 600);
 
   const touches = useMemo(() => {
+    const showHint = () => setShowsHint(true);
+
+    function countStroke() {
+      dispatch({ type: 'stroke' });
+      feelStroke();
+      setShowsHint(false);
+    }
+
     function stroke() {
       'worklet';
       glow.set(sequence(glide(1, 260), glide(0, 1100)));
@@ -65,18 +72,22 @@ export default function StrokeBlob({ size, emotion: { color } }) {
     function onDown(touch) {
       'worklet';
       held.set(glide(1, 200));
-      if (!finger.get()) onMove(touch);
+      if (finger.get()) return;
+      strokesAtDown.set(strokes.get());
+      onMove(touch);
     }
 
     function onRelease() {
       'worklet';
+      // Someone who has just learnt to tap Pofu is shown what to do here.
+      if (finger.get() && strokes.get() === strokesAtDown.get()) scheduleOnRN(showHint);
       finger.set(null);
       held.set(glide(0, 500));
       lean.set(spring(0, SPRINGS.soothe));
     }
 
     return { stroke, onDown, onMove, onRelease };
-  }, [area.width, finger, lean, held, glow, stars, strokes]);
+  }, [area.width, finger, lean, held, glow, stars, strokes, strokesAtDown]);
 
   const pose = useAnimatedStyle(() => {
     const settled = 0.1 * soft.get() + 0.06 * force * held.get();
@@ -105,9 +116,15 @@ export default function StrokeBlob({ size, emotion: { color } }) {
       onActivate={() => touches.stroke()}
     >
       <Disc size={size * 1.36} style={[{ backgroundColor: color }, halo]} />
-      <Blob size={size} color={color} pose={pose} hasShadow={false}>
+      <Blob
+        size={size}
+        color={color}
+        pose={pose}
+        around={showsHint && <StrokeHint size={size} onEnd={hideHint} />}
+        hasShadow={false}
+      >
         <BlobLayer drawing={PALE_BODY} style={pale} />
-        <ReactingFace faceOf={faceOnRecheck} reaction={FACES.calm} isReacting={isHeld} />
+        <ReactingFace faceOf={companionFace} reaction={FACES.calm} isReacting={isHeld} />
       </Blob>
       {stars.map((progress, index) => (
         <DriftingStar key={index} progress={progress} index={index} size={size} />

@@ -21,7 +21,7 @@ function Outcome({ session }) {
 
   return (
     <>
-      <BlobStage largest={210} smallest={isCramped ? 60 : 110} scale={0.9}>
+      <BlobStage largest={240} smallest={isCramped ? 60 : 110} scale={0.9}>
         {(size) => (
           <>
             <Stars />
@@ -34,7 +34,7 @@ function Outcome({ session }) {
       ) : (
         <Comfort session={session} phrase={phrase} support={support} />
       )}
-      <Totals isQuiet={!isGlad} />
+      <Totals />
     </>
   );
 }

@@ -62,7 +62,7 @@ export default function StrengthLine() {
 }
 
 const styles = StyleSheet.create({
-  // In front of the burst.
+  // In front of a tap's effects.
   lines: { flexDirection: 'row', zIndex: 1 },
   line: { width: '100%' },
   over: { marginLeft: '-100%' },

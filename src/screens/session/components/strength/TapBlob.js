@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import Burst from './Burst';
 import HitEffect from './HitEffect';
 import Shockwave from './Shockwave';
 import useHits from './useHits';
@@ -28,7 +27,7 @@ export default function TapBlob({ size, emotion: { id, color } }) {
   const reduceMotion = useReduceMotion();
   const { pool, knock, jolt, flinch, burst, touches } = useHits(area, venting);
   const level = useDraftMotion(fullness, 160);
-  const particles = useMemo(() => ringOf(shape, ink, 6, 0.52), [shape, ink]);
+  const particles = useMemo(() => ringOf(shape, ink), [shape, ink]);
   const isReacting = useDerivedValue(() => flinch.get() < 1 || burst.get() < 0.8);
 
   const pose = useAnimatedStyle(() => {
@@ -58,7 +57,6 @@ export default function TapBlob({ size, emotion: { id, color } }) {
       touches={touches}
       onActivate={() => touches.onDown({ x: area.width / 2, y: area.height / 2 })}
     >
-      <Burst progress={burst} size={size} color={color} venting={venting} />
       {pool.map(({ progress }, index) => (
         <Shockwave key={index} progress={progress} size={size * 1.5} color={color} width={5} />
       ))}

@@ -3,15 +3,14 @@ import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_LEVEL } from '../../../../data/limits';
-import { TAP_POINTS } from '../../../../rules/session/draft';
+import { TAP_POINTS, hasJustPeaked } from '../../../../rules/session/draft';
 import { feelBurst, feelTap } from '../../../../services/haptics';
 import useDraft, { currentDraft, dispatch } from '../../../../stores/draft';
 import { SPRINGS, replay, spring } from '../../../../theme/motion';
 
 const POOL_SIZE = 4;
-// The share of a tap's time for which Pofu's face reacts, and the burst's time in taps.
+// The share of a tap's time for which Pofu's face reacts.
 const FLINCH = 0.57;
-const BURST = 2;
 
 /**
  * @typedef {object} Hit One tap.
@@ -40,7 +39,7 @@ const createValues = () => ({
  * Turns fingers into taps. A touch starts its effects on the UI thread, and then tells the draft.
  * @param {import('../../../../data/venting').Venting} venting
  */
-export default function useHits(area, { isBlow, ms }) {
+export default function useHits(area, { isBlow, ms, burstMs }) {
   const [values] = useState(createValues);
 
   useEffect(
@@ -58,10 +57,10 @@ export default function useHits(area, { isBlow, ms }) {
 
     function countTap() {
       // A tap comes from the UI thread, so it can arrive just after the session was quit.
-      const before = currentDraft()?.before;
+      const previous = currentDraft();
       dispatch({ type: 'tap' });
-      if (before < MAX_LEVEL && currentDraft().before === MAX_LEVEL) {
-        replay(burst, BURST * ms);
+      if (hasJustPeaked(currentDraft(), previous)) {
+        replay(burst, burstMs);
         feelBurst();
       }
       feelTap(isBlow);
@@ -87,7 +86,7 @@ export default function useHits(area, { isBlow, ms }) {
     }
 
     return { onDown };
-  }, [values, area.width, area.height, isBlow, ms]);
+  }, [values, area.width, area.height, isBlow, ms, burstMs]);
 
   return { ...values, touches };
 }

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { COPINGS, aHistory } from '../support/histories';
+import { disk } from '../support/memoryStorage';
+import { launch, press } from './support/app';
+
+test.each(
+  [
+    ['nothing', {}, false],
+    ['only copings', { copings: COPINGS }, true],
+    ['only text that was set aside', { 'setAside.sessions.a.001': '[oops' }, true],
+    ["what can't be read", {}, true, () => disk.failOn('getAllKeys')],
+  ].map(([name, stored, isOffered, prepare]) => ({ name, stored, isOffered, prepare })),
+)(
+  'with $name stored, "Delete all data" shows: $isOffered',
+  async ({ stored, isOffered, prepare }) => {
+    await launch(stored, prepare);
+    await press('tab-records');
+    expect(screen.queryAllByTestId('wipe')).toHaveLength(isOffered ? 1 : 0);
+  },
+);
+
+test('the months run from the newest, in an even grid, whichever is in view', async () => {
+  await launch({ copings: COPINGS, sessions: aHistory(1200) });
+  await press('tab-records', 'month', 'month-2025-12', 'month');
+  const months = screen.getAllByTestId(/^month-/);
+  const ids = months.map(({ props }) => props.testID);
+  expect([ids[0], ids]).toEqual(['month-2027-01', [...ids].sort().reverse()]);
+  for (const month of months) expect(month).toHaveStyle({ width: '25%' });
+});

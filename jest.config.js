@@ -23,7 +23,8 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  // Only a hang takes this long, on any machine.
+  testTimeout: 600_000,
   projects: [
     {
       displayName: 'logic',

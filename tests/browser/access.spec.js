@@ -88,7 +88,8 @@ test('reduce motion takes effect without a restart, and taps still count', async
 });
 
 test("a browser's forced dark mode changes nothing", async ({ phone, page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
+  // Chromium heeds a page's wish only while the system is dark too, as it is when a phone forces it.
+  await page.emulateMedia({ reducedMotion: 'reduce', colorScheme: 'dark' });
   await phone.open({ copings: COPINGS });
   await phone.press('tab-about');
   const picture = () => page.screenshot({ animations: 'disabled' });

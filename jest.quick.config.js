@@ -5,7 +5,7 @@ const SLOW = [
   'tests/hermes/',
   'tests/project/prebuild',
   'tests/services/storage/(crashes|randomFaults|released)',
-  'tests/app/(backup|goingBack|guides|manager|randomSessions|remount|swipe)',
+  'tests/app/(backup|exporting|goingBack|guides|manager|notes|randomSessions|remount|swipe)',
 ];
 
 module.exports = {

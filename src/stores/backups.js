@@ -9,7 +9,7 @@ import {
 import { backupPieces, readBackup, requireFileSize } from '../rules/backup/file';
 import { previewImport } from '../rules/backup/preview';
 import { isPlaceholder } from '../rules/copings/placeholders';
-import { WritesStopped } from '../rules/errors';
+import { Refusal, WritesStopped } from '../rules/errors';
 import { currentStamp, refreshZone } from '../services/clock';
 import { reportIfFault } from '../services/failures';
 import { clearCachedFiles } from '../services/files';
@@ -64,11 +64,14 @@ function nothingIfUnread(error) {
 export const previewBackup = async (backup) =>
   previewImport(await readSavedData().catch(nothingIfUnread), backup);
 
-// Both imports store a plan from the preview. Its dialogs cover the app, so the data stays as it was.
+// Both imports store a plan from the preview.
 
 /** @param {import('../rules/backup/preview').Effect} effect */
-export async function storeMerge({ plan, sessions, copings }) {
-  await changeSavedData(() => plan);
+export async function storeMerge({ plan, local, sessions, copings }) {
+  await changeSavedData((data) => {
+    if (data.sessions === local.sessions && data.copings === local.copings) return plan;
+    throw new Refusal('Your data has just changed. Please import the file again.');
+  });
   // Which records were lost can't be known, but a coping with no name shows that something still is.
   const hasRestored = sessions.added + copings.added + copings.changed + copings.removed > 0;
   if (hasRestored && !plan.copings.some(isPlaceholder)) endDamageNotice();

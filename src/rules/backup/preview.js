@@ -12,6 +12,7 @@ import { COPING, SESSION, fieldsOf } from '../schema';
  * @property {Counts} sessions
  * @property {boolean} isReordered Whether the copings that stay would change places.
  * @property {import('./plans').Plan} plan
+ * @property {import('../schema').Data} local What it was planned for.
  */
 
 // Rows are paired by `id`, and a coping's `order` means nothing alone.
@@ -45,7 +46,7 @@ async function effectOf(plan, local) {
   const { kept: _, ...sessions } = await compare(SESSION, local.sessions, plan.sessions);
   const newOrder = inOrder(plan.copings).filter((coping) => kept.has(coping));
   const isReordered = [...kept].some((coping, place) => coping !== newOrder[place]);
-  return { copings, sessions, isReordered, plan };
+  return { copings, sessions, isReordered, plan, local };
 }
 
 /**

@@ -22,13 +22,14 @@ function requireFreeSlot(copings) {
 const change = (copings, id, fields) =>
   copings.map((coping) => (coping.id === id ? { ...coping, ...fields } : coping));
 
-/** Adds the coping, or edits the one with its id. */
-export function putCoping(copings, { id, name, icon, guideType, createdAt }) {
-  const problem = nameProblem({ id, name }, copings);
+/** Adds the coping, or edits the one with its id, but for its place, its date and whether it is archived. */
+export function putCoping(copings, coping) {
+  const { id, order, archived, createdAt, ...edited } = coping;
+  const problem = nameProblem(coping, copings);
   if (problem) throw new Refusal(problem);
 
-  const fields = { name: name.trim(), icon, guideType };
-  if (copings.some((coping) => coping.id === id)) return change(copings, id, fields);
+  const fields = { ...edited, name: edited.name.trim() };
+  if (copings.some((stored) => stored.id === id)) return change(copings, id, fields);
   requireFreeSlot(copings);
   return appendCopings(copings, [{ id, ...fields, order: 0, archived: false, createdAt }]);
 }

@@ -13,6 +13,7 @@ import useGoBack from '../../hooks/useGoBack';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useSavedData from '../../hooks/useSavedData';
 import { nameProblem, namesakeOf } from '../../rules/copings/names';
+import { COPING, fieldsOf } from '../../rules/schema';
 import { lengthProblem } from '../../rules/text';
 import { newId } from '../../services/ids';
 import { confirmLoss } from '../../stores/dialogs';
@@ -48,7 +49,7 @@ export default function CopingFormScreen({ route }) {
   // A name that is too long says so at once. The other faults may pass as the typing goes on.
   const nameError = isChecked ? problem : lengthProblem(fields.name, MAX_NAME_LENGTH);
   const namesake = isChecked && problem && !coping && namesakeOf(fields, copings);
-  const isEdited = ['name', 'icon', 'guideType'].some((key) => fields[key] !== initial[key]);
+  const isEdited = fieldsOf(COPING).some((key) => fields[key] !== initial[key]);
 
   useLeaveGuard(isEdited && !isDone, () => confirmLoss(DISCARD), fields);
   useEffect(() => {

@@ -4,9 +4,11 @@ import { previewImport } from '../../../src/rules/backup/preview';
 import { importedText, previewText } from '../../../src/rules/backup/wording';
 import { activeCopings, moveCoping } from '../../../src/rules/copings/list';
 import { withPlaceholders } from '../../../src/rules/copings/placeholders';
+import { previewBackup, storeMerge } from '../../../src/stores/backups';
+import { saveSession } from '../../../src/stores/savedSessions';
 import { fixtureJson } from '../../support/fixtures';
 import { COPINGS, aBackup, aCoping, aHistory, aSession } from '../../support/histories';
-import { aLongHistory } from '../../support/launch';
+import { aLongHistory, launchWith, relaunch } from '../../support/launch';
 
 const dataOf = ({ copings, sessions }) => ({ copings, sessions });
 const merged = async (local, backup) => dataOf(await planMerge(local, backup));
@@ -135,4 +137,12 @@ test('the preview says that a coping whose name is in use comes in archived', as
   expect((await previewOf(local, aBackup()))[1]).toMatch(
     'add 6 copings. It would archive 1 coping whose name is in use.',
   );
+});
+
+test('a Merge that was planned before a save is refused, and loses nothing', async () => {
+  await launchWith({ copings: COPINGS, sessions: [] });
+  const { merge } = await previewBackup(OLD_PHONE);
+  await saveSession(aSession(1));
+  await expect(storeMerge(merge)).rejects.toThrow('import the file again');
+  expect((await relaunch()).sessions).toEqual([aSession(1)]);
 });

@@ -4,7 +4,7 @@ import { MEDICAL_NOTICE } from '../data/messages';
 import useSavedData from '../hooks/useSavedData';
 import { wasPickerLost } from '../services/folders';
 import { sweepCachedFiles } from '../stores/backups';
-import { deriveAhead } from '../stores/derived';
+import { keepDerived } from '../stores/derived';
 import { ask, dropDialogs } from '../stores/dialogs';
 import { watchReduceMotion } from '../stores/reduceMotion';
 import { dismissMedicalNotice, needsOpening, openSavedData } from '../stores/savedData';
@@ -29,9 +29,10 @@ export default function useLaunch() {
   const isMedicalNoticeDue = useSavedData((saved) => saved.isMedicalNoticeDue);
 
   useEffect(watchReduceMotion, []);
+  useEffect(keepDerived, []);
 
   useEffect(() => {
-    if (needsOpening()) openSavedData().then(sweepCachedFiles).then(deriveAhead);
+    if (needsOpening()) openSavedData().then(sweepCachedFiles);
     wasPickerLost().then((isLost) => isLost && ask(NOT_EXPORTED));
     // Questions go with the screens that asked them.
     return dropDialogs;

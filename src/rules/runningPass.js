@@ -18,12 +18,13 @@ export function runningPass(add) {
       seen = sessions;
       return sum;
     },
-    /** Makes the first pass in slices, unless the sum is asked for sooner. */
+    /** Makes a whole pass in slices, if one is needed, so that `sumOf` finds it made. */
     async runAhead(sessions) {
-      if (seen.length > 0) return;
-      const ahead = add([]);
+      if (seen.length > 0 && startsWith(sessions, seen)) return;
+      const [before, ahead] = [seen, add([])];
       await forEachRunPaced(sessions, (run) => add(run, ahead));
-      if (seen.length === 0) [seen, sum] = [sessions, ahead];
+      // A screen that shows during the launch read asks for the sum of no records.
+      if (seen === before || seen.length === 0) [seen, sum] = [sessions, ahead];
     },
   };
 }

@@ -1,5 +1,6 @@
 // What is worked out from all the records. The screens share it, and none of it is stored.
 import { savedData } from './savedData';
+import { yieldToUi } from '../rules/pacing';
 import { dealIntoMonths, newestFirst } from '../rules/recordMonths';
 import { runningPass } from '../rules/runningPass';
 import { tally } from '../rules/stats/tally';
@@ -13,7 +14,14 @@ export const tallyOf = counts.sumOf;
 /** @returns {import('../rules/recordMonths').Month[]} Newest first. */
 export const monthsOf = (sessions) => newestFirst(months.sumOf(sessions));
 
-/** For after the launch read, so that no screen has to wait for a long history. */
+/** Brings both up to date in slices, so that no screen has to wait for a long history. */
 export async function deriveAhead() {
-  for (const pass of [counts, months]) await pass.runAhead(savedData.getState().sessions);
+  for (const pass of [counts, months]) {
+    await yieldToUi();
+    await pass.runAhead(savedData.getState().sessions);
+  }
 }
+
+/** Does so after each change of the records, until the returned function is called. */
+export const keepDerived = () =>
+  savedData.subscribe(({ sessions }, previous) => sessions !== previous.sessions && deriveAhead());

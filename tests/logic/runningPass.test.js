@@ -42,3 +42,11 @@ test.each([
   await runAhead(HISTORY);
   expect([resultFor(HISTORY), rowsRead()]).toEqual([afresh(HISTORY), 450]);
 });
+
+test('after a delete the pass is made ahead again, and after a save there is none to make', async () => {
+  const { runAhead, resultFor, rowsRead } = aPass();
+  const [shorter, saved] = [HISTORY.slice(1), SAVED.slice(1)];
+  for (const sessions of [HISTORY, shorter, saved]) await runAhead(sessions);
+  expect(rowsRead()).toBe(450 + 449);
+  expect([resultFor(saved), rowsRead()]).toEqual([afresh(saved), 450 + 450]);
+});

@@ -1,11 +1,11 @@
 // services/files.js with no device.
 import { forEachPaced } from '../../src/rules/pacing';
 
-/** For an export to deliver to. Resolves to the file's text. */
-export async function textOfFile({ pieces }) {
+/** For an export to deliver to. Resolves to the file's pieces. */
+export async function takePieces({ pieces }) {
   // A phone turns each piece into bytes on the JS thread.
   await forEachPaced(pieces, (text) => new TextEncoder().encode(text), 1);
-  return pieces.join('');
+  return pieces;
 }
 
 export const fileOf = (bytes) => ({

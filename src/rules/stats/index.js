@@ -2,6 +2,7 @@ import { frequencies } from './frequencies';
 import { rankCopings } from './ranking';
 import { recentChange, recentWindows } from './recentChange';
 import { streaks } from './streaks';
+import { totalOf } from './sums';
 import { daysInOrder, tally } from './tally';
 import { totals } from './totals';
 import { overTime } from './trend';
@@ -45,16 +46,18 @@ export function statsAt(counts, now) {
   const today = todayOf(days, now);
   const windows = recentWindows(today);
   const past = days.slice(0, days.findLastIndex(({ day }) => day <= today) + 1);
+  const all = totals(counts);
+  const pastCount = all.totalSessions - totalOf(days.slice(past.length)).sessions;
 
   return {
     today,
     windows,
     hours: [...counts.hours],
-    ...totals(counts),
+    ...all,
     ...rankCopings(counts.copings),
     ...frequencies(counts.emotions, counts.pairs),
     ...recentChange(counts.byDay, windows),
-    ...overTime(past, today),
+    ...overTime(past, pastCount, today),
     ...streaks(days, today),
   };
 }

@@ -16,7 +16,8 @@ import { dayReader, hourOf } from '../time/stamps';
  * @typedef {import('./sums').Sum & { day: number, rows: import('../schema').Session[] }} Day
  *
  * @typedef {object} Tally The counts that every stat is worked out from. None depends on the time.
- * @property {Day[]} days In any order.
+ * @property {Day[]} days Oldest first if `isInOrder`.
+ * @property {boolean} isInOrder
  * @property {Map<number, Day>} byDay
  * @property {Map<string, Uses>[]} copings These three are by position in the list of feelings.
  * @property {number[]} emotions
@@ -33,6 +34,7 @@ const TRIGGER_AT = positionsIn(TRIGGER_IDS);
 
 const emptyTally = () => ({
   days: [],
+  isInOrder: true,
   byDay: new Map(),
   copings: EMOTION_IDS.map(() => new Map()),
   emotions: zeroes(EMOTION_IDS.length),
@@ -42,7 +44,9 @@ const emptyTally = () => ({
   calmed: 0,
 });
 
-function startDay({ days, byDay }, day) {
+function startDay(counts, day) {
+  const { days, byDay } = counts;
+  if (days.length > 0 && day < days[days.length - 1].day) counts.isInOrder = false;
   const started = { day, rows: [], sessions: 0, before: 0, after: 0, relief: 0 };
   days.push(started);
   byDay.set(day, started);
@@ -102,8 +106,6 @@ export function tally(sessions, counts = emptyTally()) {
   return counts;
 }
 
-/** Oldest first. They are sorted in place, and only when they need it: Hermes's sort is never quick. */
-export function daysInOrder({ days }) {
-  const isSorted = days.every(({ day }, index) => index === 0 || days[index - 1].day < day);
-  return isSorted ? days : days.sort((a, b) => a.day - b.day);
-}
+/** Oldest first. An object lists whole-number keys in order, and on Hermes that is quicker than a sort. */
+export const daysInOrder = ({ days, isInOrder, byDay }) =>
+  isInOrder ? days : Object.values(Object.fromEntries(byDay));

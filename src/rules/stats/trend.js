@@ -80,11 +80,13 @@ function trendOf(days, count, latest) {
   return turn && turn.direction !== overall.direction ? turn : overall;
 }
 
-/** @param {import('./tally').Day[]} days Those up to today, oldest first. */
-export function overTime(days, today) {
+/**
+ * @param {import('./tally').Day[]} days Those up to today, oldest first.
+ * @param {number} count How many sessions they have.
+ */
+export function overTime(days, count, today) {
   if (days.length === 0) return { past: null, course: [], trend: null, needsSupport: false };
 
-  const count = days.reduce((total, { sessions }) => total + sessions, 0);
   const range = { from: days[0].day, to: days.at(-1).day };
   const isRecent = daysIn({ from: range.to, to: today }) <= RECENT_DAYS;
   const latest = lastSessions(days, Math.max(...TURN.runs) + LONGEST_RUN);

@@ -15,7 +15,7 @@ import { deriveAhead, monthsOf } from '../../../src/stores/derived';
 import { annotateSession, saveSession } from '../../../src/stores/savedSessions';
 import { COPINGS, aBackup, aSession, idOf } from '../../support/histories';
 import { aLongHistory, mergeBackup, relaunch, shownData } from '../../support/launch';
-import { fileOf, textOfFile } from '../../support/memoryFiles';
+import { fileOf, takePieces } from '../../support/memoryFiles';
 import { disk } from '../../support/memoryStorage';
 import sentencesOf from '../../support/statsSentences';
 
@@ -98,6 +98,6 @@ export async function roundTrip() {
   await saveSession(aSession(1));
   await annotateSession(sessions[300].id, { triggerId: 'work', note: ' 🇯🇵 é ' });
   await relaunch();
-  const { exportedAt, ...exported } = JSON.parse(await exportBackup(textOfFile));
+  const { exportedAt, ...exported } = JSON.parse((await exportBackup(takePieces)).join(''));
   return { exported, pageSizes: disk.read('sessions').pages.map((key) => disk.read(key).length) };
 }

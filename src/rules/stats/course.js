@@ -18,17 +18,22 @@ export const lastSessions = (days, count) => days.slice(-count).flatMap(rowsOf).
  * @returns {import('.').Period[]}
  */
 export function courseOf(days, count) {
-  const marks = Array.from({ length: Math.min(count, MOST_MARKS) }, emptySum);
-  const endOf = (mark) => Math.floor(((mark + 1) * count) / marks.length);
-  let [mark, seen, end] = [0, 0, endOf(0)];
+  const length = Math.min(count, MOST_MARKS);
+  const marks = Array.from({ length }, emptySum);
+  let [mark, seen, end] = [0, 0, Math.floor(count / length)];
 
   function add(sum) {
     addSum(marks[mark], sum);
     seen += sum.sessions;
-    if (seen === end) end = endOf((mark += 1));
+    if (seen < end) return;
+    mark += 1;
+    end = Math.floor(((mark + 1) * count) / length);
   }
-  days.forEach((day) =>
-    seen + day.sessions <= end ? add(day) : rowsOf(day).map(sumOf).forEach(add),
-  );
+
+  for (let index = 0; index < days.length; index += 1) {
+    const day = days[index];
+    if (seen + day.sessions <= end) add(day);
+    else rowsOf(day).map(sumOf).forEach(add);
+  }
   return marks.map(periodOf);
 }

@@ -46,14 +46,13 @@ export function statsAt(counts, now) {
   const today = todayOf(days, now);
   const windows = recentWindows(today);
   const past = days.slice(0, days.findLastIndex(({ day }) => day <= today) + 1);
-  const all = totals(counts);
-  const pastCount = all.totalSessions - totalOf(days.slice(past.length)).sessions;
+  const pastCount = counts.all.sessions - totalOf(days.slice(past.length)).sessions;
 
   return {
     today,
     windows,
     hours: [...counts.hours],
-    ...all,
+    ...totals(counts),
     ...rankCopings(counts.copings),
     ...frequencies(counts.emotions, counts.pairs),
     ...recentChange(counts.byDay, windows),

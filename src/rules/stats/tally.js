@@ -1,6 +1,7 @@
 import { EMOTION_IDS } from '../../data/emotions';
 import { TRIGGER_IDS } from '../../data/triggers';
 import { reliefOf } from '../records';
+import { emptySum } from './sums';
 import { dayReader, hourOf } from '../time/stamps';
 
 /**
@@ -16,6 +17,7 @@ import { dayReader, hourOf } from '../time/stamps';
  * @typedef {import('./sums').Sum & { day: number, rows: import('../schema').Session[] }} Day
  *
  * @typedef {object} Tally The counts that every stat is worked out from. None depends on the time.
+ * @property {import('./sums').Sum} all
  * @property {Day[]} days Oldest first if `isInOrder`.
  * @property {boolean} isInOrder
  * @property {Map<number, Day>} byDay
@@ -33,6 +35,7 @@ const EMOTION_AT = positionsIn(EMOTION_IDS);
 const TRIGGER_AT = positionsIn(TRIGGER_IDS);
 
 const emptyTally = () => ({
+  all: emptySum(),
   days: [],
   isInOrder: true,
   byDay: new Map(),
@@ -64,9 +67,10 @@ function startUses(copings, id) {
  * @returns {Tally}
  */
 export function tally(sessions, counts = emptyTally()) {
-  const { byDay, copings, hours, emotions, pairs } = counts;
+  const { all, byDay, copings, hours, emotions, pairs } = counts;
   const readDay = dayReader();
   let current = null;
+  all.sessions += sessions.length;
 
   // Plain loops and few calls: Hermes has no JIT to inline them.
   for (let index = 0; index < sessions.length; index += 1) {
@@ -84,6 +88,9 @@ export function tally(sessions, counts = emptyTally()) {
     current.after += after;
     current.relief += relief;
 
+    all.before += before;
+    all.after += after;
+    all.relief += relief;
     counts.taps += session.tapCount;
     counts.calmed += eased;
     hours[hourOf(startedAt)] += 1;

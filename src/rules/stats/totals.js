@@ -1,10 +1,9 @@
-import { averagesOf, totalOf } from './sums';
+import { averagesOf } from './sums';
 
 export const RELIEF_PER_WORRY = 100;
 
 /** @param {import('./tally').Tally} counts */
-export function totals({ days, taps, calmed }) {
-  const all = totalOf(days);
+export function totals({ all, days, taps, calmed }) {
   return {
     totalSessions: all.sessions,
     totalDays: days.length,

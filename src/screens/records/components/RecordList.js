@@ -101,8 +101,8 @@ function RecordList({ sessions, copingsById, now, is24Hour }) {
         renderScrollComponent={renderScroller}
         renderItem={renderRow}
         initialNumToRender={7}
-        // Half a screen of rows is ready for the first scroll, and a whole one for each after it.
-        windowSize={monthInView ? 3 : 2}
+        // A row or two are ready for the first scroll, and a whole screen of them once it has begun.
+        windowSize={monthInView ? 3 : 1.5}
         scrollEventThrottle={16}
         onScroll={handleScroll}
         onLayout={({ nativeEvent }) =>

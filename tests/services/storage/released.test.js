@@ -12,7 +12,7 @@ import { disk } from '../../support/memoryStorage';
 
 const unpack = (name) => JSON.parse(brotliDecompressSync(fixtureBytes(name)));
 
-// Written by 1.0.0's and 1.1.0's own code: each case is its storage and, from the same moment, its
+// Written by each release's own code: each case is its storage and, from the same moment, its
 // export. The interrupted ones repeat their texts, and so give each as a place in `texts`.
 const FIRST = unpack('released-1.0.0.json.br');
 const { texts, cases } = unpack('released-interrupted.json.br');
@@ -22,6 +22,10 @@ const withTexts = ({ stored, exported }) => ({
 });
 const RELEASED = [
   ...Object.entries(FIRST).map(([name, found]) => [`1.0.0, ${name}`, found]),
+  ...Object.entries(unpack('released-1.2.0.json.br')).map(([name, found]) => [
+    `1.2.0, ${name}`,
+    found,
+  ]),
   ...Object.entries(cases).map(([name, found]) => [name, withTexts(found)]),
 ];
 const SAMPLES = fixtureJson('storage-1.json');

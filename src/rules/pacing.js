@@ -11,7 +11,9 @@ export async function yieldToUi() {
   yieldedAt = performance.now();
 }
 
-/** Awaits `visit(run, start)` for each run of items, and yields whenever a slice of time is used up. */
+/**
+ * Awaits `visit(run, start)` for each run of items, and yields whenever a slice of time is used up.
+ */
 export async function forEachRunPaced(items, visit, runLength = RUN_LENGTH) {
   for (let start = 0; start < items.length; start += runLength) {
     if (start > 0 && performance.now() - yieldedAt > SLICE_MS) await yieldToUi();

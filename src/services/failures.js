@@ -2,7 +2,10 @@
 import { APP_FAULT, SAVE_FAILED } from '../data/messages';
 import { DeviceFailure, Refusal } from '../rules/errors';
 
-/** @typedef {{ title: string, detail?: string, cause?: Error }} Failure What a Banner says of an error. */
+/**
+ * @typedef {{ title: string, detail?: string, cause?: Error }} Failure What a Banner says of an
+ * error.
+ */
 
 /** Awaits a call to the device, and nothing else. If it fails, the user is told `words`. */
 export async function onDevice(words, call) {

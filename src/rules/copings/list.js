@@ -22,7 +22,10 @@ function requireFreeSlot(copings) {
 const change = (copings, id, fields) =>
   copings.map((coping) => (coping.id === id ? { ...coping, ...fields } : coping));
 
-/** Adds the coping, or edits the one with its id, but for its place, its date and whether it is archived. */
+/**
+ * Adds the coping, or edits the one with its id, but for its place, its date and whether it is
+ * archived.
+ */
 export function putCoping(copings, coping) {
   const { id, order, archived, createdAt, ...edited } = coping;
   const problem = nameProblem(coping, copings);

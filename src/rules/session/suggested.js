@@ -1,7 +1,10 @@
 import { EMOTION_IDS } from '../../data/emotions';
 import { ranked } from '../stats/ranking';
 
-/** A coping that was followed by another can't take the credit, and a big rise outweighs small drops. */
+/**
+ * A coping that was followed by another can't take the credit, and a big rise outweighs small
+ * drops.
+ */
 const hasHelped = ({ uses, drop, easedLast }) => drop > 0 && 2 * easedLast > uses;
 
 /**

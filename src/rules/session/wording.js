@@ -7,7 +7,9 @@ import { feelingName } from '../wording';
 export const trackRecordText = (rank, emotionId) =>
   `Your ${feelingName(emotionId)} ${easedText(rank)} times with this.`;
 
-/** Pofu's second sentence on Result, for a feeling that is still strong or has grown heavy, or null. */
+/**
+ * Pofu's second sentence on Result, for a feeling that is still strong or has grown heavy, or null.
+ */
 export function supportText({ before, after }) {
   if (after >= STILL_STRONG)
     return 'If it stays this strong, someone you trust or a professional can help.';

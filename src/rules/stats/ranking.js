@@ -49,5 +49,7 @@ export function rankCopings(byEmotion) {
 /** @param {Rank} rank */
 export const usuallyEased = ({ eased, uses }) => 2 * eased > uses;
 
-/** Where a ranking bar is full. It is fixed, so that the best of a poor lot does not look complete. */
+/**
+ * Where a ranking bar is full. It is fixed, so that the best of a poor lot does not look complete.
+ */
 export const rankingScale = (ranking) => (ranking[0]?.averageRelief > 50 ? 100 : 50);

@@ -113,6 +113,9 @@ export function tally(sessions, counts = emptyTally()) {
   return counts;
 }
 
-/** Oldest first. An object lists whole-number keys in order, and on Hermes that is quicker than a sort. */
+/**
+ * Oldest first. An object lists whole-number keys in order, and on Hermes that is quicker than a
+ * sort.
+ */
 export const daysInOrder = ({ days, isInOrder, byDay }) =>
   isInOrder ? days : Object.values(Object.fromEntries(byDay));

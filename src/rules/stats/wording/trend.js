@@ -27,7 +27,9 @@ export function needText({ trend, past }) {
   return `It needs ${listText(needs.filter(Boolean))}.`;
 }
 
-/** @returns {{ label: string, period: import('..').Averages }[]} The two runs, or else all sessions. */
+/**
+ * @returns {{ label: string, period: import('..').Averages }[]} The two runs, or else all sessions.
+ */
 export function runsOf(stats) {
   const { trend, totalSessions } = stats;
   if (!trend) {

@@ -10,7 +10,10 @@ import { shownName } from '../../../../rules/copings/names';
 import { DAY } from '../../../../theme/colors';
 import { RADIUS, SPACE } from '../../../../theme/measures';
 
-/** The user's copings in their order, and the way to edit them: two to a row, or one with large text. */
+/**
+ * The user's copings in their order, and the way to edit them: two to a row, or one with large
+ * text.
+ */
 export default function CopingTiles({ copings }) {
   const { isShort, isLargeText } = useScreenFit();
   const cell = [styles.cell, !isLargeText && styles.half];

@@ -14,7 +14,10 @@ const HINT_MS = 2000;
 const TRAIL_BOX = { x: 40, y: 30, width: 120, height: 44 };
 const TRAIL = [line('M54 62Q100 30 146 62M57 51L54 62L66 63M143 51L146 62L134 63', WHITE, 4)];
 
-/** A hand that strokes Pofu's head and back, and then calls `onEnd`. Under reduce motion it is still. */
+/**
+ * A hand that strokes Pofu's head and back, and then calls `onEnd`. Under reduce motion it is
+ * still.
+ */
 export default function StrokeHint({ size, onEnd }) {
   const reduceMotion = useReduceMotion();
   const hand = 16 + 0.12 * size;

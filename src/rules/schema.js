@@ -1,7 +1,7 @@
 // The one definition of a valid row, for stored and imported data alike.
 import * as v from 'valibot';
 
-import { fitsIn, lengthOf, tidyNote } from './text';
+import { hasLength, tidyNote } from './text';
 import { EMOTION_IDS } from '../data/emotions';
 import { GUIDE_IDS } from '../data/guides';
 import {
@@ -56,7 +56,7 @@ const level = v.pipe(
 
 const textOf = (min, max) =>
   v.check(
-    (text) => fitsIn(text, max) && lengthOf(text) >= min,
+    (text) => hasLength(text, min, max),
     min > 0 ? `must have ${min} to ${max} characters` : `must have at most ${max} characters`,
   );
 

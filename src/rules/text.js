@@ -4,8 +4,12 @@ import { MAX_NOTE_LENGTH } from '../data/limits';
 /** The length of a name or a note: Unicode code points, without the space around it. */
 export const lengthOf = (text) => [...text.trim()].length;
 
-/** A code point is at most two units, so a huge text is known to be too long without counting. */
-export const fitsIn = (text, limit) => text.trim().length <= 2 * limit && lengthOf(text) <= limit;
+export function hasLength(text, min, max) {
+  // A code point is at most two units, so a huge text is known to be too long without counting.
+  if (text.trim().length > 2 * max) return false;
+  const length = lengthOf(text);
+  return length >= min && length <= max;
+}
 
 export const tidyNote = (text) => text?.trim() || null;
 

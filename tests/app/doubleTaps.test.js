@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { COPINGS, aSession } from '../support/histories';
 import { disk } from '../support/memoryStorage';
-import { button, coping, launch, press, reach, shownScreen, textOf, wait } from './support/app';
+import { button, coping, launch, press, reach, shownScreen, wait } from './support/app';
 
 const FEAR = aSession(1, { emotionId: 'fear' });
 const WORRY = aSession(2, { emotionId: 'worry', note: 'Exam' });
@@ -13,9 +13,6 @@ async function pressTogether(...targets) {
   act(() => targets.forEach((target) => fireEvent.press(target)));
   await wait();
 }
-
-const where = () =>
-  screen.queryByTestId('percent') ? `${shownScreen()} ${textOf('percent')}` : shownScreen();
 
 describe('of two presses at once, the first counts', () => {
   test('on two records', async () => {
@@ -46,10 +43,9 @@ describe('of two presses at once, the first counts', () => {
 });
 
 test('a button that fires twice before the screen changes acts once', async () => {
-  const pressTwice = async (testID) => {
+  const pressTwice = (testID) => {
     const target = screen.getByTestId(testID);
-    act(() => [1, 2].forEach(() => fireEvent.press(target)));
-    await wait();
+    return pressTogether(target, target);
   };
   await launch();
   await reach('strength');
@@ -66,6 +62,6 @@ test('a button that fires twice before the screen changes acts once', async () =
     'next',
   ])
     await pressTwice(testID);
-  expect(where()).toBe('emotion');
+  expect([shownScreen(), screen.queryByTestId('percent')]).toEqual(['emotion', null]);
   expect(disk.read('sessions')).toMatchObject([{ copingIds: [COPINGS[1].id, COPINGS[1].id] }]);
 });

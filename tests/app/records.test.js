@@ -4,14 +4,21 @@ import { COPINGS, aHistory } from '../support/histories';
 import { disk } from '../support/memoryStorage';
 import { launch, press } from './support/app';
 
-test.each(
-  [
-    ['nothing', {}, false],
-    ['only copings', { copings: COPINGS }, true],
-    ['only text that was set aside', { 'setAside.sessions.a.001': '[oops' }, true],
-    ["what can't be read", {}, true, () => disk.failOn('getAllKeys')],
-  ].map(([name, stored, isOffered, prepare]) => ({ name, stored, isOffered, prepare })),
-)(
+test.each([
+  { name: 'nothing', stored: {}, isOffered: false },
+  { name: 'only copings', stored: { copings: COPINGS }, isOffered: true },
+  {
+    name: 'only text that was set aside',
+    stored: { 'setAside.sessions.a.001': '[oops' },
+    isOffered: true,
+  },
+  {
+    name: "what can't be read",
+    stored: {},
+    isOffered: true,
+    prepare: () => disk.failOn('getAllKeys'),
+  },
+])(
   'with $name stored, "Delete all data" shows: $isOffered',
   async ({ stored, isOffered, prepare }) => {
     await launch(stored, prepare);

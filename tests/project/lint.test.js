@@ -1,9 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 const ROOT = path.join(__dirname, '../..');
-const node = (cwd, args, input) =>
-  execFileSync(process.execPath, args, { cwd, input, encoding: 'utf8', stdio: 'pipe' });
 
 test("ESLint refuses the network, logs and what fails on Hermes in the app's source", () => {
   const lines = [
@@ -31,13 +29,12 @@ test("ESLint refuses the network, logs and what fails on Hermes in the app's sou
     '--format',
     'json',
   ];
-  let report;
-  try {
-    report = node(ROOT, args, lines.join('\n'));
-  } catch (error) {
-    report = error.stdout;
-  }
-  const banned = JSON.parse(report)[0].messages.filter(({ ruleId }) =>
+  const { stdout } = spawnSync(process.execPath, args, {
+    cwd: ROOT,
+    input: lines.join('\n'),
+    encoding: 'utf8',
+  });
+  const banned = JSON.parse(stdout)[0].messages.filter(({ ruleId }) =>
     /no-restricted|no-console/.test(ruleId),
   );
   expect([...new Set(banned.map(({ line }) => lines[line - 1]))]).toEqual(lines);

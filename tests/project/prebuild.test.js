@@ -7,8 +7,6 @@ import path from 'node:path';
 import { version } from '../../package.json';
 
 const ROOT = path.join(__dirname, '../..');
-const node = (cwd, args, input) =>
-  execFileSync(process.execPath, args, { cwd, input, encoding: 'utf8', stdio: 'pipe' });
 
 describe('the generated projects', () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'coping-skills-'));
@@ -25,7 +23,8 @@ describe('the generated projects', () => {
       cpSync(path.join(ROOT, name), path.join(folder, name), { recursive: true });
     }
     symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'), 'junction');
-    node(folder, [path.join(ROOT, 'scripts/expo.js'), 'prebuild', '--no-install']);
+    const args = [path.join(ROOT, 'scripts/expo.js'), 'prebuild', '--no-install'];
+    execFileSync(process.execPath, args, { cwd: folder, stdio: 'pipe' });
   });
   afterAll(() => rmSync(folder, { recursive: true }));
 

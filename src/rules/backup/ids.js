@@ -1,7 +1,7 @@
 import { forEachPaced } from '../pacing';
 
 /** Finds rows by id: the exact one if there is one, and otherwise letter case aside. */
-function createIdIndex() {
+export function createIdIndex() {
   const rows = new Map();
   return {
     add(row) {

@@ -1,6 +1,6 @@
 // What an import would store.
 import { emptyBackup } from './file';
-import { indexById } from './ids';
+import { createIdIndex, indexById } from './ids';
 import { mergeCopings } from './mergeCopings';
 import { MAX_ACTIVE_COPINGS, MAX_EXPORT_BYTES, MAX_VALUE_BYTES, MB } from '../../data/limits';
 import { activeCopings } from '../copings/list';
@@ -65,7 +65,7 @@ async function countUsed(ids, sessions) {
 
 export async function planMerge(local, backup) {
   const known = await indexById(local.sessions);
-  const arrived = await indexById([]);
+  const arrived = createIdIndex();
   const [shared, newSessions] = [[], []];
   await forEachPaced(backup.sessions, (session) => {
     const here = known.find(session.id);

@@ -1,5 +1,5 @@
 // The sentences of a session that depend on its numbers.
-import { HEAVY, STILL_STRONG } from '../../data/limits';
+import { hasGrown, isHeavy, isStillStrong } from '../../data/phrases/when';
 import { easedText } from '../stats/wording/ranking';
 import { feelingName } from '../wording';
 
@@ -10,9 +10,9 @@ export const trackRecordText = (rank, emotionId) =>
 /**
  * Pofu's second sentence on Result, for a feeling that is still strong or has grown heavy, or null.
  */
-export function supportText({ before, after }) {
-  if (after >= STILL_STRONG)
+export function supportText(session) {
+  if (isStillStrong(session))
     return 'If it stays this strong, someone you trust or a professional can help.';
-  const hasGrownHeavy = after > before && after >= HEAVY;
+  const hasGrownHeavy = hasGrown(session) && isHeavy(session);
   return hasGrownHeavy ? 'If it keeps growing, it may help to talk to someone you trust.' : null;
 }

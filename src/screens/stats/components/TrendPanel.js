@@ -20,7 +20,7 @@ export default function TrendPanel({ stats }) {
   const runs = runsOf(stats);
   return (
     <Panel {...head}>
-      <Note testID="trend-needs">{needText(stats)}</Note>
+      <Note>{needText(stats)}</Note>
       <Note testID="support" shade="text">
         {stats.needsSupport && SUPPORT}
       </Note>

@@ -40,6 +40,7 @@ test('a screen reader, a switch or a keyboard can tap, stroke and slide', async 
   // Only Android's own control has this event, and sends it for a key as for a finger.
   else act(() => slider.props.onRNCSliderValueChange({ nativeEvent: { value: 3 } }));
   expect(textOf('percent')).toBe('3%');
+  if (IS_IOS) expect(screen.getByTestId('slider')).toHaveAccessibilityValue({ now: 3 });
 });
 
 test('every wait fails on an accessible view inside another', async () => {

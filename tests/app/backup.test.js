@@ -228,6 +228,17 @@ describe('a failed wipe or Replace names its cause', () => {
   });
 });
 
+test('a way to import that would pass a size limit is not offered, and nothing is written', async () => {
+  const archivedFrom = (first) =>
+    Array.from({ length: 5000 }, (_, number) => aCoping(first + number, { archived: true }));
+  await openAbout({ copings: archivedFrom(0) });
+  await pick(Buffer.from(JSON.stringify(aBackup({ copings: archivedFrom(5000) }))));
+  await wait(1000);
+  expect(screen.getByText(/Merge isn't possible.* past 1.5 MB/)).toBeOnTheScreen();
+  expect(screen.getByTestId('import-replace')).toBeOnTheScreen();
+  expect([screen.queryByTestId('import-merge'), disk.writes]).toEqual([null, []]);
+});
+
 test('a video picked by mistake is refused before it is copied or read', async () => {
   await launch();
   device.toPick = { bytes: Buffer.alloc(1), size: 2e9 };

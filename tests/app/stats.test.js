@@ -140,7 +140,7 @@ test('on day 4, no bar is full for meaning 1', async () => {
   await openStats(january(5, 12), sessions);
   const sizes = (testID, side) =>
     screen.getAllByTestId(testID).map(({ props }) => StyleSheet.flatten(props.style)[side]);
-  expect(sizes('bar', 'width').slice(0, 3)).toEqual(['25%', '25%', '25%']);
+  expect(sizes('bar', 'width')).toEqual(Array(6).fill('25%'));
   expect(Math.max(...sizes('hour-bar', 'height'))).toBe(88 / 5);
 });
 

@@ -32,6 +32,8 @@ for (const [index, step] of STEPS.slice(0, -1).entries()) {
     await page.clock.runFor(20);
     await expect(phone.find('tap-shield')).toHaveCount(0);
     await expect(next).toBeVisible();
+    const isSaved = ['recheck', 'result'].includes(step);
+    expect(await phone.stored('sessions')).toEqual(isSaved ? [expect.anything()] : null);
   });
 }
 

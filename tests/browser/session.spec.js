@@ -102,6 +102,21 @@ test('a second pick offers more ideas, and starts what has helped', async ({ pho
   await expect(phone.find(/^suggestion-/)).toHaveCount(5);
 });
 
+test('with no relief, a kind phrase leads, and a strong feeling gets a line about help', async ({
+  phone,
+  page,
+}) => {
+  await phone.open(READY);
+  await phone.reachResult({ before: 80, after: 100 });
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+    await phone.find('line').textContent(),
+  );
+  await expect(phone.find('relief')).toHaveCSS('font-size', '14px');
+  await expect(phone.find('support')).toHaveText(
+    'If it stays this strong, someone you trust or a professional can help.',
+  );
+});
+
 test("the browser's Back closes a dialog, goes back one screen at a time, and then leaves", async ({
   phone,
   page,

@@ -4,7 +4,7 @@ import { SESSION, readRow } from '../../../src/rules/schema';
 import { reduceDraft, toSession } from '../../../src/rules/session/draft';
 import { screensOf } from '../../../src/rules/session/screens';
 import { SEEDED } from '../../support/arbitraries';
-import { idOf } from '../../support/histories';
+import { aSession, idOf } from '../../support/histories';
 import SessionModel, { walks } from '../../support/SessionModel';
 
 const AT = '2027-01-06T10:00:00.000+00:00';
@@ -64,7 +64,7 @@ test('1,000 random walks agree with a separate model', () => {
         if (draft?.step === 'result') {
           const session = toSession(draft);
           expect(session).toMatchObject(model.saved.at(-1));
-          expect(readRow(SESSION, session)).toMatchObject({ row: session });
+          expect(readRow(SESSION, session)).toEqual({ row: aSession(0, session) });
           savedCount += 1;
           draft = act(draft, 'close');
         }
